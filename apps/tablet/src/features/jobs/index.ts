@@ -1,0 +1,9 @@
+import type { EditorTool } from '../editor';
+export async function startJobs(): Promise<void> {}
+export const jobsTool: EditorTool = { commands: [] };
+export function JobsScreen(): null {
+  return null;
+}
+export function JobDetailScreen(_props: { jobId: string }): null {
+  return null;
+}

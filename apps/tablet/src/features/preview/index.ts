@@ -1,0 +1,2 @@
+import type { EditorTool } from '../editor';
+export const previewTool: EditorTool = { commands: [] };

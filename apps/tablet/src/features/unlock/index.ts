@@ -1,0 +1,2 @@
+export type Counter =
+  'imports' | 'codingSessions' | 'aiSessions' | 'previews' | 'jobs' | 'deployments';

@@ -1,0 +1,13 @@
+export { writeAtomically } from './atomic-write';
+export { getServices, provideServices } from './current';
+export {
+  clearScratchFolders,
+  makeScratchFolder,
+  projectDataFolder,
+  projectFolder,
+  projectsFolder,
+} from './folders';
+export { defineRecords, unreadableRecords } from './records';
+export { createSerialQueue } from './serial-queue';
+export { createSignal } from './signal';
+export { countOf, describeError, formatAgo, formatSize } from './wording';

@@ -1,0 +1,18 @@
+import type { Unsubscribe } from '@coilpad/contracts';
+
+export interface Signal<Value> {
+  emit(value: Value): void;
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+}
+
+/** One typed event, for a module that must tell others without importing them. */
+export function createSignal<Value>(): Signal<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

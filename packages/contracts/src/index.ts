@@ -1,0 +1,10 @@
+export type * from './ai';
+export type * from './billing';
+export type * from './device';
+export type * from './editor-page';
+export type * from './files';
+export type * from './hosting';
+export type * from './preview-page';
+export type * from './python';
+export type * from './services';
+export type * from './workbench';
