@@ -7,3 +7,7 @@ export function JobsScreen(): null {
 export function JobDetailScreen(_props: { jobId: string }): null {
   return null;
 }
+export { extendJobs, finishedJobs, workbenchEvents } from './extensions';
+export type { JobPartProps } from './extensions';
+export { isFinished } from './job';
+export type { Job } from './job';
