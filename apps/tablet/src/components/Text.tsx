@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { fonts, useTheme, type TextTone } from '../theme';
+
+export const textVariants = StyleSheet.create({
+  title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
+  section: { fontFamily: fonts.semiBold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
+  heading: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  control: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 20 },
+  detail: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  badge: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 16 },
+  label: {
+    fontFamily: fonts.semiBold,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
+  // Fira Code's ligatures are contextual alternates. Off, `!=` looks as it was typed.
+  mono: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20, fontVariant: ['no-contextual'] },
+});
+
+/** How far the system's text size may enlarge text. */
+export const MAX_FONT_SCALE = 2;
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof textVariants;
+  tone?: TextTone;
+}
+
+export function Text({ variant = 'body', tone = 'text', style, ...props }: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[textVariants[variant], { color: colors[tone] }, style]}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { fonts, radius, size, space, themedStyles, useTheme } from '../theme';
+import { MAX_FONT_SCALE, Text, textVariants } from './Text';
+
+/**
+ * Keeps the keyboard from rewriting code. React Native has no prop for iOS's smart quotes and
+ * dashes, but its ASCII keyboard does not use them.
+ */
+export const codeInputProps = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+  smartInsertDelete: false,
+  keyboardType: Platform.OS === 'ios' ? 'ascii-capable' : 'default',
+} satisfies TextInputProps;
+
+interface TextFieldProps extends TextInputProps {
+  /** Also the accessible name. */
+  label: string;
+  /** For a field whose placeholder says it all, such as a search. */
+  hideLabel?: boolean;
+  error?: string | null;
+  hint?: string;
+  /** Monospaced, with no help from the keyboard. */
+  code?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  code,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const { colors, mode } = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      {!hideLabel && (
+        <Text variant="label" tone="detail">
+          {label}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={mode}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.detail}
+        cursorColor={colors.accent}
+        {...(code && codeInputProps)}
+        {...props}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          code && styles.code,
+          props.multiline && styles.multiline,
+          focused && styles.focused,
+          !!error && styles.invalid,
+          style,
+        ]}
+      />
+      {!!error && (
+        <Text role="alert" variant="detail" tone="error">
+          {error}
+        </Text>
+      )}
+      {!error && !!hint && (
+        <Text variant="detail" tone="detail">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  field: { gap: 6 },
+  input: {
+    minHeight: size.target,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderColor: colors.pressed,
+    borderRadius: radius.control,
+    backgroundColor: colors.field,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  code: { ...textVariants.mono, fontSize: 15 },
+  multiline: { textAlignVertical: 'top' },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.error },
+}));
