@@ -2,7 +2,7 @@ export { announceOutsideChanges, beforeFileChange, fileChanges } from './changes
 export type { FileChange, FileNotice } from './changes';
 export type { WriteReason } from './keeping/versions';
 export { absolutePath, listFolder, namesIn, statEntry, walkProject } from './listing';
-export { freeName, nameKey, nameProblem, sameName } from './names';
+export { composed, freeName, nameKey, nameProblem, sameName } from './names';
 export {
   createFile,
   createFolder,

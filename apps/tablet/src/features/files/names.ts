@@ -6,11 +6,17 @@ const MAX_NAME_BYTES = 255;
 
 // eslint-disable-next-line no-control-regex -- finding these characters is the point
 const CONTROL_CHARACTER = /[\u0000-\u001f\u007f-\u009f]/;
+
+/** Needs no normalising, for which Hermes calls the platform: slow over thousands of names. */
 const PLAIN_ASCII = /^[ -~]*$/;
+
+/** With accents as a keyboard types them, so that a script finds a file that macOS named. */
+export function composed(name: string): string {
+  return PLAIN_ASCII.test(name) ? name : name.normalize('NFC');
+}
 
 /** Equal for names or paths that differ only by letter case or Unicode form. */
 export function nameKey(name: string): string {
-  // Hermes asks the platform to normalise, which is slow over thousands of names.
   if (PLAIN_ASCII.test(name)) return name.toLowerCase();
   return name.normalize('NFD').toUpperCase().toLowerCase().normalize('NFC');
 }

@@ -14,7 +14,7 @@ function utf16(order: 'uint8-le' | 'uint8-be', label: string): Codec {
   return {
     label,
     decode: (bytes) => utf16toString(bytes, order),
-    encode: (text) => utf16fromStringLoose(text, order),
+    encode: (text) => utf16fromStringLoose(text, order) as Uint8Array,
   };
 }
 
