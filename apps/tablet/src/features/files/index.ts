@@ -2,7 +2,7 @@ export { announceOutsideChanges, beforeFileChange, fileChanges } from './changes
 export type { FileChange, FileNotice } from './changes';
 export type { WriteReason } from './keeping/versions';
 export { absolutePath, listFolder, namesIn, statEntry, walkProject } from './listing';
-export { composed, freeName, nameKey, nameProblem, sameName } from './names';
+export { acceptableName, composed, freeName, nameKey, nameProblem, sameName } from './names';
 export {
   createFile,
   createFolder,
@@ -27,7 +27,7 @@ export { decodeText, encodeText, looksBinary, sameBytes } from './text/codec';
 export type { TextEncoding } from './text/encodings';
 export { readTextFile, SaveConflict, saveTextFile } from './text/text-file';
 export type { TextFile, UneditableFile } from './text/text-file';
-export { writeFile } from './writing';
+export { moveFileIn, writeFile } from './writing';
 export async function startFiles(): Promise<void> {}
 export function FileHistoryScreen(_props: { projectId: string; path: string }): null {
   return null;

@@ -4,6 +4,7 @@ import type { FileStat } from '@coilpad/contracts';
 /** The longest name, in UTF-8 bytes, that both tablets' file systems accept. */
 const MAX_NAME_BYTES = 255;
 
+const SEPARATOR = /[/\\:]/;
 // eslint-disable-next-line no-control-regex -- finding these characters is the point
 const CONTROL_CHARACTER = /[\u0000-\u001f\u007f-\u009f]/;
 
@@ -33,7 +34,7 @@ function isTooLong(name: string): boolean {
 export function nameProblem(name: string, siblings: readonly string[]): string | null {
   if (name.trim() === '') return 'Enter a name.';
   if (name === '.' || name === '..') return `A name cannot be “${name}”.`;
-  if (/[/\\:]/.test(name)) return 'A name cannot contain / \\ or :';
+  if (SEPARATOR.test(name)) return 'A name cannot contain / \\ or :';
   if (CONTROL_CHARACTER.test(name)) return 'A name cannot contain control characters.';
   if (isTooLong(name)) return 'This name is too long.';
   const key = nameKey(name);
@@ -56,4 +57,13 @@ export function freeName(
     candidate = `${stem.join('')} ${number}${ending}`;
   }
   return candidate;
+}
+
+/** A name from outside the app, with a hyphen for each rejected character, or else `fallback`. */
+export function acceptableName(name: string, fallback: string): string {
+  const cleaned = [...composed(name)]
+    .map((each) => (SEPARATOR.test(each) || CONTROL_CHARACTER.test(each) ? '-' : each))
+    .join('')
+    .trim();
+  return nameProblem(cleaned, []) ? fallback : cleaned;
 }

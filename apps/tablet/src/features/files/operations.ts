@@ -66,6 +66,20 @@ export async function moveEntry(projectId: string, path: string, to: string): Pr
   });
 }
 
+/** Finds or creates a folder, taking the spelling of one that exists and avoiding a file's name. */
+async function settleFolder(projectId: string, wanted: string): Promise<string> {
+  if (wanted === '') return '';
+  const { files } = getServices();
+  const parent = await settleFolder(projectId, parentOf(wanted));
+  const siblings = await files.list(absolutePath(projectId, parent));
+  const name = baseName(wanted);
+  const found = siblings.find(({ kind, path }) => kind === 'folder' && sameName(path, name));
+  const names = siblings.map(({ path }) => path);
+  const folder = joinPath(parent, found?.path ?? freeName(name, names, 'folder'));
+  if (!found) await files.makeFolder(absolutePath(projectId, folder));
+  return folder;
+}
+
 /**
  * Moves a finished file or folder from elsewhere in the sandbox to `wanted`, or beside it under a
  * suffixed name if that is taken. Resolves to the path that it got.
@@ -77,8 +91,7 @@ export function placeEntry(
   kind: FileStat['kind'],
 ): Promise<string> {
   return exclusively(async () => {
-    const folder = parentOf(wanted);
-    await makeParents(projectId, wanted);
+    const folder = await settleFolder(projectId, parentOf(wanted));
     const name = freeName(baseName(wanted), await namesIn(projectId, folder), kind);
     const path = joinPath(folder, name);
     await getServices().files.move(location, absolutePath(projectId, path));

@@ -1,6 +1,6 @@
 import type { FileError, FileStat } from '@coilpad/contracts';
 import { getServices, writeAtomically } from '../../services';
-import { exclusively, fileChanges, giveNotice } from './changes';
+import { exclusively, fileChanges, giveNotice, type FileChange } from './changes';
 import { keepVersion } from './keeping/history';
 import type { WriteReason } from './keeping/versions';
 import { absolutePath, statEntry } from './listing';
@@ -21,35 +21,55 @@ export async function makeParents(projectId: string, path: string): Promise<void
   await getServices().files.makeFolder(absolutePath(projectId, parentOf(path)));
 }
 
-/** Puts what `current` describes into the history, then swaps the new bytes in. */
-export async function replaceBytes(
+/** Readies `path` for new content: what `current` describes goes into the history. */
+export async function makeWay(
   projectId: string,
   path: string,
-  bytes: Uint8Array,
   current: FileStat | null,
-  reason: WriteReason,
+  write: { reason: WriteReason; newSize: number },
 ): Promise<void> {
   if (current?.kind === 'folder') throw new Error(`“${baseName(path)}” is a folder.`);
-  if (current) {
-    await keepVersion(projectId, path, { reason, oldSize: current.size, newSize: bytes.length });
-  } else {
-    await makeParents(projectId, path);
-  }
-  await writeAtomically(absolutePath(projectId, path), bytes);
+  if (current) await keepVersion(projectId, path, { ...write, oldSize: current.size });
+  else await makeParents(projectId, path);
 }
 
-/** Creates or replaces a file atomically, with any missing folders. Replaced bytes go to history. */
-export async function writeFile(
-  projectId: string,
-  path: string,
-  bytes: Uint8Array,
-  reason: WriteReason,
+async function replaceContent(
+  change: Extract<FileChange, { kind: 'written' }>,
+  newSize: number,
+  swapIn: (target: string) => Promise<void>,
 ): Promise<void> {
-  const change = { kind: 'written', projectId, path, reason } as const;
+  const { projectId, path, reason } = change;
   await giveNotice(change);
   await exclusively(async () => {
     const current = await statEntry(projectId, path);
-    await replaceBytes(projectId, path, bytes, current, reason);
+    await makeWay(projectId, path, current, { reason, newSize });
+    await swapIn(absolutePath(projectId, path));
     fileChanges.emit(current ? change : { kind: 'created', projectId, path });
   });
+}
+
+/** Creates or replaces a file atomically, with any missing folders. Replaced bytes go to history. */
+export function writeFile(
+  projectId: string,
+  path: string,
+  bytes: Uint8Array,
+  reason: WriteReason,
+): Promise<void> {
+  return replaceContent({ kind: 'written', projectId, path, reason }, bytes.length, (target) =>
+    writeAtomically(target, bytes),
+  );
+}
+
+/** As `writeFile`, but moves in a finished file from `location` in the sandbox, unread. */
+export async function moveFileIn(
+  projectId: string,
+  path: string,
+  location: string,
+  reason: WriteReason,
+): Promise<void> {
+  const { files } = getServices();
+  const size = (await files.stat(location))?.size ?? 0;
+  await replaceContent({ kind: 'written', projectId, path, reason }, size, (target) =>
+    files.replace(location, target),
+  );
 }

@@ -1,10 +1,10 @@
 import type { FileStat } from '@coilpad/contracts';
-import { getServices } from '../../../services';
+import { getServices, writeAtomically } from '../../../services';
 import { exclusively, fileChanges } from '../changes';
 import type { WriteReason } from '../keeping/versions';
 import { absolutePath, statEntry } from '../listing';
 import { baseName } from '../paths';
-import { existingEntry, replaceBytes } from '../writing';
+import { existingEntry, makeWay } from '../writing';
 import {
   BINARY_PROBE_BYTES,
   decodeText,
@@ -88,7 +88,8 @@ export function saveTextFile(
       throw new SaveConflict(path, stat ? 'changed' : 'missing');
     }
     const bytes = encodeText(text, previous);
-    await replaceBytes(projectId, path, bytes, stat, reason);
+    await makeWay(projectId, path, stat, { reason, newSize: bytes.length });
+    await writeAtomically(absolutePath(projectId, path), bytes);
     // The save has happened. Without its time, the next one compares the bytes instead.
     const written = await statEntry(projectId, path).catch(() => null);
     fileChanges.emit(
