@@ -1,0 +1,27 @@
+"""What the runner needs from the program that embeds it. `cpp/host-module.cpp` implements it."""
+
+from collections.abc import Buffer, Callable, Mapping
+
+def write(stream: int, data: Buffer, /) -> int:
+    """Queues bytes on stdout (1), stderr (2) or system (3). Waits while the queue is full."""
+
+def text_writer(stream: int, /) -> Callable[[str], int]:
+    """The fastest `write` method for a UTF-8 text stream."""
+
+def read_input(secret: bool, /) -> bytes:
+    """Waits for standard input. Empty once it has ended."""
+
+def send_message(json: str, /) -> None: ...
+def next_command(wait: bool, /) -> str | None: ...
+def stop_requested() -> bool: ...
+def force() -> None:
+    """Sends the force signal until the job ends, without calling the job stopped."""
+
+def raise_in_thread(thread: int, error: type[BaseException], /) -> None: ...
+def watch_events(handlers: Mapping[str, Callable[..., object]], /) -> None:
+    """Calls each handler with the arguments of its audit event. Others cost next to nothing."""
+
+def real_path(path: str | bytes, /) -> str:
+    """The absolute path with links resolved. The file need not exist."""
+
+def descriptor_path(descriptor: int, /) -> str: ...

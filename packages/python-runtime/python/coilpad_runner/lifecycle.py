@@ -1,0 +1,123 @@
+"""What the host calls: `Runner(...)` once, then `run` and `finish` for each job.
+
+Interrupts may arrive anywhere in `run`, even in the runner's own code, so the host ignores what it
+raises. The host sends none during `finish`.
+"""
+
+import os
+import signal
+import site
+import sys
+from contextlib import suppress
+from contextvars import Context
+from json import loads
+from sys import setrecursionlimit
+
+import _coilpad_host as host
+
+from . import (
+    adapters,
+    console,
+    guard,
+    open_files,
+    process,
+    script,
+    settings,
+    sqlite_guard,
+    stopping,
+    workbench,
+)
+from .baseline import Baseline
+from .inputs import Inputs
+from .job import Job
+
+
+def _remove_folder(folder: str) -> None:
+    """`shutil` would do, but importing it takes longer than the rest of a job's overhead."""
+    with suppress(OSError):
+        os.chmod(folder, 0o700)
+        for entry in list(os.scandir(folder)):
+            if entry.is_dir(follow_symlinks=False):
+                _remove_folder(entry.path)
+            else:
+                os.remove(entry.path)
+        os.rmdir(folder)
+
+
+class Runner:
+    def __init__(self, temp_root: str) -> None:
+        """`temp_root` is this interpreter's alone. Whatever is in it is deleted."""
+        _remove_folder(temp_root)
+        os.makedirs(temp_root, exist_ok=True)
+        self._temp_root = host.real_path(temp_root)
+        self._temp_folder = os.path.join(self._temp_root, "job")
+        self._recursion_limit = sys.getrecursionlimit()
+        self._inputs: Inputs | None = None
+        self._exit_code = 0
+
+        sys.dont_write_bytecode = True
+        site.setquit()
+        site.setcopyright()
+        site.sethelper()
+        for part in (console, open_files, guard, process, stopping, adapters):
+            part.install()
+        console.attach()
+        self._baseline = Baseline()
+        host.watch_events(
+            {
+                **guard.AUDIT_HANDLERS,
+                **process.AUDIT_HANDLERS,
+                **settings.AUDIT_HANDLERS,
+                "exec": lambda code: self._inputs and self._inputs.before_running(code),
+                "sqlite3.connect": sqlite_guard.check_database,
+            }
+        )
+
+    def run(self, request: str) -> None:
+        """`request` is JSON with `entry`, `args`, `cwd` and `options`."""
+        self._exit_code = 128 + signal.SIGINT
+        stopping.state.exit_code = None
+        try:
+            job = self._set_up(request)
+        except Exception as error:
+            console.note(f"The job could not start: {error}")
+            self._exit_code = 2
+            return
+        try:
+            stopping.state.script_is_running = True
+            signal.signal(signal.SIGINT, signal.default_int_handler)
+            if not host.stop_requested():
+                self._exit_code = Context().run(script.run_to_end, job)
+        finally:
+            stopping.state.script_is_running = False
+
+    def _set_up(self, request: str) -> Job:
+        job = Job(loads(request))
+        guard.confine(self._temp_root)
+        os.makedirs(self._temp_folder, exist_ok=True)
+        guard.confine(job.folder, self._temp_folder)
+        os.chdir(job.folder)
+        os.environ["TMPDIR"] = self._temp_folder
+        console.attach()
+        self._inputs = Inputs(job.folder, job.options.get("inputFiles") or [])
+        script.set_up(job, self._inputs)
+        script_folder = sys.path.pop(0)
+        # With the project off the path, none of its files can stand in for what this imports.
+        workbench.prepare(job)
+        sys.path.insert(0, script_folder)
+        self._baseline.hide_modules_shadowed_by(script_folder)
+        return job
+
+    def finish(self) -> int:
+        """Undoes the job, and returns its exit code."""
+        setrecursionlimit(self._recursion_limit)
+        self._inputs = None
+        self._baseline.regain_control()
+        stopping.end_threads()
+        with open_files.closed_afterwards():
+            self._baseline.drop_user_modules()
+            self._baseline.restore()
+        guard.confine(self._temp_root)
+        _remove_folder(self._temp_folder)
+        halted_with = stopping.state.exit_code
+        return self._exit_code if halted_with is None else halted_with

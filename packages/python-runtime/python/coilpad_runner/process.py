@@ -1,0 +1,72 @@
+"""On iOS a script shares the app's process, so whatever would end a process ends only the job."""
+
+import os
+import posix
+import signal
+from collections.abc import Callable
+from errno import ENOTSUP, EPERM
+from typing import NoReturn
+
+from .patching import wraps_builtin
+from .stopping import halt
+
+NO_PROCESSES = (
+    "A tablet does not let scripts start other programs or processes, so subprocess, os.system "
+    "and multiprocessing cannot be used. Import the code instead, or use threading or asyncio"
+)
+
+_IGNORED_BY_DEFAULT = (0, signal.SIGCHLD, signal.SIGCONT, signal.SIGWINCH)
+_TIMER_SIGNALS = (signal.SIGALRM, signal.SIGVTALRM, signal.SIGPROF)
+
+
+def refuse_process(*_args: object, **_named: object) -> NoReturn:
+    raise OSError(ENOTSUP, NO_PROCESSES)
+
+
+def _refuse_control(*_args: object) -> NoReturn:
+    raise PermissionError(EPERM, "Scripts cannot control the app's process or any other")
+
+
+def _check_signal(number: int) -> None:
+    if number not in _IGNORED_BY_DEFAULT and signal.getsignal(number) in (signal.SIG_DFL, None):
+        halt(128 + number)
+
+
+def _check_kill(process: int, number: int) -> None:
+    if process != posix.getpid():
+        _refuse_control()
+    _check_signal(number)
+
+
+AUDIT_HANDLERS: dict[str, Callable[..., object]] = {
+    "os.exec": refuse_process,
+    "os.fork": refuse_process,
+    "os.forkpty": refuse_process,
+    "os.kill": _check_kill,
+    "os.killpg": _refuse_control,
+    "os.posix_spawn": refuse_process,
+    "os.system": refuse_process,
+    "resource.prlimit": _refuse_control,
+    "resource.setrlimit": _refuse_control,
+    "signal.pthread_kill": lambda _thread, number: _check_signal(number),
+}
+
+
+def install() -> None:
+    @wraps_builtin("raise_signal", signal)
+    def _raise_signal(original: Callable[[int], None], number: int, /) -> None:
+        _check_signal(number)
+        original(number)
+
+    wraps_builtin("_exit", os, posix)(lambda _original, status: halt(status & 0xFF))
+    wraps_builtin("abort", os, posix)(lambda _original: halt(128 + signal.SIGABRT))
+    # Nothing forks, and a handler, which cannot be removed, would keep its module in memory.
+    wraps_builtin("register_at_fork", os, posix)(lambda _original, **_handlers: None)
+    # Python for iOS is built without these.
+    for name in ("system", "fork"):
+        vars(os).setdefault(name, refuse_process)
+
+    signal.signal(signal.SIGINT, lambda _number, _frame: None)
+    signal.signal(signal.SIGPIPE, signal.SIG_IGN)
+    for timer in _TIMER_SIGNALS:
+        signal.signal(timer, lambda number, _frame: halt(128 + number))

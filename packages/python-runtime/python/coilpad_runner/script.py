@@ -1,0 +1,103 @@
+"""What `python3.12 script.py` does around a script: set-up, error reports and the exit code."""
+
+import atexit
+import builtins
+import os
+import sys
+import threading
+from collections.abc import Callable
+from contextlib import suppress
+from importlib.machinery import SourceFileLoader
+from signal import SIGINT
+
+import _coilpad_host as host
+
+from . import console
+from .inputs import Inputs
+from .job import Job
+from .stopping import Halt, state
+from .tracebacks import format_exception
+
+_RECURSION_LIMIT = sys.getrecursionlimit()
+
+
+def set_up(job: Job, inputs: Inputs) -> None:
+    def report(_kind: object, error: BaseException, _traceback: object) -> None:
+        inputs.explain(error)
+        sys.stderr.write(format_exception(job, error))
+        if hint := inputs.hint(error):
+            console.note(hint)
+
+    def report_from_thread(failure: threading.ExceptHookArgs) -> None:
+        if failure.exc_value is not None and not isinstance(failure.exc_value, SystemExit):
+            name = failure.thread.name if failure.thread else threading.get_ident()
+            print(f"Exception in thread {name}:", file=sys.stderr)
+            report(None, failure.exc_value, None)
+
+    vars(job.main).update(
+        __annotations__={},
+        __builtins__=builtins,
+        __file__=job.path,
+        __cached__=None,
+        __loader__=SourceFileLoader("__main__", job.path),
+    )
+    sys.modules["__main__"] = job.main
+    sys.argv = [job.entry, *job.args]
+    sys.path.insert(0, os.path.dirname(job.path) if job.entry else job.folder)
+    sys.excepthook = sys.__excepthook__ = report
+    threading.excepthook = report_from_thread
+
+
+def _exit_code(request: SystemExit) -> int:
+    if request.code is None or isinstance(request.code, int):
+        return (request.code or 0) & 0xFF
+    with suppress(Exception):
+        sys.stderr.write(f"{request.code}\n")
+    return 1
+
+
+def _show(error: BaseException) -> None:
+    try:
+        sys.excepthook(type(error), error, error.__traceback__)
+    except Exception:
+        # The script broke its hook or its stderr, or there is no memory left for a traceback.
+        host.write(console.STDERR, f"{error!r}\n".encode(errors="replace"))
+
+
+def _attempt(step: Callable[[], object], on_error: Callable[[BaseException], None]) -> int:
+    try:
+        try:
+            step()
+        except SystemExit:
+            raise
+        except BaseException as error:
+            sys.setrecursionlimit(max(sys.getrecursionlimit(), _RECURSION_LIMIT))
+            if state.exit_code is None:
+                on_error(error)
+            return 128 + SIGINT if isinstance(error, KeyboardInterrupt) else 1
+    except SystemExit as request:
+        return _exit_code(request)
+    return 0
+
+
+def _flush_streams() -> None:
+    for name in ("stdout", "stderr"):
+        with suppress(Exception, Halt):
+            getattr(sys, name).flush()
+
+
+def run_to_end(job: Job) -> int:
+    def on_uncaught(error: BaseException) -> None:
+        _show(error)
+        if job.on_uncaught and not host.stop_requested():
+            _attempt(lambda: job.on_uncaught and job.on_uncaught(error), _show)
+
+    exit_code = _attempt(job.run, on_uncaught)
+    if state.exit_code is None and not host.stop_requested():
+        _attempt(vars(threading)["_shutdown"], _show)
+    if state.exit_code is None:
+        atexit._run_exitfuncs()
+        _flush_streams()
+    while job.on_end:
+        _attempt(job.on_end.pop(), _show)
+    return exit_code

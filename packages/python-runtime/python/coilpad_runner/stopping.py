@@ -1,0 +1,107 @@
+"""Ends code that will not end by itself: the force level of Stop, and threads left running."""
+
+import _thread
+import signal
+import threading
+from collections.abc import Iterator
+from contextlib import suppress
+from sys import _current_frames, monitoring
+from time import monotonic
+from types import CodeType, FrameType
+from typing import NoReturn
+
+import _coilpad_host as host
+
+from .library import is_library_file
+
+# The host sends this to force a job. It is ignored by default, and no runtime on a tablet uses it.
+FORCE_SIGNAL = signal.SIGURG
+# Python reserves the `sys.monitoring` ids 0 to 2 and 5 for debuggers, profilers and the like.
+MONITORING_TOOL = 4
+# A busy thread needs one turn to unwind. A sleeping one ends when it wakes, and is not waited for.
+_THREAD_GRACE_SECONDS = 0.02
+
+
+class Halt(SystemExit):
+    """Unwinds a script that may not go on. Libraries let a `SystemExit` pass in silence."""
+
+
+class _State:
+    script_is_running = False
+    #: Set once the script has been halted.
+    exit_code: int | None = None
+
+
+state = _State()
+
+
+def _raise_halt(_code: CodeType, _offset: int) -> NoReturn:
+    raise Halt
+
+
+def _user_code(frame: FrameType | None) -> Iterator[CodeType]:
+    while frame is not None:
+        code = frame.f_code
+        # Generated methods, such as a named tuple's, may belong to a module that later jobs use.
+        is_generated = code.co_filename == "<string>" and not code.co_exceptiontable
+        if not is_generated and not is_library_file(code.co_filename):
+            yield code
+        frame = frame.f_back
+
+
+def _doom(frame: FrameType) -> None:
+    """Makes each instruction of the user's code on this stack raise, `except` blocks included."""
+    for code in _user_code(frame):
+        monitoring.set_local_events(MONITORING_TOOL, code, monitoring.events.INSTRUCTION)
+
+
+def halt(exit_code: int) -> NoReturn:
+    """Ends the job from any thread, and runs no more of its code."""
+    if state.exit_code is None:
+        state.exit_code = exit_code
+    for frame in _current_frames().values():
+        _doom(frame)
+    host.force()
+    raise Halt
+
+
+def _on_force(_number: int, frame: FrameType | None) -> None:
+    if state.script_is_running or [*_user_code(frame)]:
+        halt(128 + signal.SIGKILL)
+
+
+def _wake(frame: FrameType) -> None:
+    """Ends a wait on a queue, event or idle pool, which would otherwise hold its thread forever."""
+    with suppress(KeyError, RuntimeError):
+        if frame.f_code.co_qualname == "Condition.wait":
+            frame.f_locals["waiter"].release()
+        elif frame.f_globals["__name__"] == "concurrent.futures.thread":
+            frame.f_locals["work_queue"].put(None)
+
+
+def end_threads() -> None:
+    current = _thread.get_ident()
+    if len(_current_frames()) == 1:
+        return
+    threads = [thread for thread in threading.enumerate() if thread.ident != current]
+    for thread in threads:
+        # It may end during a later job, whose `threading` has never heard of it.
+        vars(thread).update(_delete=lambda: None, _invoke_excepthook=lambda _thread: None)
+    for ident, frame in _current_frames().items():
+        if ident != current:
+            _doom(frame)
+            host.raise_in_thread(ident, Halt)
+            _wake(frame)
+    deadline = monotonic() + _THREAD_GRACE_SECONDS
+    for thread in threads:
+        with suppress(RuntimeError):
+            threading.Thread.join(thread, deadline - monotonic())
+    # Until some thread takes such an exception, Python 3.12 looks for one at every call and loop.
+    with suppress(Halt):
+        host.raise_in_thread(current, Halt)
+
+
+def install() -> None:
+    monitoring.use_tool_id(MONITORING_TOOL, "coilpad")
+    monitoring.register_callback(MONITORING_TOOL, monitoring.events.INSTRUCTION, _raise_halt)
+    signal.signal(FORCE_SIGNAL, _on_force)
