@@ -24,6 +24,7 @@ export {
 } from './paths';
 export { inScratchFolder } from './scratch';
 export { decodeText, encodeText, looksBinary, sameBytes } from './text/codec';
+export { compareLines, type LineRun } from './text/compare-lines';
 export type { TextEncoding } from './text/encodings';
 export { readTextFile, SaveConflict, saveTextFile } from './text/text-file';
 export type { TextFile, UneditableFile } from './text/text-file';
