@@ -1,0 +1,76 @@
+import type { PageSetup } from '../frame-messages';
+import { escapeAttribute } from '../resolver/attributes';
+import { keepAssets, linkAssets, takeImportMap, textOf } from './assets';
+import { bePatient, halt } from './guard';
+import { startAt } from './location';
+import { watchDocument } from './markup';
+import { attachListeners } from './patch';
+import { applyScroll, readScroll, restoreScroll } from './scroll';
+import { tellShell } from './shell-port';
+import { installStorage } from './storage';
+
+/** Milliseconds that the old page stays in sight while the new one loads. */
+const LOAD_WAIT = 1500;
+/** Milliseconds more for scripts to add the content that the scroll position needs. */
+const SCROLL_WAIT = 200;
+/** Milliseconds of preparing between pauses, so that typing in the editor goes first. */
+const PREPARE_SLICE = 6;
+
+const { write } = Document.prototype;
+/** Held so that the browser keeps the images loaded. */
+const preloaded: HTMLImageElement[] = [];
+let rendered = false;
+
+const pause = (time: number): Promise<void> => new Promise((resume) => setTimeout(resume, time));
+
+/** Makes the URLs and loads the images of the page in sight, which the next will mostly share. */
+export async function prepare(images: string[]): Promise<void> {
+  const wanted = new Set(images);
+  let sliceEnd = performance.now() + PREPARE_SLICE;
+  for (const [key, src] of linkAssets()) {
+    if (wanted.has(key)) preloaded.push(Object.assign(new Image(), { src }));
+    if (performance.now() < sliceEnd) continue;
+    await pause(0);
+    if (rendered) return;
+    sliceEnd = performance.now() + PREPARE_SLICE;
+  }
+}
+
+function markupOf({ html, headIndex, base, address }: PageSetup): string {
+  const before = textOf(html.slice(0, headIndex));
+  const after = textOf(html.slice(headIndex));
+  const imports = takeImportMap();
+  const importMap = imports === null ? '' : `<script type="importmap">${imports}</script>`;
+  return `${before}<base href="${escapeAttribute(base ?? address)}">${importMap}${after}`;
+}
+
+export async function render(setup: PageSetup): Promise<void> {
+  rendered = true;
+  if (setup.patient) bePatient();
+  keepAssets(setup.keys);
+  installStorage(setup.storage);
+  startAt(setup.address, setup.state, setup.base !== null);
+
+  document.open();
+  attachListeners();
+  watchDocument();
+  const loaded = new Promise((resume) => window.addEventListener('pageshow', resume));
+  write.call(document, markupOf(setup));
+  document.close();
+
+  await Promise.race([loaded, pause(LOAD_WAIT)]);
+  if (setup.address.includes('#')) applyScroll(setup.scroll);
+  await Promise.race([restoreScroll(setup.scroll), pause(SCROLL_WAIT)]);
+  tellShell({ type: 'presentable' });
+}
+
+/** Gives the page the events on which sites save their state, then halts it. */
+export function leave(): void {
+  const scroll = readScroll();
+  window.dispatchEvent(new Event('beforeunload', { cancelable: true }));
+  window.dispatchEvent(new PageTransitionEvent('pagehide'));
+  window.dispatchEvent(new Event('unload'));
+  halt();
+  // What those listeners stored is sent in a microtask, and must arrive first.
+  queueMicrotask(() => tellShell({ type: 'left', scroll }));
+}

@@ -1,0 +1,141 @@
+import { locate } from '../resolver/address';
+import { compileAttribute, frameNote, loadsFrame } from '../resolver/attributes';
+import { asWritten, declareLateCycles, fill } from './assets';
+import { patchConstructor, patchMethod, patchProperty } from './patch';
+import { report } from './report';
+
+interface Waiting {
+  written: string;
+  done: Promise<void>;
+}
+
+const ADDRESS_PROPERTIES: [prototype: Element, ...names: string[]][] = [
+  [HTMLImageElement.prototype, 'src', 'srcset'],
+  [HTMLSourceElement.prototype, 'src', 'srcset'],
+  [HTMLMediaElement.prototype, 'src'],
+  [HTMLVideoElement.prototype, 'poster'],
+  [HTMLTrackElement.prototype, 'src'],
+  [HTMLInputElement.prototype, 'src'],
+  [HTMLScriptElement.prototype, 'src'],
+  [HTMLLinkElement.prototype, 'href'],
+  [HTMLIFrameElement.prototype, 'src', 'srcdoc'],
+  [HTMLEmbedElement.prototype, 'src'],
+  [HTMLObjectElement.prototype, 'data'],
+];
+
+const { getAttribute, removeAttribute, setAttribute, setAttributeNS } = Element.prototype;
+/** Attributes whose file is on its way from the shell. */
+const waiting = new WeakMap<Element, Map<string, Waiting>>();
+/** Added scripts get their addresses in the order they asked, whichever file arrives first. */
+let lastScript: Promise<unknown> = Promise.resolve();
+
+function write(element: Element, name: string, value: string): void {
+  if (element instanceof HTMLScriptElement) declareLateCycles();
+  if (name === 'xlink:href') {
+    setAttributeNS.call(element, 'http://www.w3.org/1999/xlink', name, value);
+  } else {
+    setAttribute.call(element, name, value);
+  }
+}
+
+function writeLater(element: Element, name: string, written: string, value: Promise<string>): void {
+  const attributes = waiting.get(element) ?? new Map<string, Waiting>();
+  const done = value.then((text) => {
+    if (attributes.get(name)?.done !== done) return;
+    attributes.delete(name);
+    write(element, name, text);
+    // A player does not notice that one of its sources changed.
+    const player = element.localName === 'source' ? element.parentElement : null;
+    if (player instanceof HTMLMediaElement && player.readyState === 0) player.load();
+  });
+  waiting.set(element, attributes.set(name, { written, done }));
+  // Markup arrives with the address already in place, where the browser would fail on it.
+  if (name !== 'style' && getAttribute.call(element, name) === written) {
+    removeAttribute.call(element, name);
+  }
+}
+
+/** Sets an attribute that needs the resolver. False, with nothing done, for any other. */
+function assign(element: Element, name: string, value: string): boolean {
+  waiting.get(element)?.delete(name);
+  if (loadsFrame(element, name, value)) {
+    report('note', frameNote(name, value));
+    write(element, name, '');
+    return true;
+  }
+  const parts = compileAttribute(element, name, value);
+  if (!parts) return false;
+  let text = fill(parts);
+  if (element instanceof HTMLScriptElement && name === 'src') {
+    const own = text;
+    lastScript = text = lastScript.then(() => own);
+  }
+  if (typeof text === 'string') write(element, name, text);
+  else writeLater(element, name, value, text);
+  return true;
+}
+
+/** Resolves an attribute that reached the element without passing a setter. */
+export function reviewAttribute(element: Element, name: string): void {
+  const value = getAttribute.call(element, name);
+  const pending = waiting.get(element)?.get(name);
+  // While a file is on its way the attribute keeps its last value, but a style can still change.
+  if (value === null || (pending && (name !== 'style' || pending.written === value))) return;
+  assign(element, name, value);
+}
+
+/** Null if the element and its `<source>` children wait for nothing. */
+function arrival(element: Element): Promise<unknown> | null {
+  const pending = [element, ...element.children].flatMap((each) => [
+    ...(waiting.get(each)?.values() ?? []),
+  ]);
+  return pending.length > 0 ? Promise.all(pending.map(({ done }) => done)) : null;
+}
+
+function patchAddressProperty(prototype: Element, name: string): void {
+  patchProperty(prototype, name, {
+    get(element, original) {
+      const written = element.getAttribute(name);
+      if (written === null || name === 'srcdoc') return original();
+      if (written === '' || name === 'srcset') return written;
+      const target = locate(written, document.baseURI);
+      return target.address + (target.place === 'project' ? target.fragment : '');
+    },
+    set: (element, original, value) => assign(element, name, String(value)) || original(value),
+  });
+}
+
+/** Lets scripts set and read addresses as they wrote them, while elements load our URLs. */
+export function installSources(): void {
+  for (const [prototype, ...names] of ADDRESS_PROPERTIES) {
+    names.forEach((name) => patchAddressProperty(prototype, name));
+  }
+  const { prototype } = Element;
+  patchMethod(prototype, 'setAttribute', (element, original, name, value) => {
+    if (!assign(element, String(name).toLowerCase(), String(value))) original(name, value);
+  });
+  patchMethod(prototype, 'setAttributeNS', (element, original, space, name, value) => {
+    if (!assign(element, String(name), String(value))) original(space, name, value);
+  });
+  patchMethod(
+    prototype,
+    'getAttribute',
+    (element, original, name: string) =>
+      waiting.get(element)?.get(name)?.written ?? asWritten(original(name)),
+  );
+  patchMethod(prototype, 'removeAttribute', (element, original, name: string) => {
+    waiting.get(element)?.delete(name);
+    original(name);
+  });
+
+  const whenArrived = (element: Element, action: () => unknown): unknown =>
+    arrival(element)?.then(() => action()) ?? action();
+  patchMethod(HTMLMediaElement.prototype, 'play', whenArrived);
+  patchMethod(HTMLImageElement.prototype, 'decode', whenArrived);
+  patchProperty(HTMLImageElement.prototype, 'complete', {
+    get: (image, original) => !arrival(image) && original(),
+  });
+  patchConstructor<HTMLAudioElement>('Audio', (make, address) =>
+    Object.assign(make(), address === undefined ? {} : { src: address }),
+  );
+}
