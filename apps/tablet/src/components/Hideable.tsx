@@ -14,6 +14,7 @@ export function Hideable({ visible, style, ...props }: HideableProps): ReactNode
   return (
     <View
       collapsable={false}
+      testID={visible ? undefined : 'hidden'}
       {...hiddenFromAll}
       {...props}
       style={[styles.panel, style, !visible && styles.hidden]}

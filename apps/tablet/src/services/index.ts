@@ -7,6 +7,7 @@ export {
   projectFolder,
   projectsFolder,
 } from './folders';
+export { queryClient } from './query-client';
 export { defineRecords, unreadableRecords } from './records';
 export { createSerialQueue } from './serial-queue';
 export { createSignal } from './signal';

@@ -1,0 +1,28 @@
+import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
+import * as v from 'valibot';
+import { getServices, projectDataFolder, writeAtomically } from '../../services';
+
+const schema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ version: v.literal(1), name: v.string() }),
+);
+
+const labelPath = (projectId: string): string => `${projectDataFolder(projectId)}/label.json`;
+
+/** Keeps a second copy of the name on disk, for the day that the project's record is lost. */
+export async function writeLabel(projectId: string, name: string): Promise<void> {
+  await getServices().files.makeFolder(projectDataFolder(projectId));
+  await writeAtomically(
+    labelPath(projectId),
+    utf8fromStringLoose(JSON.stringify({ version: 1, name })),
+  );
+}
+
+export async function readLabel(projectId: string): Promise<string | null> {
+  try {
+    return v.parse(schema, utf8toString(await getServices().files.read(labelPath(projectId)))).name;
+  } catch {
+    return null;
+  }
+}

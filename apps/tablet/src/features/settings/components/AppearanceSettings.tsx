@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { ChoiceChips, Group, Row, Toggle } from '../../../components';
+import { haptic, updateSettings, useSettings } from '../settings-store';
+
+const APPEARANCES = [
+  { value: 'system', label: 'System' },
+  { value: 'dark', label: 'Dark' },
+  { value: 'light', label: 'Light' },
+] as const;
+
+export function AppearanceSettings(): ReactNode {
+  const { appearance, haptics } = useSettings();
+  return (
+    <Group title="Look and feel">
+      <Row label="Theme">
+        <ChoiceChips
+          label="Theme"
+          options={APPEARANCES}
+          value={appearance}
+          onChange={(next) => updateSettings({ appearance: next })}
+        />
+      </Row>
+      <Toggle
+        label="Haptics"
+        detail="A light tap from the key row, on tablets that can vibrate."
+        value={haptics}
+        onChange={(next) => {
+          updateSettings({ haptics: next });
+          haptic('selection');
+        }}
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,9 @@
+export {
+  haptic,
+  startSettings,
+  updateSettings,
+  useChosenTheme,
+  useEditorPalette,
+  useSettings,
+} from './settings-store';
+export { SettingsScreen } from './SettingsScreen';

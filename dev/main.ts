@@ -1,0 +1,4 @@
+import { renderApp } from './render-app';
+import { createStandIns } from './stand-ins';
+
+renderApp(await createStandIns());

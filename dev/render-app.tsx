@@ -1,0 +1,8 @@
+import type { Services } from '@coilpad/contracts';
+import { createRoot } from 'react-dom/client';
+import { App } from '../apps/tablet/src/App';
+import './page.css';
+
+export function renderApp(services: Services): void {
+  createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);
+}
