@@ -1,4 +1,4 @@
-export { announceOutsideChanges, beforeFileChange, fileChanges } from './changes';
+export { announceOutsideChanges, beforeFileChange, fileChanges, giveNotice } from './changes';
 export type { FileChange, FileNotice } from './changes';
 export type { WriteReason } from './keeping/versions';
 export { absolutePath, listFolder, namesIn, statEntry, walkProject } from './listing';
@@ -29,10 +29,14 @@ export type { TextEncoding } from './text/encodings';
 export { readTextFile, SaveConflict, saveTextFile } from './text/text-file';
 export type { TextFile, UneditableFile } from './text/text-file';
 export { moveFileIn, writeFile } from './writing';
-export async function startFiles(): Promise<void> {}
-export function FileHistoryScreen(_props: { projectId: string; path: string }): null {
-  return null;
-}
-export function RecentlyDeletedScreen(_props: { projectId: string }): null {
-  return null;
-}
+export { addFilesFromPicker } from './add-files';
+export { DiffView } from './diff/DiffView';
+export { askNewEntry } from './entry-actions';
+export { showEntryMenu } from './entry-menu';
+export { FileHistoryScreen } from './keeping/FileHistoryScreen';
+export { RecentlyDeletedScreen } from './keeping/RecentlyDeletedScreen';
+export { shareableLocation, shareFile, shareText } from './sharing';
+export { pickProjectFiles } from './sheets/pick-project-files';
+export { startFiles } from './start';
+export { FileViewer } from './viewers/FileViewer';
+export { viewKindOf } from './viewers/view-kind';

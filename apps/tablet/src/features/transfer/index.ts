@@ -1,8 +1,6 @@
-import type { ImportSource, ProjectAction } from '../projects';
-export const deviceImportSources: ImportSource[] = [];
-export const transferActions: ProjectAction[] = [];
-export { planImport } from './import-plan';
-export type { ImportEntry, ImportPlan } from './import-plan';
+export { deviceImportSources } from './device-sources';
+export { transferActions } from './export-project';
+export { planImport, type ImportEntry, type ImportPlan } from './import-plan';
+export { importProject, type ImportRequest } from './import-project';
 export { stageImport } from './stage-import';
-export { openZip } from './zip/read-zip';
-export type { ZipEntry } from './zip/read-zip';
+export { openZip, type ZipEntry } from './zip/read-zip';

@@ -5,6 +5,7 @@ import type { FileStat } from '@coilpad/contracts';
 import { getServices, projectDataFolder } from '../../../services';
 import { absolutePath } from '../listing';
 import { baseName } from '../paths';
+import { totalSize } from './versions';
 
 export const DAYS_KEPT = 30;
 const DAY = 24 * 60 * 60_000;
@@ -45,7 +46,7 @@ export function daysLeft(item: DeletedItem, now: number): number {
 export async function measureEntry(location: string, stat: FileStat): Promise<Extent> {
   const entries = stat.kind === 'file' ? [stat] : await getServices().files.walk(location);
   return {
-    size: entries.reduce((sum, entry) => sum + entry.size, 0),
+    size: totalSize(entries),
     fileCount: entries.filter((entry) => entry.kind === 'file').length,
   };
 }
@@ -90,10 +91,13 @@ async function itemIds(projectId: string): Promise<string[]> {
   return (await files.stat(folder)) ? (await files.list(folder)).map((entry) => entry.path) : [];
 }
 
-/** Newest first. One unreadable item never hides the others. */
+/** Newest first, after removing what has expired. One unreadable item never hides the others. */
 export async function listDeleted(projectId: string): Promise<DeletedItem[]> {
   const ids = await itemIds(projectId);
-  const items = await Promise.all(ids.map((id) => readItem(projectId, id).catch(() => null)));
+  const isExpired = (id: string): boolean => Date.now() - parseInt(id, 10) > DAYS_KEPT * DAY;
+  const settle = (id: string): Promise<DeletedItem | null> =>
+    isExpired(id) ? dropDeleted(projectId, id).then(() => null) : readItem(projectId, id);
+  const items = await Promise.all(ids.map((id) => settle(id).catch(() => null)));
   return items
     .filter((item) => item !== null)
     .sort((first, second) => second.deletedAt - first.deletedAt);
@@ -102,10 +106,4 @@ export async function listDeleted(projectId: string): Promise<DeletedItem[]> {
 /** Removes an item for good. */
 export function dropDeleted(projectId: string, id: string): Promise<void> {
   return getServices().files.remove(`${deletedFolder(projectId)}/${id}`);
-}
-
-export async function dropExpired(projectId: string, now: number): Promise<void> {
-  for (const id of await itemIds(projectId)) {
-    if (now - parseInt(id, 10) > DAYS_KEPT * DAY) await dropDeleted(projectId, id);
-  }
 }

@@ -1,3 +1,6 @@
+import { format } from 'date-fns/format';
+import { formatSize } from '../../../services';
+
 /** What history calls the version that a write of each kind replaced. */
 export const REASON_LABELS = {
   autosave: 'Before editing',
@@ -34,6 +37,17 @@ export interface ComingWrite {
   newSize: number;
 }
 
+export function totalSize(things: { size: number }[]): number {
+  return things.reduce((sum, thing) => sum + thing.size, 0);
+}
+
+export function describeVersion(version: Version): { label: string; detail: string } {
+  return {
+    label: REASON_LABELS[version.reason],
+    detail: `${format(version.replacedAt, 'd MMM yyyy, HH:mm:ss')} · ${formatSize(version.size)}`,
+  };
+}
+
 /** Only an autosave may go without keeping what it replaces. */
 export function deservesVersion(
   write: ComingWrite,
@@ -63,7 +77,7 @@ export function versionsOverBudget(versions: Version[], room: number): Version[]
   );
   const newest = new Map(ordered.map((version) => [`${rank(version)}${version.path}`, version]));
   const spared = new Set(newest.values());
-  let excess = versions.reduce((sum, version) => sum + version.size, 0) - room;
+  let excess = totalSize(versions) - room;
   return ordered.filter((version) => {
     if (excess <= 0 || spared.has(version)) return false;
     excess -= version.size;

@@ -1,0 +1,15 @@
+import { extensionOf } from '../paths';
+
+type ViewKind = 'image' | 'table' | 'markdown';
+
+const EXTENSIONS: [ViewKind, string[]][] = [
+  ['image', ['bmp', 'gif', 'heic', 'ico', 'jpeg', 'jpg', 'png', 'webp']],
+  ['table', ['csv', 'tsv']],
+  ['markdown', ['md', 'markdown']],
+];
+
+/** The viewer that a file has besides the editor, by its extension. */
+export function viewKindOf(path: string): ViewKind | null {
+  const extension = extensionOf(path);
+  return EXTENSIONS.find(([, extensions]) => extensions.includes(extension))?.[0] ?? null;
+}
