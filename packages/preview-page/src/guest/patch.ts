@@ -35,7 +35,7 @@ function findProperty(owner: object | null, name: string): PropertyDescriptor | 
 export function patchProperty<Self extends object>(
   owner: Self,
   name: string,
-  { get, set }: Accessors<Self>,
+  { get, set }: Accessors<NoInfer<Self>>,
 ): void {
   const original = findProperty(owner, name);
   if (!original) return;
