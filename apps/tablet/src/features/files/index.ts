@@ -25,7 +25,7 @@ export {
 export { inScratchFolder } from './scratch';
 export { decodeText, encodeText, looksBinary, sameBytes } from './text/codec';
 export { compareLines, type LineRun } from './text/compare-lines';
-export type { TextEncoding } from './text/encodings';
+export { isTextEncoding, type TextEncoding } from './text/encodings';
 export { readTextFile, SaveConflict, saveTextFile } from './text/text-file';
 export type { TextFile, UneditableFile } from './text/text-file';
 export { moveFileIn, writeFile } from './writing';

@@ -32,7 +32,8 @@ export function trackProgress(files: { size: number }[], watcher?: Watcher): Pro
   let filesDone = 0;
   let finished = 0;
   let inHand = 0;
-  let turnStart = 0;
+  let turnStart = Date.now();
+  watcher?.onProgress({ filesDone, fileCount: files.length, fraction: 0 });
 
   async function pause(): Promise<void> {
     if (Date.now() - turnStart >= TURN_LENGTH) {

@@ -66,3 +66,7 @@ export function declaredEncoding(bytes: Uint8Array): TextEncoding {
   if (bytes[0] === 0xfe && bytes[1] === 0xff) return 'utf-16be';
   return 'utf-8';
 }
+
+export function isTextEncoding(value: unknown): value is TextEncoding {
+  return typeof value === 'string' && Object.hasOwn(ENCODINGS, value);
+}

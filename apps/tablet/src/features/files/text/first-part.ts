@@ -45,7 +45,8 @@ export function encodingSamples(bytes: Uint8Array): { encoding: TextEncoding; sa
   const start = isWide ? 0 : Math.max(lineStart, doubtful - SAMPLE.before);
   const piece = bytes.subarray(start, start + SAMPLE.length);
   const isCut = piece.length === SAMPLE.length;
-  return (Object.keys(ENCODINGS) as TextEncoding[])
+  return Object.keys(ENCODINGS)
+    .filter(isTextEncoding)
     .filter((encoding) => encoding !== 'utf-8' && encoding.startsWith('utf-16') === isWide)
     .flatMap((encoding) => {
       const text = isCut ? decodeCut(piece, encoding) : decodeText(piece, encoding)?.text;

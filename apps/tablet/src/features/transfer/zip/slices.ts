@@ -6,7 +6,7 @@ export type ReadRange = (offset: number, length: number) => Promise<Uint8Array>;
 
 export interface SliceWriter {
   add(bytes: Uint8Array): void;
-  /** Writes what has been added, once it fills a slice. */
+  /** Writes as many whole slices as have been added. */
   drain(): Promise<void>;
   /** Writes the rest, and creates the file even if nothing was added. */
   finish(): Promise<void>;
@@ -36,20 +36,29 @@ export function createSliceReader(location: string): ReadRange {
 
 /** Gathers small pieces into slices and appends them to a new file. */
 export function createSliceWriter(location: string): SliceWriter {
+  const { files } = getServices();
   let parts: Uint8Array[] = [];
   let waiting = 0;
-  async function finish(): Promise<void> {
-    const bytes = joinBytes(parts);
-    parts = [];
-    waiting = 0;
-    await getServices().files.append(location, bytes);
+
+  async function drain(): Promise<void> {
+    if (waiting < SLICE_BYTES) return;
+    let rest = joinBytes(parts);
+    for (; rest.length >= SLICE_BYTES; rest = rest.subarray(SLICE_BYTES)) {
+      await files.append(location, rest.subarray(0, SLICE_BYTES));
+    }
+    parts = [rest];
+    waiting = rest.length;
   }
+
   return {
     add(bytes) {
       parts.push(bytes);
       waiting += bytes.length;
     },
-    drain: async () => (waiting >= SLICE_BYTES ? finish() : undefined),
-    finish,
+    drain,
+    async finish() {
+      await drain();
+      await files.append(location, joinBytes(parts));
+    },
   };
 }
