@@ -16,6 +16,8 @@ export interface EditorCommand {
   icon: LucideIcon;
   /** In CodeMirror's notation, such as `Mod-Enter`. */
   shortcut?: string;
+  /** The page acts on the shortcut by itself, so the app only lists it. */
+  boundByPage?: boolean;
   /** Where it shows besides the palette. */
   placement?: 'toolbar' | 'menu';
   /** The free-tier counter whose remainder its button shows. */

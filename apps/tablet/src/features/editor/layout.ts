@@ -1,0 +1,38 @@
+import type { EditorPane } from './editor-tool';
+
+/** Points, like every width here. */
+export const TREE_WIDTH = 280;
+
+/** The least that the code or a pane keeps when the two stand side by side. */
+export const MIN_COLUMN_WIDTH = 300;
+
+/** Below this, the tree gives up its column while a pane is open. */
+const THREE_COLUMNS_FROM = 1080;
+
+/** Whether the tree has a column of its own. Otherwise it is a drawer. */
+export function treeDocks(window: { width: number; wide: boolean }, paneOpen: boolean): boolean {
+  return window.wide && (!paneOpen || window.width >= THREE_COLUMNS_FROM);
+}
+
+/** `room` is what the code and the pane share. */
+export function paneWidthWithin(room: number, wanted: EditorPane['width']): number {
+  const width = wanted === 'half' ? room / 2 : wanted;
+  return Math.round(Math.max(MIN_COLUMN_WIDTH, Math.min(width, room - MIN_COLUMN_WIDTH)));
+}
+
+/** The toolbar's own buttons and the least of the title, with and without its optional buttons. */
+const TOOLBAR_FIXED = { roomy: 380, tight: 230 };
+const TOOLBAR_ROOMY_FROM = 600;
+
+/** A typical tool button with its remaining count, at the standard text size. */
+const TOOL_WIDTH = 110;
+
+/** Whether the toolbar shows its optional buttons, and how many tools fit beside them. */
+export function toolbarRoom(
+  width: number,
+  fontScale: number,
+): { roomy: boolean; toolCount: number } {
+  const roomy = width >= TOOLBAR_ROOMY_FROM;
+  const free = width - TOOLBAR_FIXED[roomy ? 'roomy' : 'tight'];
+  return { roomy, toolCount: Math.max(0, Math.floor(free / (TOOL_WIDTH * fontScale))) };
+}

@@ -1,0 +1,40 @@
+import { extensionOf } from '../../files';
+import { useTabs } from '../documents/tabs-store';
+import { listOwnFiles, readCurrentText } from '../project-files';
+import { sendState } from './connection';
+
+/** Lets a burst of file changes, or the first paint of a project, pass before the walk. */
+const LISTING_DELAY_MS = 300;
+
+let outdated = true;
+let timer: ReturnType<typeof setTimeout> | null = null;
+
+const isPython = (path: string): boolean => extensionOf(path) === 'py';
+
+async function sendListing(): Promise<void> {
+  timer = null;
+  outdated = false;
+  const { projectId } = useTabs.getState();
+  // Without a listing, completion offers less. The tree reports what is wrong with the folder.
+  const files = projectId ? await listOwnFiles(projectId).catch(() => []) : [];
+  if (projectId !== useTabs.getState().projectId) return;
+  sendState({ type: 'projectFiles', paths: files.map(({ path }) => path).filter(isPython) });
+}
+
+/** Tells the page the project's modules. The project is walked only once a Python file is open. */
+export function offerPythonFiles(): void {
+  if (outdated && useTabs.getState().tabs.some(({ path }) => isPython(path))) {
+    timer ??= setTimeout(sendListing, LISTING_DELAY_MS);
+  }
+}
+
+export function renewPythonFiles(): void {
+  outdated = true;
+  offerPythonFiles();
+}
+
+export async function answerReadFile(id: number, path: string): Promise<void> {
+  const { projectId } = useTabs.getState();
+  const file = projectId ? await readCurrentText(projectId, path).catch(() => null) : null;
+  sendState({ type: 'fileText', id, text: file?.kind === 'text' ? file.text : null });
+}
