@@ -23,3 +23,11 @@ export function parseArguments(text: string): ParsedArguments {
     };
   }
 }
+
+/** Undoes the smart punctuation of text pasted from a document or a web page. */
+export function straightenPunctuation(text: string): string {
+  return text
+    .replace(/[“”„]/g, '"')
+    .replace(/[‘’]/g, "'")
+    .replace(/(^|\s)[–—](?=\w)/g, '$1--');
+}

@@ -1,13 +1,12 @@
-import type { EditorTool } from '../editor';
-export async function startJobs(): Promise<void> {}
-export const jobsTool: EditorTool = { commands: [] };
-export function JobsScreen(): null {
-  return null;
-}
-export function JobDetailScreen(_props: { jobId: string }): null {
-  return null;
-}
 export { extendJobs, finishedJobs, workbenchEvents } from './extensions';
 export type { JobPartProps } from './extensions';
+export { startJobs } from './housekeeping';
 export { isFinished } from './job';
 export type { Job } from './job';
+export { openJobFile, openJobProject, startJob } from './job-actions';
+export { readTraceback } from './job-output';
+export { echoToConsole, interruptJob, sendJobCommand, setHoldsRuntime, stopJob } from './job-queue';
+export { getJob, jobDataFolder } from './job-store';
+export { JobDetailScreen } from './JobDetailScreen';
+export { jobsTool } from './jobs-tool';
+export { JobsScreen } from './JobsScreen';

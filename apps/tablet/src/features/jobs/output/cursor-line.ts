@@ -42,7 +42,7 @@ export class CursorLine {
 
   /** Writes text with no line end over whatever is at the cursor. */
   write(look: Span, text: string): void {
-    for (let start = 0; start < text.length; ) {
+    for (let start = 0; start < text.length;) {
       if (this.lengthBeforeCursor >= LINE_WIDTH) this.commitBeforeCursor();
       const end = characterBoundary(text, start + LINE_WIDTH - this.lengthBeforeCursor);
       const piece = text.slice(start, end);

@@ -83,7 +83,7 @@ export class Scrollback {
   private fit(reservedBytes: number): { first: number; bytes: number } {
     let first = this.firstKept;
     let bytes = this.keptBytes;
-    for (let block; bytes + reservedBytes > OUTPUT_CAP_BYTES && (block = this.blocks[first]); ) {
+    for (let block; bytes + reservedBytes > OUTPUT_CAP_BYTES && (block = this.blocks[first]);) {
       bytes -= block.bytes;
       first += 1;
     }

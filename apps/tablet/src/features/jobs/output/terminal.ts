@@ -15,7 +15,8 @@ const ESCAPE =
   /\x1b(?:\[([0-?]{0,64})[ -/]{0,2}([@-~])|\][^\x00-\x1f]{0,2048}(?:\x07|\x1b\\)|[ -/]{1,2}[0-~]|[0-Z\\^-~])/y;
 
 /** The start of an `ESCAPE` whose rest has not arrived. */
-const UNFINISHED_ESCAPE = /\x1b(?:\[[0-?]{0,64}[ -/]{0,2}|\][^\x00-\x1f]{0,2048}\x1b?|[ -/]{0,2})$/y;
+const UNFINISHED_ESCAPE =
+  /\x1b(?:\[[0-?]{0,64}[ -/]{0,2}|\][^\x00-\x1f]{0,2048}\x1b?|[ -/]{0,2})$/y;
 
 const COLOR_PARAMETERS = /^[\d;]*$/;
 
@@ -42,7 +43,7 @@ export class Terminal {
   write(stream: OutputStream, chunk: string, t: number): void {
     const text = this.heldBack[stream] + chunk;
     this.heldBack[stream] = '';
-    for (let start = 0; start < text.length; ) {
+    for (let start = 0; start < text.length;) {
       CONTROL.lastIndex = start;
       const control = CONTROL.exec(text)?.index ?? text.length;
       const style = stream === 'system' ? undefined : this.style;

@@ -1,0 +1,27 @@
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { column, EmptyState, ErrorState, Skeleton } from '../../../components';
+import type { History } from '../use-history';
+
+interface HistoryStateProps {
+  history: History;
+  title: string;
+  message: string;
+  children?: ReactNode;
+}
+
+/** Stands where jobs would: while they load, if they cannot be read, and if there are none. */
+export function HistoryState({ history, ...empty }: HistoryStateProps): ReactNode {
+  if (history.loaded) return <EmptyState icon={SquareTerminal} {...empty} />;
+  if (history.error) {
+    return (
+      <ErrorState title="Jobs could not be read" error={history.error} onRetry={history.retry} />
+    );
+  }
+  return (
+    <View style={column}>
+      <Skeleton rowHeight={88} />
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { join } from 'shlex';
+import { Button, Text } from '../../../components';
+import { useNow } from '../../../hooks';
+import { space, themedStyles } from '../../../theme';
+import { CountedButton } from '../../unlock';
+import { requestToRerun } from '../create-job';
+import { formatDuration } from '../format-duration';
+import type { Job } from '../job';
+import { startJob } from '../job-actions';
+import { stopJob } from '../job-queue';
+import { useActivity } from '../job-store';
+import { ExtensionParts } from './ExtensionParts';
+import { STATUS_LOOKS, StatusChip } from './StatusChip';
+
+const TIMER_TICK_MS = 200;
+
+function Duration({ job }: { job: Job }): ReactNode {
+  const now = useNow(job.status === 'running' ? TIMER_TICK_MS : null);
+  if (job.startedAt === null) return null;
+  const duration = formatDuration(job.durationMs ?? Math.max(now - job.startedAt, 0));
+  return (
+    <Text
+      role="timer"
+      aria-label="Duration"
+      accessibilityHint={duration}
+      variant="mono"
+      tone="supporting"
+    >
+      {duration}
+    </Text>
+  );
+}
+
+interface JobControlsProps {
+  job: Job;
+  onShowJob(jobId: string): void;
+}
+
+export function JobControls({ job, onShowJob }: JobControlsProps): ReactNode {
+  const styles = useStyles();
+  const activity = useActivity(job.id);
+  const inLine = job.status === 'queued' && !activity;
+  const canStop = job.status === 'running' || (job.status === 'queued' && !inLine);
+  return (
+    <View style={styles.bar}>
+      <View style={styles.row}>
+        <View style={styles.facts}>
+          <StatusChip
+            status={job.status}
+            accessible
+            role="status"
+            aria-label="Status"
+            accessibilityHint={STATUS_LOOKS[job.status].label}
+          />
+          <Duration job={job} />
+          {!!job.exitCode && (
+            <Text variant="mono" tone="detail">
+              exit {job.exitCode}
+            </Text>
+          )}
+        </View>
+        <ExtensionParts part="Actions" job={job} />
+        {inLine && <Button label="Cancel" variant="secondary" onPress={() => stopJob(job.id)} />}
+        {canStop && (
+          <Button
+            label="Stop"
+            variant="danger"
+            icon={Square}
+            busy={activity?.stopping}
+            onPress={() => stopJob(job.id)}
+          />
+        )}
+        <CountedButton
+          counter="jobs"
+          label="Re-run"
+          variant="secondary"
+          icon={RotateCw}
+          onPress={() => startJob(requestToRerun(job), onShowJob)}
+        />
+      </View>
+      {job.args.length > 0 && (
+        <Text selectable variant="mono" tone="detail" numberOfLines={2}>
+          {join([job.scriptPath, ...job.args])}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  bar: {
+    gap: space.xs,
+    padding: space.sm,
+    paddingLeft: space.gutter,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+  facts: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+}));

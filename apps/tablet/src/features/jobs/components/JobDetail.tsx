@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Header, IconButton, useOverlayOpen } from '../../../components';
+import { useKeyboardHeight } from '../../../hooks';
+import { themedStyles } from '../../../theme';
+import { useProject } from '../../projects';
+import { jobTitle, type Job } from '../job';
+import { askToDeleteJob, copyOutput, shareOutput } from '../job-actions';
+import { Console } from './Console';
+import { ExtensionParts } from './ExtensionParts';
+import { JobControls } from './JobControls';
+import { JobFiles } from './JobFiles';
+import { JobInput } from './JobInput';
+import { JobNotices } from './JobNotices';
+
+interface JobDetailProps {
+  job: Job;
+  visible: boolean;
+  /** Ends the header, as a pane's Close button does. */
+  lastAction?: ReactNode;
+  onBack?(): void;
+  onShowJob(jobId: string): void;
+  onDeleted(): void;
+}
+
+/** The same in the Editor's pane and on its own screen. Key it by the job's id. */
+export function JobDetail({
+  job,
+  visible,
+  lastAction,
+  onBack,
+  onShowJob,
+  onDeleted,
+}: JobDetailProps): ReactNode {
+  const styles = useStyles();
+  const project = useProject(job.projectId);
+  const screenInFront = useIsFocused();
+  const covered = useOverlayOpen();
+  const typing = useKeyboardHeight() > 0;
+  return (
+    <View style={styles.detail}>
+      <Header title={jobTitle(job)} subtitle={project?.name} onBack={onBack}>
+        <IconButton label="Copy output" icon={Copy} iconSize={18} onPress={() => copyOutput(job)} />
+        <IconButton
+          label="Share output"
+          icon={Share}
+          iconSize={18}
+          onPress={() => shareOutput(job)}
+        />
+        <IconButton
+          label="Delete job"
+          icon={Trash}
+          iconSize={18}
+          onPress={async () => (await askToDeleteJob(job)) && onDeleted()}
+        />
+        {lastAction}
+      </Header>
+      <JobControls job={job} onShowJob={onShowJob} />
+      <JobNotices job={job} onShowJob={onShowJob} />
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.sections}>
+        <ExtensionParts part="Section" job={job} />
+      </ScrollView>
+      <Console job={job} />
+      {job.status === 'running' && (
+        <JobInput job={job} inView={visible && screenInFront && !covered} />
+      )}
+      {!typing && <JobFiles job={job} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  detail: { flex: 1, backgroundColor: colors.page },
+  sections: { flexGrow: 0, maxHeight: '60%' },
+}));
