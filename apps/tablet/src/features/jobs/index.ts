@@ -3,7 +3,7 @@ export type { JobPartProps } from './extensions';
 export { startJobs } from './housekeeping';
 export { isFinished } from './job';
 export type { Job } from './job';
-export { openJobFile, openJobProject, startJob } from './job-actions';
+export { openJobFile, startJob } from './job-actions';
 export { readTraceback } from './job-output';
 export { echoToConsole, interruptJob, sendJobCommand, setHoldsRuntime, stopJob } from './job-queue';
 export { getJob, jobDataFolder } from './job-store';

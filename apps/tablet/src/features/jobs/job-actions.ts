@@ -1,9 +1,8 @@
 import { confirm, reportError, toast } from '../../components';
-import { showTab } from '../../navigation/navigate';
 import { getServices } from '../../services';
 import { openFile, showPane } from '../editor';
 import { baseName, shareText, statEntry } from '../files';
-import { getOpenProjectId, openProject } from '../projects';
+import { openProject } from '../projects';
 import { parseArguments } from './arguments';
 import { createJob, type JobRequest } from './create-job';
 import type { RunMode } from './extensions';
@@ -67,13 +66,7 @@ export async function startWithSettings(
   return job;
 }
 
-/** Shows the job's project in the Editor. Opening one that is closed counts a coding session. */
-export async function openJobProject({ projectId }: Job): Promise<boolean> {
-  if (getOpenProjectId() !== projectId && !(await openProject(projectId))) return false;
-  showTab('Projects');
-  return true;
-}
-
+/** Shows a file in the Editor. A project that is closed opens first, as a coding session. */
 export async function openJobFile(job: Job, path: string, line?: number): Promise<boolean> {
   // A script can print anything in the form of a traceback.
   const inProject = !path.split('/').includes('..');
@@ -81,8 +74,8 @@ export async function openJobFile(job: Job, path: string, line?: number): Promis
     toast(`“${path}” is not in this project now.`, 'warning');
     return false;
   }
-  if (!(await openJobProject(job))) return false;
-  await openFile(job.projectId, path, line === undefined ? undefined : { line, column: 1 });
+  if (!(await openProject(job.projectId))) return false;
+  await openFile(job.projectId, path, line === undefined ? undefined : { line });
   return true;
 }
 
