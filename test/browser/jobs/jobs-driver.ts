@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import type { AppDriver } from '../app-driver';
+import { EditorDriver } from '../editor/editor-driver';
 
 /** Milliseconds. Python's first start alone can take many seconds on a busy machine. */
 const PATIENCE = { timeout: 90_000 };
@@ -7,16 +8,15 @@ const PATIENCE = { timeout: 90_000 };
 /** Runs scripts by touch, and reads Job detail. */
 export function driveJobs(app: AppDriver) {
   const { page } = app;
+  const editor = new EditorDriver(app);
   const jobs = {
+    editor,
     sheet: app.dialog('Run a script'),
     argumentsField: page.getByRole('textbox', { name: 'Arguments' }),
     console: page.getByRole('log', { name: 'Console', exact: true }),
     status: page.getByRole('status', { name: 'Status' }),
     duration: page.getByRole('timer', { name: 'Duration' }),
     input: page.getByLabel('Input', { exact: true }),
-
-    /** Opens a file that shows in the tree. */
-    openFile: (name: string) => page.getByRole('treeitem', { name, exact: true }).tap(),
 
     async attach(name: string, text: string) {
       const chooser = page.waitForEvent('filechooser');
@@ -32,8 +32,8 @@ export function driveJobs(app: AppDriver) {
 
     /** Runs the named script, or the active one, with its last settings. */
     async run(name?: string) {
-      if (name) await jobs.openFile(name);
-      await app.button('Run').tap();
+      if (name) await jobs.editor.open(name);
+      await jobs.editor.tool('Run').tap();
       await jobs.start();
     },
 

@@ -43,9 +43,9 @@ test('case 13, case 18: a hint names the input, a frame opens its line, and Re-r
   await app.launch({ projects: { demo } });
   await app.openProject('demo');
   const jobs = driveJobs(app);
-  const editor = page.frameLocator('iframe[src*="/editor/"]').locator('.cm-content');
-  await jobs.openFile('main.py');
-  await app.button('Run').tap();
+  const editor = jobs.editor.code;
+  await jobs.editor.open('main.py');
+  await jobs.editor.tool('Run').tap();
   await jobs.argumentsField.fill('--top 5 "Zoë B"');
   await jobs.attach('Q1 sales.csv', 'north');
   await jobs.start();

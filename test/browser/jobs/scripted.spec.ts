@@ -53,8 +53,8 @@ test('case 8: arguments stay as typed, bad ones are named, and the fourth job me
   await app.launch({ scripts, projects });
   await app.openProject('demo');
   const jobs = driveJobs(app);
-  await jobs.openFile('main.py');
-  await app.button('Run').tap();
+  await jobs.editor.open('main.py');
+  await jobs.editor.tool('Run').tap();
   await expect(jobs.argumentsField).toHaveAttribute('autocorrect', 'off');
   await expect(jobs.argumentsField).toHaveAttribute('autocapitalize', 'none');
   await jobs.argumentsField.fill('--name "Zoë');
@@ -73,7 +73,7 @@ test('case 8: arguments stay as typed, bad ones are named, and the fourth job me
   await expect(app.button('Re-run')).toContainText('1 left');
 
   await app.restart();
-  await app.button('Run').tap();
+  await jobs.editor.tool('Run').tap();
   await expect(jobs.argumentsField).toHaveValue('--top 5 "Q1 sales"');
   await expect(jobs.sheet).toContainText('inputs/data.csv');
   await jobs.start();

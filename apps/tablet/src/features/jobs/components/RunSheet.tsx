@@ -115,7 +115,7 @@ function RunSheet({ projectId, initial, close }: RunSheetProps): ReactNode {
         onChange={(inputs) => change({ inputs })}
       />
       {modes.length > 0 && (
-        <ChoiceChips
+        <ChoiceChips<string | null>
           label="Mode"
           options={[
             { value: null, label: 'Normal' },
