@@ -33,7 +33,7 @@ module.exports = {
     {
       displayName: 'app',
       preset: '@react-native/jest-preset',
-      resolver: 'react-native-worklets/jest/resolver.js',
+      resolver: 'react-native-reanimated/jest/resolver.js',
       setupFiles: ['<rootDir>/test/jest-setup.js'],
       testMatch: nativeTests,
       transform,
