@@ -12,9 +12,9 @@ export class NodeXhr extends EventTarget {
   private streams = false;
   private over = false;
 
-  override addEventListener(type: string, listener: () => void) {
+  override addEventListener(type: string, listener: () => void, options?: object) {
     if (type === 'progress' && !this.request?.writableEnded) this.streams = true;
-    super.addEventListener(type, listener);
+    super.addEventListener(type, listener, options);
   }
 
   open(method: string, url: string) {

@@ -1,6 +1,3 @@
-import type { EditorTool } from '../editor';
-export async function startAi(): Promise<void> {}
-export const aiTool: EditorTool = { commands: [] };
-export function AiSettings(): null {
-  return null;
-}
+export { aiTool } from './ai-tool';
+export { AiSettings } from './providers/AiSettings';
+export { startAi } from './start';

@@ -1,0 +1,58 @@
+import type { AiExchange, AiProviderId } from '@coilpad/contracts';
+import type { Failure } from '../failure-wording';
+import type { ReplyBlock } from './reply-blocks';
+
+export const PROMPT_LIMIT_CHARACTERS = 4000;
+/** Each follow-up sends, and is billed for, the chat again. Older exchanges past this are left out. */
+const HISTORY_LIMIT_CHARACTERS = 200_000;
+
+export interface Turn {
+  id: string;
+  provider: AiProviderId;
+  prompt: string;
+  /** The file that was asked about, which is the one that Replace file changes. */
+  path: string | null;
+  /** That file's text as it was sent, or null if it was not sent. */
+  sentText: string | null;
+  status: 'streaming' | 'complete' | 'cut-short' | 'stopped' | 'failed';
+  blocks: ReplyBlock[];
+  /** Empty until the reply has ended. */
+  reply: string;
+  failure: Failure | null;
+}
+
+/** The newest exchanges that fit the limit, oldest first. The very newest is always kept. */
+export function historyOf(turns: Turn[]): AiExchange[] {
+  const history: AiExchange[] = [];
+  let size = 0;
+  for (const { prompt, reply, status } of [...turns].reverse()) {
+    if (status === 'failed' || !reply.trim()) continue;
+    size += prompt.length + reply.length;
+    if (size > HISTORY_LIMIT_CHARACTERS && history.length > 0) break;
+    history.push({ prompt, reply });
+  }
+  return history.reverse();
+}
+
+/** Asking again what just went wrong takes that attempt's place. */
+export function withoutRetried(turns: Turn[], prompt: string): Turn[] {
+  const last = turns.at(-1);
+  return last?.prompt === prompt && last.status !== 'complete' ? turns.slice(0, -1) : turns;
+}
+
+/** However long the draft is, this much of a traceback is added: the exception and its frame. */
+const LEAST_EVIDENCE_CHARACTERS = 500;
+
+/** Adds a request for a fix below what the user has typed. A long traceback loses its middle. */
+export function withFixRequest(draft: string, evidence: string): string {
+  const whole = evidence.trim();
+  if (draft.includes(whole.slice(-LEAST_EVIDENCE_CHARACTERS / 2))) return draft;
+
+  const typed = draft.trim() && `${draft.trimEnd()}\n\n`;
+  const lead = `${typed}My script failed. Explain why, and fix it.\n\n`;
+  const room = Math.max(PROMPT_LIMIT_CHARACTERS - lead.length, LEAST_EVIDENCE_CHARACTERS);
+  if (whole.length <= room) return lead + whole;
+
+  const start = `${whole.slice(0, Math.floor(room / 3)).replace(/[\ud800-\udbff]$/, '')}\n…\n`;
+  return lead + start + whole.slice(start.length - room).replace(/^[\udc00-\udfff]/, '');
+}
