@@ -68,6 +68,10 @@ def force() -> None:
     """With no other thread to reach, raising in this one is enough."""
 
 
+def adopt_signal(number: int, /) -> None:
+    """There is no other thread that could receive it."""
+
+
 def watch_events(handlers: Mapping[str, Callable[..., object]], /) -> None:
     def dispatch(event: str, args: tuple[object, ...]) -> None:
         if event in handlers:

@@ -17,6 +17,9 @@ def stop_requested() -> bool: ...
 def force() -> None:
     """Sends the force signal until the job ends, without calling the job stopped."""
 
+def adopt_signal(number: int, /) -> None:
+    """Sees that a signal reaches the Python thread, whichever of the app's threads receives it."""
+
 def raise_in_thread(thread: int, error: type[BaseException], /) -> None: ...
 def watch_events(handlers: Mapping[str, Callable[..., object]], /) -> None:
     """Calls each handler with the arguments of its audit event. Others cost next to nothing."""

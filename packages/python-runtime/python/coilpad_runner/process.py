@@ -3,12 +3,15 @@
 import os
 import posix
 import signal
+import sys
 from collections.abc import Callable
 from errno import ENOTSUP, EPERM
 from typing import NoReturn
 
+import _coilpad_host as host
+
 from .patching import wraps_builtin
-from .stopping import halt
+from .stopping import FORCE_SIGNAL, halt
 
 NO_PROCESSES = (
     "A tablet does not let scripts start other programs or processes, so subprocess, os.system "
@@ -53,6 +56,13 @@ AUDIT_HANDLERS: dict[str, Callable[..., object]] = {
 
 
 def install() -> None:
+    @wraps_builtin("signal", sys.modules["_signal"])
+    def _signal(original: Callable[..., object], number: int, handler: object, /) -> object:
+        previous = original(number, handler)
+        if callable(handler) or number == FORCE_SIGNAL:
+            host.adopt_signal(number)
+        return previous
+
     @wraps_builtin("raise_signal", signal)
     def _raise_signal(original: Callable[[int], None], number: int, /) -> None:
         _check_signal(number)

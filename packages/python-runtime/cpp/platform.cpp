@@ -1,0 +1,37 @@
+#include "platform.h"
+
+#include "python-api.h"
+
+#include <unistd.h>
+
+#include <algorithm>
+#include <stdexcept>
+
+namespace coilpad {
+
+size_t Platform::defaultMemoryCeilingMegabytes() {
+  const size_t deviceMegabytes = sysconf(_SC_PHYS_PAGES) * sysconf(_SC_PAGESIZE) / (1024 * 1024);
+  return std::min<size_t>(deviceMegabytes / 4, 1024);
+}
+
+void startIsolatedPython(const std::string &executable, const std::string &home,
+                         const std::vector<std::string> &importFolders) {
+  PyConfig config;
+  PyConfig_InitIsolatedConfig(&config);
+  config.site_import = 0;
+  config.write_bytecode = 0;
+  PyStatus status = PyConfig_SetBytesString(&config, &config.executable, executable.c_str());
+  if (!PyStatus_Exception(status) && !home.empty()) {
+    status = PyConfig_SetBytesString(&config, &config.home, home.c_str());
+  }
+  if (!PyStatus_Exception(status)) status = Py_InitializeFromConfig(&config);
+  PyConfig_Clear(&config);
+  if (PyStatus_Exception(status)) throw std::runtime_error(status.err_msg ? status.err_msg : "");
+
+  for (const std::string &folder : importFolders) {
+    PyList_Append(PySys_GetObject("path"), Owned(PyUnicode_DecodeFSDefault(folder.c_str())).get());
+  }
+  PyEval_SaveThread();
+}
+
+} // namespace coilpad

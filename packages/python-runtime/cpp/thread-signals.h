@@ -1,0 +1,30 @@
+#pragma once
+
+/**
+ * Reaches the Python thread from others. Python notices a signal only if it is tripped on that
+ * thread, and only a real signal ends a blocking system call, so everything goes through one.
+ */
+namespace coilpad::signals {
+
+/** Makes the calling thread the Python thread. */
+void claimThread();
+
+/** Hands a signal that has a Python handler to the Python thread, whichever thread receives it. */
+void adopt(int number);
+
+/** Python thread only. Drops whatever has been sent and not yet delivered. */
+void acceptInterrupts(bool accepts);
+
+/** Runs the script's SIGINT handler, which by default raises `KeyboardInterrupt`. */
+void interrupt();
+
+/** Runs the runner's handler, which unwinds the script whatever it catches. */
+void force();
+
+/** Ends a system call that began just after a signal was tripped, and so never saw it. */
+void nudge();
+
+/** One attempt to halt the thread for good. Repeat it until it returns true. */
+bool tryToPark();
+
+} // namespace coilpad::signals

@@ -1,0 +1,47 @@
+// The core as a desktop program. `docs/python.md` describes what it reads and writes.
+
+#include "line-server.h"
+
+#include <fcntl.h>
+#include <unistd.h>
+
+#include <cstdio>
+#include <cstdlib>
+#include <filesystem>
+
+/** How long jobs may go on after the input has ended, so that a request can be piped in. */
+constexpr std::chrono::seconds kPatience{5};
+
+int main(int count, char **arguments) {
+  coilpad::Platform platform;
+  platform.isPaced = false;
+  for (int index = 1; index < count; index++) {
+    if (std::string_view(arguments[index]) == "--paced") {
+      platform.isPaced = true;
+    } else if (std::sscanf(arguments[index], "--memory=%zu", &platform.memoryCeilingMegabytes) < 1) {
+      std::fputs("Usage: python-host [--paced] [--memory=MEGABYTES]\n", stderr);
+      return 2;
+    }
+  }
+
+  std::string tempFolder = std::filesystem::temp_directory_path() / "coilpad-python-XXXXXX";
+  if (mkdtemp(tempFolder.data()) == nullptr) {
+    std::perror("python-host could not make its temporary folder");
+    return 1;
+  }
+  platform.tempFolder = tempFolder + "/runner";
+  platform.startPython = [] { coilpad::startIsolatedPython(PYTHON_EXECUTABLE, "", {RUNNER_FOLDER}); };
+
+  // C code that a script calls must not read the requests or write among the events.
+  const int requests = dup(STDIN_FILENO);
+  const int events = dup(STDOUT_FILENO);
+  dup2(open("/dev/null", O_RDONLY), STDIN_FILENO);
+  dup2(STDERR_FILENO, STDOUT_FILENO);
+
+  coilpad::serveLines(platform, requests, events).finishJobs(kPatience);
+
+  std::error_code ignored;
+  std::filesystem::remove_all(tempFolder, ignored);
+  // Python's threads are still alive, so no destructor may run.
+  _exit(0);
+}
