@@ -1,5 +1,7 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { Button, Notice } from '../../../components';
+import { articleForException, openArticle } from '../../library';
 import { useProject } from '../../projects';
 import { jobTitle, type Job } from '../job';
 import { stopJob } from '../job-queue';
@@ -41,10 +43,21 @@ export function JobNotices({ job, onShowJob }: JobNoticesProps): ReactNode {
       ? jobs.get(activity.jobId)
       : undefined,
   );
+  const article = job.exception && articleForException(job.exception);
   return (
     <>
       <RestartNotice strip />
       {ahead && <WaitNotice job={ahead} onShowJob={onShowJob} />}
+      {!!article && (
+        <Notice strip tone="accent" message={`The Library explains ${job.exception}.`}>
+          <Button
+            label="How to fix it"
+            variant="plain"
+            icon={BookOpen}
+            onPress={() => openArticle(article)}
+          />
+        </Notice>
+      )}
     </>
   );
 }
