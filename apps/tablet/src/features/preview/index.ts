@@ -1,2 +1,1 @@
-import type { EditorTool } from '../editor';
-export const previewTool: EditorTool = { commands: [] };
+export { previewTool } from './preview-tool';

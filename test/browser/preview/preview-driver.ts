@@ -1,0 +1,91 @@
+import type { PreviewCommand, PreviewEvent } from '@coilpad/contracts';
+import type { AppDriver } from '../app-driver';
+
+declare global {
+  interface Window {
+    previewEvents: PreviewEvent[];
+    previewCommands: PreviewCommand[];
+  }
+}
+
+export class PreviewDriver {
+  readonly webView;
+  /** The user's page that is in sight. */
+  readonly site;
+  readonly console;
+  readonly address;
+  readonly code;
+
+  constructor(private readonly app: AppDriver) {
+    const { page } = app;
+    this.webView = page.locator('iframe[src*="/preview/"]');
+    this.site = this.webView.contentFrame().frameLocator('iframe[title=Page]');
+    this.console = page.getByLabel('Preview console');
+    this.address = page.getByTestId('preview-address');
+    this.code = page.frameLocator('iframe[src*="/editor/"]').locator('.cm-content');
+  }
+
+  async openFile(name: string) {
+    await this.app.page
+      .getByRole('treeitem', { name, exact: true })
+      .or(this.app.button(name))
+      .tap();
+    await this.app.page.getByRole('tab', { name, selected: true }).waitFor();
+  }
+
+  /** Opens the project and previews its index.html. */
+  async open(project: string) {
+    await this.app.openProject(project);
+    await this.openFile('index.html');
+    await this.show();
+  }
+
+  async show() {
+    await this.app.button('Preview').tap();
+    await this.site.locator('html').waitFor({ state: 'attached' });
+  }
+
+  async replaceCode(text: string) {
+    const { keyboard } = this.app.page;
+    await this.code.tap({ position: { x: 5, y: 10 } });
+    await keyboard.press('ControlOrMeta+a');
+    await keyboard.insertText(text);
+  }
+
+  /** Starts recording what crosses the bridge, in both directions. */
+  watchBridge() {
+    return this.app.page.evaluate(() => {
+      window.previewEvents = [];
+      window.previewCommands = [];
+      const hear = (event: Event) => {
+        const frame = event.target as HTMLIFrameElement;
+        const text: string = (event as CustomEvent).detail;
+        if (!frame.src.includes('/preview/')) return;
+        if (text !== 'hello') {
+          window.previewEvents.push(JSON.parse(text.slice(text.indexOf('{'))));
+          return;
+        }
+        frame.contentWindow!.addEventListener('message', ({ data, isTrusted }) => {
+          if (!isTrusted) window.previewCommands.push(JSON.parse(data));
+        });
+      };
+      window.addEventListener('page-message', hear, true);
+    });
+  }
+
+  events() {
+    return this.app.page.evaluate(() => window.previewEvents);
+  }
+
+  commands() {
+    return this.app.page.evaluate(() => window.previewCommands);
+  }
+
+  /** Every console entry of the latest load, also those scrolled out of the panel's list. */
+  async entries() {
+    const events = await this.events();
+    return events
+      .slice(events.findLastIndex(({ type }) => type === 'loading'))
+      .flatMap((event) => (event.type === 'console' ? event.entries : []));
+  }
+}
