@@ -11,7 +11,7 @@ export class EditorDriver {
 
   /** The editable code, inside the web view. It holds only the lines near the screen. */
   get code() {
-    return this.webView.contentFrame().locator('.cm-content');
+    return this.webView.contentFrame().locator('.cm-content[contenteditable=true]');
   }
 
   get tree() {
@@ -91,6 +91,7 @@ export class EditorDriver {
 
   /** The shown text, for a file short enough to be drawn whole. */
   async text() {
+    await this.code.waitFor();
     return (await this.code.locator('.cm-line').allTextContents()).join('\n');
   }
 
