@@ -59,6 +59,7 @@ test('no navigation leaves the project', async ({ app, preview, outside, allowCo
 
 test("a page reaches no other project, the app's storage or its bridge", async ({
   app,
+  editor,
   page,
   preview,
 }) => {
@@ -75,7 +76,7 @@ test("a page reaches no other project, the app's storage or its bridge", async (
   ];
   await preview.watchBridge();
   await preview.open('site');
-  await preview.replaceCode(`<p></p><script type="module">
+  await editor.setText(`<p></p><script type="module">
     const results = await Promise.all(${JSON.stringify(paths)}.map(async (path) => (await fetch(path)).status));
     for (const reach of [() => top.localStorage, () => top.document, () => indexedDB.open('any')]) {
       try { reach(); results.push('reached') } catch { results.push('refused') }
@@ -90,7 +91,7 @@ test("a page reaches no other project, the app's storage or its bridge", async (
       frame.dispatchEvent(new CustomEvent('page-message', { detail }));
     }
   });
-  await preview.replaceCode('<p>Still here');
+  await editor.setText('<p>Still here');
   await expect(preview.site.locator('p')).toHaveText('Still here');
   const commands = await preview.commands();
   expect(commands.filter((command) => 'path' in command && /forged/.test(command.path))).toEqual(

@@ -3,6 +3,7 @@ import { bitmap } from './media';
 
 test('acceptance 6: an edit shows in the open preview, and only that file is sent', async ({
   app,
+  editor,
   page,
   preview,
 }) => {
@@ -17,7 +18,7 @@ test('acceptance 6: an edit shows in the open preview, and only that file is sen
   await expect(preview.address).toHaveText('index.html');
   const sentBefore = (await preview.commands()).length;
 
-  await preview.replaceCode(`${head}<p>After`);
+  await editor.setText(`${head}<p>After`);
   await expect(preview.site.locator('p')).toHaveText('After');
   await expect.poll(() => app.readFile('site', 'index.html')).toContain('After');
   // The page's own focus() has not taken the keyboard.
@@ -36,11 +37,12 @@ test('acceptance 6: an edit shows in the open preview, and only that file is sen
 
 test('acceptance 7: a fourth preview shows the Paywall and does not open', async ({
   app,
+  editor,
   preview,
 }) => {
   await app.launch({ projects: { site: { 'PAGE.HTML': '<p>Hello', 'main.py': '' } } });
   await app.openProject('site');
-  await preview.openFile('PAGE.HTML');
+  await editor.open('PAGE.HTML');
   for (const used of [1, 2, 3]) {
     await preview.show();
     await app.button('Refresh').tap();
@@ -55,14 +57,15 @@ test('acceptance 7: a fourth preview shows the Paywall and does not open', async
 
 test('case 5: the preview rebuilds after its process ends, and counts nothing', async ({
   app,
+  editor,
   preview,
 }) => {
   await app.launch({ projects: { site: { 'index.html': '<p>Saved' } } });
   await preview.open('site');
-  await preview.replaceCode('<p>Pending');
+  await editor.setText('<p>Pending');
   await preview.webView.dispatchEvent('page-terminated');
   await expect(preview.site.locator('p')).toHaveText('Pending');
-  await preview.replaceCode('<p>Later');
+  await editor.setText('<p>Later');
   await expect(preview.site.locator('p')).toHaveText('Later');
   expect(await app.used('previews')).toBe(1);
 });
@@ -113,6 +116,7 @@ test('case 23: paths and links resolve within the project, and what is missing g
 
 test('case 24: an unsaved style shows at the same scroll position, with no blank frame', async ({
   app,
+  editor,
   page,
   preview,
 }) => {
@@ -135,9 +139,9 @@ test('case 24: an unsaved style shows at the same scroll position, with no blank
     }).observe(element, { childList: true, subtree: true, attributeFilter: ['inert'] });
   });
 
-  await preview.openFile('site.css');
-  await expect(preview.code).toContainText('scroll-behavior');
-  await preview.replaceCode(rules('blue'));
+  await editor.open('site.css');
+  await expect(editor.code).toContainText('scroll-behavior');
+  await editor.setText(rules('blue'));
   await expect(preview.site.locator('#text')).toHaveCSS('color', 'rgb(0, 0, 255)');
   await expect(root).toHaveJSProperty('scrollTop', 900);
   await expect(aside).toHaveJSProperty('scrollTop', 70);
@@ -185,6 +189,7 @@ test('case 25: modules, fetch and localStorage work offline, and each project ha
 
 test('case 26: a logged object is readable, and an error opens its line', async ({
   app,
+  editor,
   page,
   preview,
 }) => {
@@ -204,8 +209,8 @@ test('case 26: a logged object is readable, and an error opens its line', async 
   await app.expectAccessible();
 
   await row(/unknown is not defined/).tap();
-  await expect(preview.code).toContainText('unknown();');
-  await preview.code.focus();
+  await expect(editor.code).toContainText('unknown();');
+  await editor.code.focus();
   await page.keyboard.insertText('// ');
   await expect.poll(() => app.readFile('site', 'js/app.js')).toContain('\n// unknown();');
   await expect(row(/unknown is not defined/)).toHaveCount(0);

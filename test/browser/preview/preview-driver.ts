@@ -1,5 +1,6 @@
 import type { PreviewCommand, PreviewEvent } from '@coilpad/contracts';
 import type { AppDriver } from '../app-driver';
+import { EditorDriver } from '../editor/editor-driver';
 
 declare global {
   interface Window {
@@ -14,7 +15,6 @@ export class PreviewDriver {
   readonly site;
   readonly console;
   readonly address;
-  readonly code;
 
   constructor(private readonly app: AppDriver) {
     const { page } = app;
@@ -22,34 +22,18 @@ export class PreviewDriver {
     this.site = this.webView.contentFrame().frameLocator('iframe[title=Page]');
     this.console = page.getByLabel('Preview console');
     this.address = page.getByTestId('preview-address');
-    this.code = page.frameLocator('iframe[src*="/editor/"]').locator('.cm-content');
-  }
-
-  async openFile(name: string) {
-    await this.app.page
-      .getByRole('treeitem', { name, exact: true })
-      .or(this.app.button(name))
-      .tap();
-    await this.app.page.getByRole('tab', { name, selected: true }).waitFor();
   }
 
   /** Opens the project and previews its index.html. */
   async open(project: string) {
     await this.app.openProject(project);
-    await this.openFile('index.html');
+    await new EditorDriver(this.app).open('index.html');
     await this.show();
   }
 
   async show() {
     await this.app.button('Preview').tap();
     await this.site.locator('html').waitFor({ state: 'attached' });
-  }
-
-  async replaceCode(text: string) {
-    const { keyboard } = this.app.page;
-    await this.code.tap({ position: { x: 5, y: 10 } });
-    await keyboard.press('ControlOrMeta+a');
-    await keyboard.insertText(text);
   }
 
   /** Starts recording what crosses the bridge, in both directions. */

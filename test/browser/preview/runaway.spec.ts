@@ -11,17 +11,18 @@ const RUNAWAYS = [
 
 test('a script that never yields is stopped, and the next edit recovers', async ({
   app,
+  editor,
   preview,
 }) => {
   await app.launch({ projects: { site: { 'index.html': '<p>Calm' } } });
   await preview.watchBridge();
   await preview.open('site');
   for (const [index, script] of RUNAWAYS.entries()) {
-    await preview.replaceCode(`<p>Case ${index}</p>\n<script>${script}</script>`);
+    await editor.setText(`<p>Case ${index}</p>\n<script>${script}</script>`);
     await expect(preview.site.locator('p')).toHaveText(`Case ${index}`);
     await expect(preview.console).toContainText('The page was stopped');
   }
-  await preview.replaceCode('<p>Calm again');
+  await editor.setText('<p>Calm again');
   await expect(preview.site.locator('p')).toHaveText('Calm again');
   await expect(preview.console).not.toContainText('stopped');
   await expect.poll(() => app.readFile('site', 'index.html')).toBe('<p>Calm again');

@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import type { SeedFiles } from '../harness/options';
 
 /** A plain file server on loopback, which records every connection and request. */
-export async function serveFiles(files: SeedFiles = {}) {
+export async function serveFiles(files: Record<string, SeedFiles[string] | Buffer> = {}) {
   const contacts: string[] = [];
   const server = createServer((request, response) => {
     contacts.push(`${request.method} ${request.url}`);
