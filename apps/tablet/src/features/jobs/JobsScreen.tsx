@@ -75,7 +75,12 @@ export function JobsScreen(): ReactNode {
     >
       <View style={[column, styles.filters]}>
         <RestartNotice />
-        <ChoiceChips<JobStatus | null> label="Show" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+        <ChoiceChips<JobStatus | null>
+          label="Show"
+          options={STATUS_OPTIONS}
+          value={status}
+          onChange={setStatus}
+        />
       </View>
       {shown.length > 0 ? (
         <FlashList

@@ -1,5 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button, Notice } from '../../../components';
 import { articleForException, openArticle } from '../../library';
 import { useProject } from '../../projects';
@@ -26,13 +27,15 @@ function WaitNotice({ job, onShowJob }: JobNoticesProps): ReactNode {
   const state = activity?.waiting ? ', which is asking for input' : '';
   return (
     <Notice strip message={`Waiting for ${jobTitle(job)}${where}${state}.`}>
-      <Button label="Show it" variant="plain" onPress={() => onShowJob(job.id)} />
-      <Button
-        label="Stop it"
-        variant="plain"
-        busy={activity?.stopping}
-        onPress={() => stopJob(job.id)}
-      />
+      <View style={styles.actions}>
+        <Button label="Show it" variant="plain" onPress={() => onShowJob(job.id)} />
+        <Button
+          label="Stop it"
+          variant="plain"
+          busy={activity?.stopping}
+          onPress={() => stopJob(job.id)}
+        />
+      </View>
     </Notice>
   );
 }
@@ -61,3 +64,7 @@ export function JobNotices({ job, onShowJob }: JobNoticesProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+});

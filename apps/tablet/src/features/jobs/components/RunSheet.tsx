@@ -93,7 +93,7 @@ function RunSheet({ projectId, initial, close }: RunSheetProps): ReactNode {
         label="Arguments"
         code
         placeholder="Optional"
-        hint={'Separate them with spaces, and quote as in a shell: --title "Q1 sales"'}
+        hint={'Quote as in a shell: --title "Q1 sales"'}
         error={argumentProblem}
         returnKeyType="go"
         value={settings.argumentText}
