@@ -7,7 +7,7 @@ import SquareFunction from 'lucide-react-native/icons/square-function';
 import Variable from 'lucide-react-native/icons/variable';
 import type { EditorSymbol } from '@coilpad/contracts';
 import { askName, toast } from '../../../components';
-import { showTab } from '../../../navigation/navigate';
+import { lookUp } from '../../library';
 import { FileIcon } from '../components/FileIcon';
 import { buffers } from '../documents/buffers';
 import { openTab, type Place } from '../documents/tabs';
@@ -81,6 +81,6 @@ export async function goToLine({ id, path }: Tab): Promise<void> {
 
 export async function lookUpAtCursor({ id }: Tab): Promise<void> {
   const word = await askPage('wordAtCursor', { doc: id });
-  if (word) showTab('Library');
+  if (word) await lookUp(word);
   else toast('Put the cursor on a word to look it up.', 'info');
 }

@@ -1,6 +1,6 @@
 import type { EditorCursor, EditorDocumentId } from '@coilpad/contracts';
 import { toast } from '../../../components';
-import { showTab } from '../../../navigation/navigate';
+import { lookUp } from '../../library';
 import { updateSettings } from '../../settings';
 import { askBreakpointCondition, receiveBreakpoints } from '../documents/breakpoints';
 import { openInPage, showActiveInPage } from '../documents/page-documents';
@@ -60,7 +60,7 @@ export function handlePageMessage(message: PageMessage): unknown {
     case 'openLocation':
       return openTab(message.path, message).then(focusPage);
     case 'lookUp':
-      return showTab('Library');
+      return lookUp(message.word);
     case 'notice':
       return toast(message.message, message.tone);
   }
