@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, column, ErrorState, Header, Row, Screen, SheetBody, showSheet, Skeleton, Text } from '../../components';
+import { goBack } from '../../navigation/navigate';
+import { size } from '../../theme';
+
+interface Notice {
+  name: string;
+  licence: string;
+  text: string;
+}
+
+async function loadNotices(): Promise<Notice[]> {
+  return (await import('./generated/licences.json')).default;
+}
+
+function showNotice({ name, text }: Notice): Promise<void> {
+  return showSheet(
+    (close) => (
+      <SheetBody title={name} footer={<Button label="Done" variant="secondary" onPress={close} />}>
+        <Text variant="detail" tone="supporting" selectable>
+          {text}
+        </Text>
+      </SheetBody>
+    ),
+    { label: name, width: size.column },
+  );
+}
+
+export function LicencesScreen(): ReactNode {
+  const notices = useQuery({ queryKey: ['licences'], queryFn: loadNotices });
+  return (
+    <Screen>
+      <Header title="Open-source licences" onBack={goBack} />
+      {notices.isPending && <Skeleton />}
+      {notices.isError && <ErrorState title="The licences did not load" error={notices.error} onRetry={notices.refetch} />}
+      {notices.isSuccess && (
+        <FlashList
+          data={notices.data}
+          keyExtractor={(notice) => notice.name}
+          renderItem={({ item }) => (
+            <View style={column}>
+              <Row mono chevron label={item.name} value={item.licence} onPress={() => showNotice(item)} />
+            </View>
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

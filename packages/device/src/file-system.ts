@@ -1,0 +1,56 @@
+import type { ByteRange, FileEntry, FileStat, FileSystem } from '@coilpad/contracts';
+import * as fs from '@dr.pogodin/react-native-fs';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { explained, fileError } from './file-failure';
+import DeviceExtras from './NativeDeviceExtras';
+
+async function stat(path: string): Promise<FileStat | null> {
+  const entry = (await DeviceExtras.stat(path)) as FileEntry | null | undefined;
+  return entry ? { kind: entry.kind, size: entry.size, modifiedAt: entry.modifiedAt } : null;
+}
+
+function scan(folder: string, deep: boolean): Promise<FileEntry[]> {
+  return explained({ source: folder }, DeviceExtras.scan(folder, deep) as Promise<FileEntry[]>);
+}
+
+async function readRange(path: string, { offset, length }: ByteRange): Promise<string> {
+  const file = await stat(path);
+  if (!file) throw fileError('not-found', path);
+  // Asked for no bytes, the library reads the whole file on iOS; past the end, it fails on Android.
+  const available = Math.min(length, file.size - offset);
+  return available > 0 ? fs.read(path, available, offset, 'base64') : '';
+}
+
+async function requireFree(path: string): Promise<void> {
+  if (await stat(path)) throw fileError('exists', path);
+}
+
+export const files: FileSystem = {
+  documentsFolder: fs.DocumentDirectoryPath,
+  cacheFolder: fs.CachesDirectoryPath,
+  stat,
+  list: (folder) => scan(folder, false),
+  walk: (folder) => scan(folder, true),
+  async read(source, range) {
+    return fromBase64(
+      await explained({ source }, range ? readRange(source, range) : fs.readFile(source, 'base64')),
+    );
+  },
+  write: (target, bytes) => explained({ target }, fs.writeFile(target, toBase64(bytes), 'base64')),
+  append: (target, bytes) =>
+    explained({ target }, fs.appendFile(target, toBase64(bytes), 'base64')),
+  replace: (source, target) =>
+    explained({ source, target }, DeviceExtras.rename(source, target, true)),
+  async move(source, target) {
+    await requireFree(target);
+    await explained({ source, target }, DeviceExtras.rename(source, target, false));
+  },
+  async copy(source, target) {
+    await requireFree(target);
+    await explained({ source, target }, fs.copyFile(source, target));
+  },
+  makeFolder: (target) => explained({ target }, fs.mkdir(target)),
+  async remove(source) {
+    if (await stat(source)) await explained({ source }, fs.unlink(source));
+  },
+};
