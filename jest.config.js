@@ -13,7 +13,6 @@ const uncompiled = [
   'devlop',
   'entities',
   'lowlight',
-  'node-diff3',
   'parse5',
   'shlex',
   'standard-navigation',

@@ -11,5 +11,7 @@ const SAFE: Record<string, string[]> = {};
 export function hermesGaps(file: string, source: string): string[] {
   if (file.endsWith('.json')) return [];
   const dependency = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(file)?.[1] ?? '';
-  return [...new Set(source.replace(COMMENT, '').match(MISSING))].filter((name) => !SAFE[dependency]?.includes(name)).map((name) => `${file} uses ${name}, which Hermes lacks.`);
+  return [...new Set(source.replace(COMMENT, '').match(MISSING))]
+    .filter((name) => !SAFE[dependency]?.includes(name))
+    .map((name) => `${file} uses ${name}, which Hermes lacks.`);
 }

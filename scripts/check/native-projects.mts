@@ -4,7 +4,10 @@ import path from 'node:path';
 import { fonts } from '../../apps/tablet/src/theme/tokens.ts';
 import { app, failOn, repository } from './run.mts';
 
-type ProjectObjects = Record<string, { files?: string[]; fileRef?: string; path?: string } | undefined>;
+type ProjectObjects = Record<
+  string,
+  { files?: string[]; fileRef?: string; path?: string } | undefined
+>;
 
 const PROJECT_FILE = 'ios/Coilpad.xcodeproj/project.pbxproj';
 
@@ -22,9 +25,14 @@ function mustExist(file: string): string[] {
 
 function filesOutsideXcodeBuild(): string[] {
   const objects = parse(read(PROJECT_FILE)).objects as ProjectObjects;
-  const built = Object.values(objects).flatMap((phase) => phase?.files ?? []).map((id) => objects[objects[id]?.fileRef ?? '']?.path);
+  const built = Object.values(objects)
+    .flatMap((phase) => phase?.files ?? [])
+    .map((id) => objects[objects[id]?.fileRef ?? '']?.path);
   return readdirSync(path.join(app, 'ios/Coilpad'))
-    .filter((name) => name !== 'Info.plist' && !name.startsWith('.') && !built.includes(`Coilpad/${name}`))
+    .filter(
+      (name) =>
+        name !== 'Info.plist' && !name.startsWith('.') && !built.includes(`Coilpad/${name}`),
+    )
     .map((name) => `No Xcode build phase takes ${name}.`);
 }
 
@@ -32,13 +40,21 @@ function filesOutsideXcodeBuild(): string[] {
 export async function checkProjects(): Promise<void> {
   const { version } = JSON.parse(read('package.json')) as { version: string };
   const { name } = JSON.parse(read('app.json')) as { name: string };
-  const inBothBuilds = (folder: string): string[] => [...mustHold('ios/copy-assets.sh', folder), ...mustHold('android/app/build.gradle', folder)];
+  const inBothBuilds = (folder: string): string[] => [
+    ...mustHold('ios/copy-assets.sh', folder),
+    ...mustHold('android/app/build.gradle', folder),
+  ];
 
   failOn([
     ...filesOutsideXcodeBuild(),
     ...inBothBuilds('assets/fonts'),
-    ...Object.values(fonts).flatMap((font) => [...mustExist(`apps/tablet/assets/fonts/${font}.ttf`), ...mustHold('ios/Coilpad/Info.plist', `${font}.ttf`)]),
-    ...['editor', 'preview'].map((page) => `packages/${page}-page/generated/${page}`).flatMap((folder) => [...mustExist(`${folder}/index.html`), ...inBothBuilds(folder)]),
+    ...Object.values(fonts).flatMap((font) => [
+      ...mustExist(`apps/tablet/assets/fonts/${font}.ttf`),
+      ...mustHold('ios/Coilpad/Info.plist', `${font}.ttf`),
+    ]),
+    ...['editor', 'preview']
+      .map((page) => `packages/${page}-page/generated/${page}`)
+      .flatMap((folder) => [...mustExist(`${folder}/index.html`), ...inBothBuilds(folder)]),
     ...mustHold(PROJECT_FILE, `MARKETING_VERSION = ${version};`),
     ...mustHold('android/app/build.gradle', `versionName = "${version}"`),
     ...mustHold('ios/Coilpad/SceneDelegate.swift', `withModuleName: "${name}"`),

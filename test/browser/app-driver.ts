@@ -67,7 +67,7 @@ export class AppDriver {
     target: Locator,
     during: (moveBy: (dx: number, dy: number) => Promise<unknown>) => Promise<unknown>,
   ) {
-    await target.scrollIntoViewIfNeeded();
+    await target.hover({ trial: true });
     const box = (await target.boundingBox())!;
     const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
     const input = await this.page.context().newCDPSession(this.page);

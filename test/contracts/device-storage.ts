@@ -7,7 +7,8 @@ export function describeFileSystem(name: string, create: () => FileSystem | Prom
     let files: FileSystem;
     let root: string;
     let count = 0;
-    const text = async (path: string, range?: { offset: number; length: number }) => Buffer.from(await files.read(`${root}/${path}`, range)).toString();
+    const text = async (path: string, range?: { offset: number; length: number }) =>
+      Buffer.from(await files.read(`${root}/${path}`, range)).toString();
 
     beforeEach(async () => {
       files = await create();
@@ -21,13 +22,25 @@ export function describeFileSystem(name: string, create: () => FileSystem | Prom
       await files.write(`${root}/f`, all);
       expect([...(await files.read(`${root}/f`))]).toEqual([...all]);
       await files.write(`${root}/f`, new Uint8Array());
-      expect(await files.stat(`${root}/f`)).toEqual({ kind: 'file', size: 0, modifiedAt: expect.any(Number) });
+      expect(await files.stat(`${root}/f`)).toEqual({
+        kind: 'file',
+        size: 0,
+        modifiedAt: expect.any(Number),
+      });
     });
 
     test('appends, and reads ranges up to and past the end', async () => {
       for (const part of ['abc', 'def', 'ghi']) await files.append(`${root}/log`, bytes(part));
-      const ranges = [[2, 5], [7, 100], [9, 4], [20, 4], [3, 0]];
-      expect(await Promise.all(ranges.map(([offset, length]) => text('log', { offset, length })))).toEqual(['cdefg', 'hi', '', '', '']);
+      const ranges = [
+        [2, 5],
+        [7, 100],
+        [9, 4],
+        [20, 4],
+        [3, 0],
+      ];
+      expect(
+        await Promise.all(ranges.map(([offset, length]) => text('log', { offset, length }))),
+      ).toEqual(['cdefg', 'hi', '', '', '']);
     });
 
     test('lists one level, and walks all of them with the times that stat gives', async () => {
@@ -35,7 +48,10 @@ export function describeFileSystem(name: string, create: () => FileSystem | Prom
       const [first, ...rest] = await files.walk(root);
       expect(first).toMatchObject({ path: 'a', kind: 'folder', size: 0 });
       expect(rest).toHaveLength(2);
-      expect(rest).toContainEqual({ path: 'a/données #1.txt', ...(await files.stat(`${root}/a/données #1.txt`)) });
+      expect(rest).toContainEqual({
+        path: 'a/données #1.txt',
+        ...(await files.stat(`${root}/a/données #1.txt`)),
+      });
     });
 
     test('replace overwrites, and move and copy refuse to', async () => {
@@ -46,27 +62,44 @@ export function describeFileSystem(name: string, create: () => FileSystem | Prom
       await files.copy(taken, `${root}/old`);
       await files.replace(`${root}/new`, taken);
       await files.move(`${root}/a`, `${root}/z`);
-      expect([await text('old'), await text('z/données #1.txt'), await files.stat(`${root}/new`)]).toEqual(['one', 'two', null]);
+      expect([
+        await text('old'),
+        await text('z/données #1.txt'),
+        await files.stat(`${root}/new`),
+      ]).toEqual(['one', 'two', null]);
     });
 
     test('names what is missing, and removes whole folders', async () => {
       await files.remove(`${root}/a`);
       await files.remove(`${root}/a`);
-      for (const attempt of [() => text('a/données #1.txt'), () => files.list(`${root}/a`), () => files.write(`${root}/a/f`, bytes('x'))]) {
+      for (const attempt of [
+        () => text('a/données #1.txt'),
+        () => files.list(`${root}/a`),
+        () => files.write(`${root}/a/f`, bytes('x')),
+      ]) {
         await expect(attempt()).rejects.toMatchObject({ code: 'not-found' });
       }
     });
   });
 }
 
-export function describeStores(name: string, create: () => Promise<{ records: RecordStore; secrets: SecretStore }>) {
+export function describeStores(
+  name: string,
+  create: () => Promise<{ records: RecordStore; secrets: SecretStore }>,
+) {
   test(`RecordStore: ${name} finds and removes more records than one call may name`, async () => {
     const { records } = await create();
     const keys = Array.from({ length: 1100 }, (_, index) => `job/${index}`);
     await Promise.all([...keys, 'jobs'].map((key) => records.set(key, `é ${key}`)));
-    expect((await records.entries('job/')).map(String).sort()).toEqual(keys.map((key) => `${key},é ${key}`).sort());
+    expect((await records.entries('job/')).map(String).sort()).toEqual(
+      keys.map((key) => `${key},é ${key}`).sort(),
+    );
     await records.remove(keys);
-    expect([await records.get('job/1'), await records.get('jobs'), (await records.entries('job/')).length]).toEqual([null, 'é jobs', 0]);
+    expect([
+      await records.get('job/1'),
+      await records.get('jobs'),
+      (await records.entries('job/')).length,
+    ]).toEqual([null, 'é jobs', 0]);
   });
 
   test(`SecretStore: ${name} keeps each secret under its own name`, async () => {

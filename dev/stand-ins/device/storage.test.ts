@@ -1,6 +1,10 @@
 import 'fake-indexeddb/auto';
 import { describeFileSystem, describeStores } from '../../../test/contracts/device-storage';
-import { createMemoryFiles, createMemoryRecords, createMemorySecrets } from '../../../test/fakes/services';
+import {
+  createMemoryFiles,
+  createMemoryRecords,
+  createMemorySecrets,
+} from '../../../test/fakes/services';
 import { openBrowserStorage } from './browser-storage';
 import { createTreeFileSystem } from './tree-file-system';
 
@@ -10,5 +14,8 @@ describeFileSystem('in the browser', async () => {
   return createTreeFileSystem(disk, nodes);
 });
 
-describeStores('in memory', async () => ({ records: createMemoryRecords(), secrets: createMemorySecrets() }));
+describeStores('in memory', async () => ({
+  records: createMemoryRecords(),
+  secrets: createMemorySecrets(),
+}));
 describeStores('in the browser', openBrowserStorage);

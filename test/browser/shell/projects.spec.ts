@@ -1,10 +1,18 @@
 import { expect, test } from '../fixtures';
 
-test('New checks the name, and the list keeps the last opened first across a restart', async ({ app, page }) => {
+test('New checks the name, and the list keeps the last opened first across a restart', async ({
+  app,
+  page,
+}) => {
   await app.launch({ projects: { Café: { 'main.py': '', 'lib/util.py': '' } } });
   await app.button('New').tap();
   const name = page.getByRole('textbox', { name: 'Name' });
-  for (const [typed, cause] of [['  ', 'Enter a name'], ['a:b', 'cannot contain'], ['CAFE\u0301', 'already exists'], ['x'.repeat(65), 'at most 64']]) {
+  for (const [typed, cause] of [
+    ['  ', 'Enter a name'],
+    ['a:b', 'cannot contain'],
+    ['CAFE\u0301', 'already exists'],
+    ['x'.repeat(65), 'at most 64'],
+  ]) {
     await name.fill(typed);
     await app.button('Create').tap();
     await expect(page.getByRole('alert')).toContainText(cause);

@@ -16,13 +16,18 @@ test('settings change the sample at once and survive a restart', async ({ app, p
   await app.tab('Settings').tap();
   await expect(sample.getByText('def', { exact: true })).toHaveCSS('font-size', '14px');
   await expect(page.getByRole('switch', { name: 'Word wrap' })).toBeChecked();
-  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('color', 'rgb(38, 37, 30)');
+  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS(
+    'color',
+    'rgb(38, 37, 30)',
+  );
 });
 
 test('About gives the versions, the privacy statement and each licence', async ({ app, page }) => {
   await app.launch();
   await app.tab('Settings').tap();
-  await expect(page.getByRole('group', { name: 'About' })).toContainText(/Version 1\.\d.*Python3\.12.*collects nothing/);
+  await expect(page.getByRole('group', { name: 'About' })).toContainText(
+    /Version 1\.\d.*Python3\.12.*collects nothing/,
+  );
   await app.button('Open-source licences').tap();
   await app.button('@codemirror/commands').tap();
   await expect(app.dialog()).toContainText('Permission is hereby granted');

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { DeployScreen } from '../features/deploy';
 import { FileHistoryScreen, RecentlyDeletedScreen } from '../features/files';
 import { JobDetailScreen } from '../features/jobs';
+import { LicencesScreen } from '../features/settings';
 import { useTheme } from '../theme';
 import { HomeScreen } from './HomeScreen';
 import { navigationRef, type Routes } from './navigate';
@@ -37,6 +38,7 @@ export function AppNavigator(): ReactNode {
           <Stack.Screen name="RecentlyDeleted">
             {({ route }) => <RecentlyDeletedScreen {...route.params} />}
           </Stack.Screen>
+          <Stack.Screen name="Licences" component={LicencesScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -2,7 +2,13 @@ import fc from 'fast-check';
 import { installTestServices } from '../../../../../test/fakes/services';
 import { projectDataFolder, projectFolder, unreadableRecords } from '../../services';
 import { freeProjectName, projectNameProblem } from './project';
-import { createProject, getProject, loadProjects, removeProject, updateProject } from './projects-store';
+import {
+  createProject,
+  getProject,
+  loadProjects,
+  removeProject,
+  updateProject,
+} from './projects-store';
 
 test.each([
   ['', /Enter a name/],
@@ -31,7 +37,9 @@ test('any wanted name becomes a valid one, however often it is taken', () => {
 test('a project whose record is lost or damaged comes back by name, and hides no other', async () => {
   const { records } = installTestServices();
   await loadProjects();
-  const [whole, lost, damaged] = await Promise.all(['whole', 'first name', 'damaged'].map(createProject));
+  const [whole, lost, damaged] = await Promise.all(
+    ['whole', 'first name', 'damaged'].map(createProject),
+  );
   await updateProject(lost.id, { name: 'lost' });
   await records.remove([`project/${lost.id}`]);
   await records.set(`project/${damaged.id}`, '{"version":1,"da');
@@ -41,7 +49,11 @@ test('a project whose record is lost or damaged comes back by name, and hides no
   await loadProjects();
   await loadProjects();
 
-  expect([whole, lost, damaged].map(({ id }) => getProject(id)?.name)).toEqual(['whole', 'lost', 'damaged']);
+  expect([whole, lost, damaged].map(({ id }) => getProject(id)?.name)).toEqual([
+    'whole',
+    'lost',
+    'damaged',
+  ]);
   expect(report.mock.calls).toEqual([[{ noun: 'project record', cause: 'damaged' }]]);
   expect(await records.get(`unreadable/project/${damaged.id}`)).toBe('{"version":1,"da');
 });
@@ -52,5 +64,10 @@ test('a removed project leaves nothing, and does not come back', async () => {
   const { id } = await createProject('doomed');
   await removeProject(id);
   await loadProjects();
-  expect([getProject(id), await files.stat(projectFolder(id)), await files.stat(projectDataFolder(id)), await records.entries('')]).toEqual([undefined, null, null, []]);
+  expect([
+    getProject(id),
+    await files.stat(projectFolder(id)),
+    await files.stat(projectDataFolder(id)),
+    await records.entries(''),
+  ]).toEqual([undefined, null, null, []]);
 });

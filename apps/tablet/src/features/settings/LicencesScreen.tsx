@@ -2,7 +2,18 @@ import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, column, ErrorState, Header, Row, Screen, SheetBody, showSheet, Skeleton, Text } from '../../components';
+import {
+  Button,
+  column,
+  ErrorState,
+  Header,
+  Row,
+  Screen,
+  SheetBody,
+  showSheet,
+  Skeleton,
+  Text,
+} from '../../components';
 import { goBack } from '../../navigation/navigate';
 import { size } from '../../theme';
 
@@ -35,14 +46,26 @@ export function LicencesScreen(): ReactNode {
     <Screen>
       <Header title="Open-source licences" onBack={goBack} />
       {notices.isPending && <Skeleton />}
-      {notices.isError && <ErrorState title="The licences did not load" error={notices.error} onRetry={notices.refetch} />}
+      {notices.isError && (
+        <ErrorState
+          title="The licences did not load"
+          error={notices.error}
+          onRetry={notices.refetch}
+        />
+      )}
       {notices.isSuccess && (
         <FlashList
           data={notices.data}
           keyExtractor={(notice) => notice.name}
           renderItem={({ item }) => (
             <View style={column}>
-              <Row mono chevron label={item.name} value={item.licence} onPress={() => showNotice(item)} />
+              <Row
+                mono
+                chevron
+                label={item.name}
+                value={item.licence}
+                onPress={() => showNotice(item)}
+              />
             </View>
           )}
         />

@@ -1,3 +1,4 @@
+export { LicencesScreen } from './LicencesScreen';
 export {
   haptic,
   startSettings,
