@@ -1,0 +1,190 @@
+"""Describes the standard library for the editor's completion. Runs in Pyodide at build time.
+
+Typeshed's stubs give the names and types, also of modules that Pyodide lacks. The running
+Python gives the docstrings, and the signatures of functions that the stubs overload.
+The output is the `LibraryIndex` of `src/analysis/library.ts`.
+"""
+
+import ast
+import contextlib
+import importlib
+import inspect
+import json
+import re
+import sys
+import warnings
+from functools import cache
+
+from stubs import Definition, class_members, exported_names, module_names, resolve, resolve_node
+
+# Modules that no tablet has, or that act when imported.
+LEFT_OUT = re.compile(
+    r"(antigravity|crypt|curses|distutils|encodings|ensurepip|lib2to3|msilib|msvcrt|nis|nt"
+    r"|ossaudiodev|posix|pydoc_data|readline|spwd|sre_\w+|this|tkinter|venv|winreg|winsound)\b"
+    r"|(asyncio|multiprocessing)\.|_(?!_future__)|.*\._"
+)
+# In characters: what fits one line of the signature card.
+SUMMARY_LIMIT = 140
+# Some docstrings begin by repeating the call, as in `max(iterable) -> value`.
+CALL_LINE = re.compile(r"[\w.]+\(.*\)\s*(->.*)?$|[\w.]+\([^)]*$")
+
+Entry = tuple[str, str, str, str]
+
+classes: dict[str, dict[str, object]] = {}
+
+
+@cache
+def live_module(name: str) -> object:
+    try:
+        return importlib.import_module(name)
+    except ImportError:
+        return None
+
+
+def live_member(owner: object, name: str) -> object:
+    """Some modules import a member on first use, which Pyodide may not be able to."""
+    try:
+        return getattr(owner, name, None)
+    except ImportError:
+        return None
+
+
+def first_sentence(docstring: object) -> str:
+    if not isinstance(docstring, str):
+        return ""
+    lines = [re.sub(r"^[\w.]+\(.*\).*? -- ", "", line.strip()) for line in docstring.splitlines()]
+    prose = "\n".join(line for line in lines if not CALL_LINE.match(line))
+    paragraph = " ".join(prose.strip().split("\n\n")[0].split())
+    sentence = re.split(r"(?<=[a-z)]{2}\.) ", paragraph)[0]
+    return sentence if len(sentence) <= SUMMARY_LIMIT else sentence[: SUMMARY_LIMIT - 1] + "…"
+
+
+def summary_of(node: ast.FunctionDef | ast.AsyncFunctionDef | ast.ClassDef, live: object) -> str:
+    return first_sentence(None if live is None else live.__doc__) or first_sentence(
+        ast.get_docstring(node)
+    )
+
+
+def stub_signature(definition: Definition, bound: bool) -> str:
+    """The longest overload's parameters, without annotations."""
+    signatures = [""]
+    for node in definition.nodes:
+        if isinstance(node, ast.FunctionDef | ast.AsyncFunctionDef):
+            named = [*node.args.posonlyargs, *node.args.args, *node.args.kwonlyargs]
+            for parameter in filter(None, [*named, node.args.vararg, node.args.kwarg]):
+                parameter.annotation = None
+            text = ast.unparse(node.args).replace(", /", "")
+            signatures.append(re.sub(r"^\w+(, )?", "", text) if bound else text)
+    return f"({max(signatures, key=lambda text: text.count(',') + bool(text))})"
+
+
+def signature_of(definition: Definition, live: object, bound: bool) -> str:
+    if len(definition.nodes) > 1 and callable(live):
+        with contextlib.suppress(TypeError, ValueError):
+            text = re.sub(r"^\(self\b(, )?", "(", str(inspect.signature(live)).replace(", /", ""))
+            if "<" not in text and not text.startswith("(*"):
+                return text
+    return stub_signature(definition, bound)
+
+
+def type_of(module: str, node: ast.expr | None) -> str:
+    """The class that an annotation names, as `key` or `key[item key]`; empty if there is none."""
+    match node:
+        case ast.BinOp(left=left, right=right):
+            return type_of(module, left) or type_of(module, right)
+        case ast.Subscript(value=ast.Name(id="Final" | "ClassVar"), slice=inner):
+            return type_of(module, inner)
+        case ast.Subscript(value=outer, slice=inner):
+            first = inner.elts[0] if isinstance(inner, ast.Tuple) and inner.elts else inner
+            container = type_of(module, outer).partition("[")[0]
+            item = type_of(module, first) if isinstance(first, ast.Name) else ""
+            return f"{container}[{item}]" if container and item else container
+        case ast.Name(id="Self"):
+            return "Self"
+        case ast.Name(id="AnyStr" | "LiteralString"):
+            return "builtins.str"
+        case ast.Name(id="Any" | "Final" | "Literal" | "object"):
+            return ""
+        case ast.Name() | ast.Attribute():
+            target = resolve_node(module, node)
+            if isinstance(target, Definition) and isinstance(target.nodes[0], ast.ClassDef):
+                return describe_class(target.module, target.nodes[0])
+    return ""
+
+
+def describe_class(module: str, node: ast.ClassDef) -> str:
+    """Adds a class to the index, once, and returns its key."""
+    key = f"{module}.{node.name}"
+    if key not in classes:
+        classes[key] = {}
+        live = live_member(live_module(module), node.name)
+        classes[key] = {
+            "bases": [base for base in (type_of(module, base) for base in node.bases) if base],
+            "members": {
+                name: entry_of(member, live_member(live, name), in_class=True)
+                for name, member in class_members(module, node).items()
+                if not name.startswith("_") or name in ("__iter__", "__next__")
+            },
+        }
+    return key
+
+
+def constructor_signature(module: str, node: ast.ClassDef, live: object) -> str:
+    members = class_members(module, node)
+    if constructor := members.get("__init__") or members.get("__new__"):
+        return signature_of(constructor, live, bound=True)
+    for base in (resolve_node(module, base) for base in node.bases):
+        if isinstance(base, Definition) and isinstance(base.nodes[0], ast.ClassDef):
+            return constructor_signature(base.module, base.nodes[0], live)
+    return "()"
+
+
+def entry_of(target: Definition | str, live: object, in_class: bool = False) -> Entry:
+    if isinstance(target, str):
+        return ("module", "", "", target)
+    module, node = target.module, target.nodes[0]
+    match node:
+        case ast.ClassDef():
+            signature = constructor_signature(module, node, live)
+            return ("class", signature, summary_of(node, live), describe_class(module, node))
+        case ast.FunctionDef() | ast.AsyncFunctionDef():
+            decorators = [item.id for item in node.decorator_list if isinstance(item, ast.Name)]
+            result = type_of(module, node.returns)
+            if "property" in decorators:
+                return ("variable", "", "", result)
+            signature = signature_of(target, live, in_class and "staticmethod" not in decorators)
+            return ("function", signature, summary_of(node, live), result)
+        case ast.AnnAssign(value=ast.Constant(value=str() | int() | float() as value)):
+            return ("variable", "", "", f"builtins.{type(value).__name__}")
+        case ast.AnnAssign():
+            return ("variable", "", "", type_of(module, node.annotation))
+        case ast.Assign(value=ast.Name() | ast.Attribute() as value) if not in_class:
+            # An alias, or a bound method as in `randint = _inst.randint`.
+            original = resolve_node(module, value)
+            if original and original != target:
+                is_method = isinstance(original, Definition) and original.in_class
+                return entry_of(original, live, is_method)
+    return ("variable", "", "", "")
+
+
+def describe_module(module: str) -> dict[str, object]:
+    live = live_module(module)
+    targets = {name: resolve(module, name) for name in exported_names(module)}
+    return {
+        "summary": first_sentence(live and live.__doc__),
+        "members": {
+            name: entry_of(target, live_member(live, name))
+            for name, target in targets.items()
+            if target
+        },
+    }
+
+
+def build_index() -> str:
+    warnings.simplefilter("ignore", DeprecationWarning)
+    modules = {
+        name: describe_module(name)
+        for name in module_names()
+        if name.partition(".")[0] in sys.stdlib_module_names and not LEFT_OUT.match(name)
+    }
+    return json.dumps({"modules": modules, "classes": classes}, separators=(",", ":"))

@@ -1,0 +1,114 @@
+import { EditorState, type StateEffect, type TransactionSpec } from '@codemirror/state';
+import { EditorView } from '@codemirror/view';
+import type { EditorDocumentId } from '@coilpad/contracts';
+import { send } from './bridge';
+import { configuration, reconfiguration } from './configuration';
+import { identity } from './document-state';
+import { report } from './report';
+
+interface OpenDocument {
+  state: EditorState;
+  /** Brings back the scroll position when the document is next shown. */
+  scroll: StateEffect<unknown> | undefined;
+}
+
+/** Scrolling counts as ended after this long, so a flick sends one message. */
+const SCROLL_REST_MS = 120;
+
+const documents = new Map<EditorDocumentId, OpenDocument>();
+let shown: OpenDocument | undefined;
+
+function blankState(): EditorState {
+  return EditorState.create({
+    extensions: [
+      configuration(),
+      EditorState.readOnly.of(true),
+      EditorView.editable.of(false),
+      EditorView.editorAttributes.of({ class: 'blank' }),
+    ],
+  });
+}
+
+/** The one view. Each document is a state of its own, so undo never crosses files. */
+export const view: EditorView = new EditorView({
+  state: blankState(),
+  parent: document.getElementById('editor') ?? document.body,
+  dispatchTransactions(transactions): void {
+    view.update(transactions);
+    if (!shown) return;
+    shown.state = view.state;
+    transactions.forEach(report);
+  },
+});
+
+let scrollTimer: number | undefined;
+view.scrollDOM.addEventListener('scroll', () => {
+  clearTimeout(scrollTimer);
+  scrollTimer = window.setTimeout(() => {
+    if (!shown || !view.inView) return;
+    const top = view.lineBlockAtHeight(view.scrollDOM.scrollTop).from;
+    send({ type: 'scroll', doc: view.state.facet(identity).doc, top });
+  }, SCROLL_REST_MS);
+});
+
+export function openDocument(doc: EditorDocumentId, state: EditorState, top: number): void {
+  const wasShown = isShown(doc);
+  const yMargin = top === 0 ? view.defaultLineHeight : 0;
+  documents.set(doc, { state, scroll: EditorView.scrollIntoView(top, { y: 'start', yMargin }) });
+  if (wasShown) showDocument(doc);
+}
+
+export function showDocument(doc: EditorDocumentId | null): void {
+  const next = doc === null ? undefined : documents.get(doc);
+  if (next === shown) return;
+  if (shown && view.inView) {
+    // Reading the layout carries out a scroll that was still waiting for the next frame.
+    view.lineBlockAtHeight(0);
+    shown.scroll = view.scrollSnapshot();
+  }
+  shown = next;
+  view.setState(next ? next.state.update({ effects: reconfiguration() }).state : blankState());
+  view.dispatch({ effects: next?.scroll });
+}
+
+export function closeDocument(doc: EditorDocumentId): void {
+  if (isShown(doc)) showDocument(null);
+  documents.delete(doc);
+}
+
+export function isOpen(doc: EditorDocumentId): boolean {
+  return documents.has(doc);
+}
+
+export function isShown(doc: EditorDocumentId): boolean {
+  return shown !== undefined && documents.get(doc) === shown;
+}
+
+export function stateOf(doc: EditorDocumentId): EditorState {
+  const open = documents.get(doc);
+  if (!open) throw new Error('The file is no longer open.');
+  return open.state;
+}
+
+export function openStates(): EditorState[] {
+  return Array.from(documents.values(), ({ state }) => state);
+}
+
+/** Updates a document whether or not it is shown. A closed one is left alone. */
+export function updateDocument(doc: EditorDocumentId, spec: TransactionSpec): void {
+  const open = documents.get(doc);
+  if (!open) return;
+  if (open === shown) return view.dispatch(spec);
+  const transaction = open.state.update(spec);
+  open.state = transaction.state;
+  open.scroll = open.scroll?.map(transaction.changes);
+  report(transaction);
+}
+
+/** Selects a range and brings it to the middle of the view, now or when it is next shown. */
+export function reveal(doc: EditorDocumentId, from: number, to = from): void {
+  const open = documents.get(doc);
+  if (!open) return;
+  open.scroll = EditorView.scrollIntoView(from, { y: 'center' });
+  updateDocument(doc, { selection: { anchor: from, head: to }, effects: open.scroll });
+}

@@ -1,0 +1,70 @@
+import { type EditorState, StateField } from '@codemirror/state';
+import { mask, type OpenString, scanLine, type Stretch } from './scan';
+
+/** Lines between checkpoints: the most that is scanned again to learn how a line begins. */
+const CHECKPOINT_LINES = 64;
+/** How far indentation, brackets and calls are looked for around the cursor. */
+const NEARBY_LINES = 60;
+/** In characters. Lines that add up to more are generated data, not worth a scan on each key. */
+const NEARBY_LENGTH_LIMIT = 50_000;
+
+/** The string open at every 64th line, filled in as far as it has been asked for. */
+export const checkpoints = StateField.define<(OpenString | null)[]>({
+  create: () => [null],
+  update(known, { docChanged, changes, startState }) {
+    if (!docChanged) return known;
+    let first = startState.doc.length;
+    changes.iterChangedRanges((from) => (first = Math.min(first, from)));
+    return known.slice(0, Math.ceil(startState.doc.lineAt(first).number / CHECKPOINT_LINES));
+  },
+});
+
+/** The string that is open where a line begins. */
+export function carriedInto(state: EditorState, lineNumber: number): OpenString | null {
+  const known = state.field(checkpoints);
+  const nearest = Math.min(Math.floor((lineNumber - 1) / CHECKPOINT_LINES), known.length - 1);
+  let open = known[nearest] ?? null;
+  let scanned = nearest * CHECKPOINT_LINES;
+  if (scanned + 1 === lineNumber) return open;
+  for (const text of state.doc.iterLines(scanned + 1, lineNumber)) {
+    open = scanLine(text, open);
+    if (++scanned % CHECKPOINT_LINES === 0) known[scanned / CHECKPOINT_LINES] = open;
+  }
+  return open;
+}
+
+/** What a character typed at `offset` would be part of. */
+export function stretchAt(state: EditorState, offset: number): Stretch {
+  const line = state.doc.lineAt(offset);
+  const column = offset - line.from;
+  const touching: Stretch[] = [];
+  scanLine(line.text, carriedInto(state, line.number), (stretch, from, to) => {
+    if (from <= column && column <= to) touching.push(stretch);
+  });
+  return touching.includes('code') ? 'code' : (touching[0] ?? 'code');
+}
+
+interface Excerpt {
+  /** Masked, as by `mask`. */
+  code: string;
+  from: number;
+}
+
+function maskedLines(state: EditorState, first: number, last: number): Excerpt {
+  const { from, number } = state.doc.line(Math.max(first, 1));
+  const { to } = state.doc.line(Math.min(last, state.doc.lines));
+  if (to - from > NEARBY_LENGTH_LIMIT) return { code: '', from };
+  return { code: mask(state.sliceDoc(from, to), carriedInto(state, number)), from };
+}
+
+export function codeBefore(state: EditorState, offset: number, lines = NEARBY_LINES): Excerpt {
+  const { number } = state.doc.lineAt(offset);
+  const { code, from } = maskedLines(state, number - lines, number);
+  return { code: code.slice(0, offset - from), from };
+}
+
+export function codeAfter(state: EditorState, offset: number, lines = NEARBY_LINES): string {
+  const { number } = state.doc.lineAt(offset);
+  const { code, from } = maskedLines(state, number, number + lines);
+  return code.slice(offset - from);
+}

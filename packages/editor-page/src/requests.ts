@@ -1,0 +1,59 @@
+import type { EditorRequest, EditorRequestName, EditorRequests } from '@coilpad/contracts';
+import { send } from './bridge';
+import { version } from './document-state';
+import { stateOf, updateDocument, view } from './documents';
+import { outsideComposition } from './editing/composition';
+import { insertion, replacement } from './editing/whole-edits';
+import { errorMessage } from './error-message';
+import { outlineOf, wordAtCursor } from './languages/navigation';
+import { fixing, listProblems } from './problems/problem-state';
+import { createSearchLink } from './search/search-link';
+
+type Result<Name extends EditorRequestName> = EditorRequests[Name]['result'];
+type Handlers = {
+  [Name in EditorRequestName]: (
+    params: EditorRequests[Name]['params'],
+    id: number,
+  ) => Result<Name> | Promise<Result<Name>>;
+};
+
+const projectSearch = createSearchLink();
+
+const HANDLERS: Handlers = {
+  flush: () => null,
+  insert: ({ doc, text }, id) =>
+    outsideComposition(view, () => {
+      updateDocument(doc, insertion(stateOf(doc), text, id));
+      return null;
+    }),
+  replace: ({ doc, text, ifVersion }, id) =>
+    outsideComposition(view, () => {
+      const state = stateOf(doc);
+      if (ifVersion !== undefined && ifVersion !== state.field(version)) return false;
+      updateDocument(doc, replacement(state, text, id));
+      return true;
+    }),
+  text: ({ doc }) => ({ text: stateOf(doc).doc.toString(), version: stateOf(doc).field(version) }),
+  wordAtCursor: ({ doc }) => wordAtCursor(stateOf(doc)),
+  outline: ({ doc }) => outlineOf(stateOf(doc)),
+  problems: ({ doc }) => listProblems(stateOf(doc)),
+  applyFix: ({ doc, problem }) =>
+    outsideComposition(view, () => {
+      const spec = fixing(stateOf(doc), problem);
+      if (spec) updateDocument(doc, spec);
+      return spec !== null;
+    }),
+  search: (params) => projectSearch.ask('searchFiles', params),
+};
+
+export async function answer({ id, name, params }: EditorRequest): Promise<void> {
+  try {
+    send({ type: 'response', id, result: await HANDLERS[name](params as never, id) });
+  } catch (error) {
+    send({ type: 'failure', id, message: errorMessage(error) });
+  }
+}
+
+export function cancelSearch(): void {
+  if (projectSearch.isBusy) projectSearch.end('The search was cancelled.');
+}
