@@ -10,7 +10,7 @@ import { Toolbar } from './components/Toolbar';
 import { selectActiveTab, useTabs } from './documents/tabs-store';
 import type { EditorPane, EditorTool } from './editor-tool';
 import { TREE_WIDTH, treeDocks } from './layout';
-import { sendCommand } from './page/connection';
+import { listenForShortcuts, sendCommand } from './page/connection';
 import { PaneHost } from './panes/PaneHost';
 import { revealCode, usePanes } from './panes/panes-store';
 import { PROBLEMS_PANE } from './problems/ProblemCount';
@@ -52,7 +52,8 @@ export function EditorScreen({ tools, visible }: EditorScreenProps): ReactNode {
   useBackButton(visible && inDrawer, closeDrawer);
   useEffect(closeDrawer, [docks, projectId]);
   useEffect(() => {
-    if (!visible) sendCommand('blur');
+    if (visible) listenForShortcuts();
+    else sendCommand('blur');
   }, [visible]);
 
   return (

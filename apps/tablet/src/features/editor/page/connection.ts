@@ -51,8 +51,14 @@ export function sendCommand(name: EditorCommand): void {
   sendAction({ type: 'command', name });
 }
 
-export function focusPage(): void {
+/** Sends hardware keys to the page, which hears the shortcuts, without raising the on-screen keyboard. */
+export function listenForShortcuts(): void {
   page?.focus();
+}
+
+/** Puts the cursor in the code. */
+export function focusPage(): void {
+  listenForShortcuts();
   sendCommand('focus');
 }
 

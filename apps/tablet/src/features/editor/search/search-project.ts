@@ -1,4 +1,5 @@
 import type { EditorSearchMatch, EditorSearchQuery, FileEntry } from '@coilpad/contracts';
+import { viewKindOf } from '../../files';
 import { askPage, flushPage, sendState } from '../page/connection';
 import { listOwnFiles, readCurrentText } from '../project-files';
 
@@ -71,7 +72,7 @@ export async function searchProject(
 ): Promise<void> {
   const stopMatching = (): void => sendState({ type: 'cancelSearch' });
   const [files] = await Promise.all([listOwnFiles(projectId), flushPage()]);
-  const batches = inBatches(files);
+  const batches = inBatches(files.filter(({ path }) => viewKindOf(path) !== 'image'));
   let findings = NO_FINDINGS;
   for (const [index, paths] of batches.entries()) {
     const { texts, unsearched } = await readBatch(projectId, paths);

@@ -11,7 +11,11 @@ const OPENING = SlideInLeft.duration(250);
 export function TreeDrawer({ projectId }: { projectId: string }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.scrim]} onAccessibilityEscape={closeDrawer}>
+    <View
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+      accessibilityViewIsModal
+      onAccessibilityEscape={closeDrawer}
+    >
       <Pressable
         accessible={false}
         tabIndex={-1}
