@@ -3,6 +3,7 @@
 import _thread
 import asyncio
 import codecs
+import operator
 import os
 import random
 import signal
@@ -20,6 +21,7 @@ _write_text = page.write
 _decoders = {stream: codecs.getincrementaldecoder("utf-8")("replace") for stream in (1, 2, 3)}
 
 stop_requested = page.stopRequested
+call_unseen = operator.call
 
 
 def _pause(seconds: float = float("inf")) -> None:

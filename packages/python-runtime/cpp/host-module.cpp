@@ -24,10 +24,32 @@ struct AuditHandler {
 /** By the event's first letter. `id()` raises an event on every call, so a miss must be cheap. */
 auto &auditHandlers = *new std::array<std::vector<AuditHandler>, 256>;
 
+/** Passes on the result of a call into the runner. If it raised, the runner's frames are dropped. */
+PyObject *withoutRunnerFrames(PyObject *result) {
+  if (result != nullptr) return result;
+  PyObject *error = PyErr_GetRaisedException();
+  const Owned traceback(PyException_GetTraceback(error));
+  auto *entry = reinterpret_cast<PyTracebackObject *>(traceback.get());
+  for (; entry != nullptr; entry = entry->tb_next) {
+    PyCodeObject *code = PyFrame_GetCode(entry->tb_frame);
+    const char *file = PyUnicode_AsUTF8(code->co_filename);
+    Py_DECREF(code);
+    if (file == nullptr || !std::strstr(file, "coilpad_runner/")) break;
+  }
+  PyException_SetTraceback(error, entry ? reinterpret_cast<PyObject *>(entry) : Py_None);
+  PyErr_SetRaisedException(error);
+  return nullptr;
+}
+
+PyObject *callUnseen(PyObject *, PyObject *const *arguments, Py_ssize_t count, PyObject *names) {
+  if (count == 0) return PyErr_Format(PyExc_TypeError, "nothing to call");
+  return withoutRunnerFrames(PyObject_Vectorcall(arguments[0], arguments + 1, count - 1, names));
+}
+
 int onAuditEvent(const char *event, PyObject *arguments, void *) {
   for (const AuditHandler &handler : auditHandlers[static_cast<unsigned char>(event[0])]) {
     if (std::strcmp(handler.event.c_str(), event) == 0) {
-      return Owned(PyObject_CallObject(handler.callback, arguments)) ? 0 : -1;
+      return Owned(withoutRunnerFrames(PyObject_CallObject(handler.callback, arguments))) ? 0 : -1;
     }
   }
   return 0;
@@ -195,6 +217,8 @@ PyObject *createModule() {
       {"adopt_signal", adoptSignal, METH_VARARGS, nullptr},
       {"raise_in_thread", raiseInThread, METH_VARARGS, nullptr},
       {"watch_events", watchEvents, METH_O, nullptr},
+      {"call_unseen", reinterpret_cast<PyCFunction>(reinterpret_cast<void (*)()>(callUnseen)),
+       METH_FASTCALL | METH_KEYWORDS, nullptr},
       {"real_path", findRealPath, METH_O, nullptr},
       {"descriptor_path", findDescriptorPath, METH_VARARGS, nullptr},
       {},

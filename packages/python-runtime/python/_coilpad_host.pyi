@@ -24,6 +24,9 @@ def raise_in_thread(thread: int, error: type[BaseException], /) -> None: ...
 def watch_events(handlers: Mapping[str, Callable[..., object]], /) -> None:
     """Calls each handler with the arguments of its audit event. Others cost next to nothing."""
 
+def call_unseen[T](function: Callable[..., T], /, *args: object, **named: object) -> T:
+    """Calls the function, and leaves the runner's frames out of the traceback if it raises."""
+
 def real_path(path: str | bytes, /) -> str:
     """The absolute path with links resolved. The file need not exist."""
 

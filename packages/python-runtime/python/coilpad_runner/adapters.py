@@ -40,6 +40,21 @@ def _guard_dbm(module: Any) -> None:
         return original(path, *args)
 
 
+def _guard_certificates(module: Any) -> None:
+    def guarded(method: str, *path_names: str) -> Callable[..., object]:
+        original = getattr(module.SSLContext, method)
+
+        def load(context: object, *args: Any, **named: Any) -> object:
+            for path in filter(None, [*args[: len(path_names)], *map(named.get, path_names)]):
+                guard.check_read(path)
+            return original(context, *args, **named)
+
+        return load
+
+    module.SSLContext.load_cert_chain = guarded("load_cert_chain", "certfile", "keyfile")
+    module.SSLContext.load_verify_locations = guarded("load_verify_locations", "cafile", "capath")
+
+
 _ADAPTERS: dict[str, Callable[[Any], None]] = {
     "_dbm": _guard_dbm,
     "_gdbm": _guard_dbm,
@@ -49,6 +64,7 @@ _ADAPTERS: dict[str, Callable[[Any], None]] = {
     "mimetypes": lambda module: module.knownfiles.clear(),
     "multiprocessing.context": _refusing("BaseContext", *_PROCESS_TOOLS),
     "multiprocessing.process": _refusing("BaseProcess", "start"),
+    "ssl": _guard_certificates,
     "subprocess": _refusing("Popen", "__init__"),
     "zoneinfo": lambda module: guard.allow_reading(*module.TZPATH),
 }

@@ -10,6 +10,7 @@ import os
 import sys
 import threading
 from importlib import import_module
+from itertools import count
 from types import ModuleType
 from typing import Any
 
@@ -19,6 +20,7 @@ from .snapshot import Snapshot, restore_dict
 
 # Their C halves are set up once a process, and keep hold of the Python modules they first saw.
 _CANNOT_RELOAD = ("datetime", "_strptime", "decimal", "numbers")
+_OUR_MODULES = (__package__, "_coilpad_host")
 
 
 def _source_of(module: object) -> str:
@@ -34,14 +36,14 @@ class Baseline:
             name
             for name, module in sys.modules.items()
             if getattr(getattr(module, "__spec__", None), "has_location", False)
-        } - {"encodings", __package__}
+        } - {"encodings", *_OUR_MODULES}
         self._callback_steps = settings.capture_callbacks()
         self._builtins = vars(builtins)
         self._saved_builtins = self._builtins.copy()
         library = [
             module
             for name, module in sys.modules.items()
-            if type(module) is ModuleType and name.partition(".")[0] != __package__
+            if type(module) is ModuleType and name.partition(".")[0] not in _OUR_MODULES
         ]
         # Capturing the settings wraps functions, which the snapshot has to include.
         self._setting_steps = settings.capture_settings(
@@ -88,6 +90,7 @@ class Baseline:
         # Waiting for a script's threads marks the main thread as ended, by releasing this lock.
         main_thread: Any = threading.main_thread()
         main_thread._tstate_lock.acquire(blocking=False)
+        vars(threading)["_counter"] = count(1).__next__  # It numbers the names of threads.
         gc.collect()
 
     def _restore_settings(self) -> None:

@@ -24,12 +24,13 @@ def _prefixes(paths: Iterable[str]) -> tuple[str, ...]:
 
 _always_readable = _prefixes([*library.FOLDERS, "/dev/urandom", "/dev/random"])
 _readable = _always_readable
-_writable: tuple[str, ...] = ()
+_always_writable: tuple[str, ...] = ()
+_writable = _always_writable
 
 
 def confine(*folders: str) -> None:
     global _readable, _writable
-    _writable = _prefixes(folders)
+    _writable = _prefixes(folders) + _always_writable
     _readable = _writable + _always_readable
 
 
@@ -37,6 +38,11 @@ def allow_reading(*paths: str) -> None:
     """Lasts until the job ends."""
     global _readable
     _readable += _prefixes(paths)
+
+
+def allow_for_every_job(folder: str) -> None:
+    global _always_writable
+    _always_writable += _prefixes([folder])
 
 
 def _resolve(target: Target, folder: int = -1) -> str:

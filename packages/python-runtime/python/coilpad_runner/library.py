@@ -6,8 +6,14 @@ import sys
 RUNNER_FOLDER = os.path.dirname(os.path.dirname(__file__))
 FOLDERS = (RUNNER_FOLDER, *filter(os.path.isabs, sys.path))
 
-_PREFIXES = ("<frozen ", *(folder + "/" for folder in FOLDERS))
+_prefixes = ("<frozen ", *(folder + "/" for folder in FOLDERS))
 
 
 def is_library_file(filename: str) -> bool:
-    return filename.startswith(_PREFIXES)
+    return filename.startswith(_prefixes)
+
+
+def add_prefixes(*prefixes: str) -> None:
+    """For library code that was compiled ahead of time, under another path than it has now."""
+    global _prefixes
+    _prefixes += prefixes

@@ -17,6 +17,7 @@ import _coilpad_host as host
 
 from . import (
     adapters,
+    chaquopy,
     console,
     guard,
     open_files,
@@ -55,6 +56,8 @@ class Runner:
         self._inputs: Inputs | None = None
         self._exit_code = 0
 
+        if "java.android" in sys.modules:
+            chaquopy.restore_defaults()
         sys.dont_write_bytecode = True
         site.setquit()
         site.setcopyright()
@@ -113,11 +116,21 @@ class Runner:
         setrecursionlimit(self._recursion_limit)
         self._inputs = None
         self._baseline.regain_control()
-        stopping.end_threads()
-        with open_files.closed_afterwards():
-            self._baseline.drop_user_modules()
+        if stopping.state.exit_code is not None:
+            vars(sys).update(stdout=None, stderr=None)
+        try:
+            self._dispose_of_job()
+        except Exception:
+            # The script patched something that the clean-up uses, so that has to be undone first.
             self._baseline.restore()
+            self._dispose_of_job()
         guard.confine(self._temp_root)
         _remove_folder(self._temp_folder)
         halted_with = stopping.state.exit_code
         return self._exit_code if halted_with is None else halted_with
+
+    def _dispose_of_job(self) -> None:
+        stopping.end_threads()
+        with open_files.closed_afterwards():
+            self._baseline.drop_user_modules()
+            self._baseline.restore()

@@ -19,7 +19,23 @@ NO_PROCESSES = (
 )
 
 _IGNORED_BY_DEFAULT = (0, signal.SIGCHLD, signal.SIGCONT, signal.SIGWINCH)
-_TIMER_SIGNALS = (signal.SIGALRM, signal.SIGVTALRM, signal.SIGPROF)
+
+
+def _ignore(_number: int, _frame: object) -> None:
+    pass
+
+
+def _end_job(number: int, _frame: object) -> None:
+    halt(128 + number)
+
+
+# In place of SIG_DFL, for the signals that the system sends on a script's behalf.
+_SAFE_DEFAULTS: dict[int, object] = {
+    signal.SIGALRM: _end_job,
+    signal.SIGPIPE: int(signal.SIG_IGN),
+    signal.SIGPROF: _end_job,
+    signal.SIGVTALRM: _end_job,
+}
 
 
 def refuse_process(*_args: object, **_named: object) -> NoReturn:
@@ -58,6 +74,8 @@ AUDIT_HANDLERS: dict[str, Callable[..., object]] = {
 def install() -> None:
     @wraps_builtin("signal", sys.modules["_signal"])
     def _signal(original: Callable[..., object], number: int, handler: object, /) -> object:
+        if handler == signal.SIG_DFL:
+            handler = _SAFE_DEFAULTS.get(number, handler)
         previous = original(number, handler)
         if callable(handler) or number == FORCE_SIGNAL:
             host.adopt_signal(number)
@@ -76,7 +94,6 @@ def install() -> None:
     for name in ("system", "fork"):
         vars(os).setdefault(name, refuse_process)
 
-    signal.signal(signal.SIGINT, lambda _number, _frame: None)
-    signal.signal(signal.SIGPIPE, signal.SIG_IGN)
-    for timer in _TIMER_SIGNALS:
-        signal.signal(timer, lambda number, _frame: halt(128 + number))
+    signal.signal(signal.SIGINT, _ignore)
+    for number in _SAFE_DEFAULTS:
+        signal.signal(number, signal.SIG_DFL)

@@ -15,6 +15,7 @@ import _coilpad_host as host
 from . import console
 from .inputs import Inputs
 from .job import Job
+from .library import is_library_file
 from .stopping import Halt, state
 from .tracebacks import format_exception
 
@@ -50,13 +51,16 @@ def set_up(job: Job, inputs: Inputs) -> None:
 
 def _exit_code(request: SystemExit) -> int:
     if request.code is None or isinstance(request.code, int):
-        return (request.code or 0) & 0xFF
+        code = request.code or 0
+        return code & 0xFF if abs(code) <= sys.maxsize else 0xFF
     with suppress(Exception):
         sys.stderr.write(f"{request.code}\n")
     return 1
 
 
 def _show(error: BaseException) -> None:
+    while (entry := error.__traceback__) and is_library_file(entry.tb_frame.f_code.co_filename):
+        BaseException.with_traceback(error, entry.tb_next)
     try:
         sys.excepthook(type(error), error, error.__traceback__)
     except Exception:

@@ -1,6 +1,7 @@
 """State that lives in C or in the process, where a snapshot of Python objects cannot see it."""
 
 import _thread
+import _tracemalloc
 import abc
 import atexit
 import codecs
@@ -25,6 +26,10 @@ type Step = Callable[[], object]
 _THREAD_STACK_BYTES = 16 * 1024 * 1024
 _MONITORING_TOOLS = 6
 _DECIMAL_FIELDS = ("prec", "rounding", "Emin", "Emax", "capitals", "clamp", "flags", "traps")
+_ERROR_HANDLERS = (
+    *("strict", "ignore", "replace", "backslashreplace", "namereplace", "xmlcharrefreplace"),
+    *("surrogateescape", "surrogatepass"),
+)
 
 _changed_variables: set[bytes] = set()
 
@@ -93,8 +98,9 @@ def _audit_hooks() -> Step:
     return hooks.clear
 
 
-def _codec_searches() -> Step:
+def _codecs() -> Step:
     searches: list[Any] = []
+    error_handlers = {name: codecs.lookup_error(name) for name in _ERROR_HANDLERS}
 
     @wraps_builtin("register", codecs)
     def _register(original: Callable[..., None], search: object, /) -> None:
@@ -104,6 +110,8 @@ def _codec_searches() -> Step:
     def restore() -> None:
         while searches:
             codecs.unregister(searches.pop())
+        for name, handler in error_handlers.items():
+            codecs.register_error(name, handler)
 
     return restore
 
@@ -150,7 +158,7 @@ def capture_settings(members: Iterable[object]) -> list[Step]:
     contexts = (decimal.DefaultContext, decimal.BasicContext, decimal.ExtendedContext)
     return [
         _environment(),
-        _codec_searches(),
+        _codecs(),
         _virtual_subclasses(members),
         atexit._clear,
         faulthandler.cancel_dump_traceback_later,
@@ -168,7 +176,7 @@ def capture_settings(members: Iterable[object]) -> list[Step]:
         partial(sys.setswitchinterval, sys.getswitchinterval()),
         partial(_thread.stack_size, _THREAD_STACK_BYTES),
         sys.modules["_warnings"]._filters_mutated,
-        __import__("_tracemalloc").stop,
+        _tracemalloc.stop,
         *(partial(_copy_context, context.copy(), context) for context in contexts),
     ]
 

@@ -1,0 +1,113 @@
+import { describeRuntimes, py, useCore } from './support';
+
+/** What a job can change, beside an expression that would show it to the next job. */
+const CHANGES: [modules: string, change: string, probe: string][] = [
+  ['builtins', 'builtins.extra = 1; builtins.abs = str', 'hasattr(builtins, "extra"), abs(-1)'],
+  ['sys', 'sys.path = [*sys.path, "x"]; sys.extra = 1', 'sys.path[1:], hasattr(sys, "extra")'],
+  ['sys', 'sys.modules["fake"] = 1', '"fake" in sys.modules'],
+  ['sys', 'sys.setrecursionlimit(60)', 'sys.getrecursionlimit()'],
+  ['sys', 'sys.set_int_max_str_digits(0)', 'sys.get_int_max_str_digits()'],
+  ['sys', 'sys.setswitchinterval(1)', 'sys.getswitchinterval()'],
+  ['sys', 'sys.settrace(lambda *_: None)', 'sys.gettrace()'],
+  ['sys', 'sys.monitoring.use_tool_id(1, "mine")', 'sys.monitoring.get_tool(1)'],
+  ['sys', 'sys.addaudithook(lambda name, _: name == "x" and print("heard"))', 'sys.audit("x")'],
+  ['gc', 'gc.disable(); gc.set_threshold(1)', 'gc.isenabled(), gc.get_threshold()'],
+  ['os', 'os.environ["EXTRA"] = "1"', 'os.getenv("EXTRA")'],
+  ['os', 'os.mkdir("sub"); os.chdir("sub")', 'os.listdir()'],
+  ['signal', 'signal.signal(signal.SIGTERM, print)', 'signal.getsignal(signal.SIGTERM)'],
+  ['atexit', 'atexit.register(print, "bye")', '0'],
+  ['logging', 'logging.basicConfig(level=1)', 'logging.root.level, logging.root.handlers'],
+  ['warnings', 'warnings.simplefilter("error")', 'warnings.filters[0]'],
+  ['decimal', 'decimal.getcontext().prec = 3', 'decimal.getcontext().prec'],
+  ['decimal', 'decimal.DefaultContext.prec = 3', 'decimal.Context().prec'],
+  ['socket', 'socket.setdefaulttimeout(1)', 'socket.getdefaulttimeout()'],
+  ['csv', 'csv.register_dialect("x"); csv.field_size_limit(1)', 'csv.list_dialects(), csv.field_size_limit()'],
+  ['calendar', 'calendar.setfirstweekday(6)', 'calendar.firstweekday()'],
+  ['random', 'random.seed(1)', 'random.getstate() == random.Random(1).getstate()'],
+  ['math, time', 'math.pi = 3; del time.time', 'math.pi, hasattr(time, "time")'],
+  ['json', 'json.JSONEncoder.item_separator = ";"', 'json.dumps([1, 2])'],
+  ['json', 'json.dumps.__kwdefaults__["indent"] = 1', 'json.dumps([1, 2])'],
+  ['fractions', 'fractions.Fraction.__str__ = lambda _: "x"', 'fractions.Fraction(1, 2)'],
+  ['collections.abc as abc', 'abc.Sequence.register(dict)', 'isinstance({}, abc.Sequence)'],
+  ['copyreg', 'copyreg.pickle(range, print)', 'range in copyreg.dispatch_table'],
+  ['codecs', 'codecs.register_error("replace", print)', 'codecs.lookup_error("replace")'],
+  ['os, tempfile', 'tempfile.mkdtemp()', 'len(os.listdir(tempfile.gettempdir()))'],
+];
+
+const VANDALS = [
+  'import builtins; vars(builtins).clear()',
+  'import sys; sys.modules.clear(); sys.meta_path.clear(); del sys.path',
+  'import sys; sys.stdout = sys.stderr = sys.excepthook = None; 1 / 0',
+  'import gc, os, sys, threading\nfor m in gc, os, threading, sys: vars(m).clear()',
+  'import contextlib, weakref\ncontextlib.suppress.__enter__ = weakref.WeakSet.__iter__ = None',
+  'import sys; sys.setprofile(lambda *_: 1 / 0)',
+];
+
+describeRuntimes((python) => {
+  // A new process has nothing to inherit.
+  if (python.kind === 'android') return;
+
+  test.each(CHANGES)('the next job does not see: import %s; %s', async (modules, change, probe) => {
+    const show = async (setUp: string) => {
+      const job = await python.run(`import ${modules}\n${setUp}\nprint(${probe})`);
+      expect(job.stderr).toBe('');
+      return job.stdout;
+    };
+    const before = await show('');
+    expect(await show(change)).not.toBe(before);
+    expect(await show('')).toBe(before);
+  });
+});
+
+describe('in one process', () => {
+  const python = useCore();
+
+  test.each(VANDALS)('the next job runs after: %s', async (script) => {
+    await python.run(script);
+    expect((await python.run('import csv, os; print(len(os.listdir()))')).stdout).toBe('1\n');
+  });
+
+  test("the process's own settings come back", async () => {
+    const probe = 'print(time.strftime("%Z"), locale.setlocale(locale.LC_ALL), os.umask(0o777))';
+    const run = (setUp: string) => python.run(`import locale, os, signal, time\n${setUp}\n${probe}`);
+    const before = await run('');
+    await run('os.environ["TZ"] = "JST-9"; time.tzset(); signal.setitimer(signal.ITIMER_REAL, 0.3)');
+    expect((await run('time.sleep(0.4)')).stdout).toBe(before.stdout);
+  });
+
+  test("a job's daemon threads end with it, and take nothing from the next", async () => {
+    await python.run(py`
+      import queue, sys, threading, time
+      def chatter():
+          while True:
+              try: time.sleep(0.05); print("stale")
+              except BaseException: pass
+      def spin():
+          while True: pass
+      for target in chatter, spin, input, queue.Queue().get, threading.Event().wait:
+          threading.Thread(target=target, daemon=True).start()
+      threading.Thread(target=time.sleep, args=[600], daemon=True).start()
+    `);
+    const job = await python.start(py`
+      import sys, threading, time
+      while len(sys._current_frames()) > 1: time.sleep(0.01)
+      print(input(), threading.active_count())
+    `);
+    python.runtime.sendInput(job.id, 'mine\n');
+    await job.ended;
+    expect(job.stdout + job.stderr).toBe('mine 1\n');
+  }, 20_000);
+
+  test('a compressed file left open is whole, and no descriptor leaks', async () => {
+    const script = py`
+      import gzip, os, socket, sqlite3
+      if os.path.exists("a.gz"): print(gzip.open("a.gz").read())
+      held = gzip.open("a.gz", "w"), socket.socketpair(), sqlite3.connect("a.db")
+      held[0].write(b"whole")
+      print(os.open("main.py", os.O_RDONLY))
+    `;
+    const first = await python.run(script);
+    const second = await python.run({}, { folder: first.folder });
+    expect(second.stdout).toBe(`b'whole'\n${first.stdout}`);
+  });
+});

@@ -1,0 +1,111 @@
+import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { py, useCore } from './support';
+
+describe('in the app’s own process', () => {
+  const python = useCore('ios', ['--memory=64']);
+
+  afterEach(async () => {
+    expect((await python.run('print(len(bytearray(30_000_000)))')).stdout).toBe('30000000\n');
+  });
+
+  test.each([
+    ['os.abort()', 134],
+    ['os.kill(os.getpid(), signal.SIGKILL)', 137],
+    ['signal.raise_signal(signal.SIGTERM)', 143],
+    ['signal.setitimer(signal.ITIMER_REAL, 0.01); time.sleep(600)', 142],
+    ['signal.signal(signal.SIGALRM, signal.SIG_DFL); signal.setitimer(0, 0.01); time.sleep(600)', 142],
+    ['sys.stdout.close(); os.close(1); os.closerange(0, 100)', 0],
+    ['sys.setrecursionlimit(10**9)\nclass A:\n def __getattr__(self, _): self.b\nA().b', 1],
+  ])('%s ends only the job', async (statement, exitCode) => {
+    const job = await python.run(`import os, signal, sys, time\n${statement}`);
+    expect(job.exit).toEqual({ jobId: job.id, exitCode });
+  });
+
+  test.each([
+    'kept = []\nwhile True: kept.append("x" * 1_000_000)',
+    'kept = []\nwhile True: kept.append([len(kept)])',
+    'kept = None\nwhile True: kept = (kept,)',
+    'list(range(10**9))',
+    'import sys\nsys.setrecursionlimit(10**9)\ndef f(): f()\nf()',
+    'kept = []\nwhile True:\n try: kept.append(bytearray(1_000_000))\n except MemoryError: pass',
+  ])('the memory ceiling stops: %s', async (script) => {
+    const job = await python.run(script);
+    expect(job.system).toBe('The script reached the memory limit of 64 MB.\n');
+    expect(job.exit?.exitCode).toBeGreaterThan(0);
+  }, 20_000);
+
+  test.each([
+    ['a lock', 'lock = threading.Lock(); lock.acquire(); ready(); lock.acquire()'],
+    ['a runaway regex', 'ready(); re.match("(a+)+$", "a" * 99 + "b")'],
+    ['a huge power', 'ready(); 10**10**8'],
+    ['a busy thread', 'threading.Thread(target=spin).start()'],
+    ['a pool that is waited for', 'with ThreadPoolExecutor() as pool: pool.submit(spin).result()'],
+    ['an exit handler', 'atexit.register(spin)'],
+    ['a finalizer', 'class A:\n def __del__(self): spin()\na = A()'],
+    ['a script that ignores SIGINT', 'signal.signal(signal.SIGINT, signal.SIG_IGN); spin()'],
+    [
+      'an endless query',
+      'ready(); sqlite3.connect("").execute("with r as (select 1 union all select 1 from r) select count(*) from r")',
+    ],
+  ])('Stop ends %s, with no restart', async (_name, statement) => {
+    const job = await python.start(py`
+      import atexit, re, signal, sqlite3, threading
+      from concurrent.futures import ThreadPoolExecutor
+      def ready(): print("ready")
+      def spin():
+          ready()
+          while True: pass
+      ${statement}
+    `);
+    await job.until(() => job.stdout === 'ready\n');
+    python.runtime.stop(job.id);
+    expect(await job.ended).toEqual({ jobId: job.id, exitCode: expect.any(Number), stopped: true });
+  });
+});
+
+describe('a parked job', () => {
+  const python = useCore('ios');
+
+  test('case 11: leaves the CPU idle', async () => {
+    const job = await python.start(py`
+      import itertools
+      sum(itertools.chain(filter(None, map(print, ["ready"])), range(10**15)))
+    `);
+    await job.until(() => job.stdout === 'ready\n');
+    python.runtime.stop(job.id);
+    expect(await job.ended).toMatchObject({ stopped: true, needsRestart: true });
+
+    const cpuTicks = () => readFileSync(`/proc/${python.runtime.processId()}/stat`, 'utf8').split(' ')[13];
+    let before;
+    for (let tries = 0; tries < 20 && before !== cpuTicks(); tries++) {
+      before = cpuTicks();
+      await sleep(300);
+    }
+    expect(cpuTicks()).toBe(before);
+  });
+});
+
+describe('in a process of its own', () => {
+  const python = useCore('android');
+
+  test('a crash fails only that job, and keeps its output', async () => {
+    const job = await python.start('input("ready")');
+    await job.until(() => job.waits.length > 0);
+    process.kill(python.runtime.processId(), 'SIGKILL');
+    expect(await job.ended).toEqual({ jobId: job.id, exitCode: 137 });
+    expect(job.stdout).toBe('ready');
+    expect(job.system).toContain('ended unexpectedly');
+    expect((await python.run('print(1)')).stdout).toBe('1\n');
+  });
+
+  test('Stop ends a process that no longer answers', async () => {
+    const job = await python.start('input()');
+    await job.until(() => job.waits.length > 0);
+    process.kill(python.runtime.processId(), 'SIGSTOP');
+    python.runtime.stop(job.id);
+    expect(await job.ended).toEqual({ jobId: job.id, exitCode: 137, stopped: true });
+    expect((await python.run('print(1)')).stdout).toBe('1\n');
+  });
+});
