@@ -1,5 +1,11 @@
 const transform = {
-  '\\.m?[jt]sx?$': ['babel-jest', { configFile: require.resolve('./apps/tablet/babel.config.js') }],
+  '\\.m?[jt]sx?$': [
+    'babel-jest',
+    {
+      configFile: require.resolve('./apps/tablet/babel.config.js'),
+      plugins: [require.resolve('@babel/plugin-transform-export-namespace-from')],
+    },
+  ],
 };
 
 /** Dependencies that ship as ES modules or with JSX, which Jest has to compile. */

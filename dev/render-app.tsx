@@ -3,8 +3,10 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../apps/tablet/src/App';
 import './page.css';
 import { installBackButton } from './stand-ins/device/back-button';
+import { dropStrayClicks } from './stray-clicks';
 
 export function renderApp(services: Services): void {
   installBackButton();
+  dropStrayClicks();
   createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);
 }

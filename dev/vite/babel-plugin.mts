@@ -11,7 +11,7 @@ const ANIMATION_LIBRARY =
 
 /** Runs the tablet build's two Babel plugins, React Compiler and worklets, with a cache on disk. */
 export function tabletBabel(repository: string): Plugin {
-  const cache = path.join(repository, 'build/babel-cache');
+  const cache = path.join(repository, 'build/babel');
   const versions = createHash('sha1').update(
     readFileSync(path.join(repository, 'apps/tablet/package.json')),
   );
@@ -25,7 +25,6 @@ export function tabletBabel(repository: string): Plugin {
       cwd: repository,
       babelrc: false,
       configFile: false,
-      retainLines: true,
       parserOpts: { plugins: [...typescript, ...jsx] },
       plugins: [
         ...(APP_SOURCE.test(filename) ? ['babel-plugin-react-compiler'] : []),

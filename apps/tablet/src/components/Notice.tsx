@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: 9,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import Download from 'lucide-react-native/icons/download';
 import FolderCode from 'lucide-react-native/icons/folder-code';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, column, EmptyState, Screen } from '../../components';
 import { useNow } from '../../hooks';
 import { space } from '../../theme';
@@ -17,9 +16,6 @@ interface ProjectsScreenProps {
   /** What other features add to each project's menu. */
   projectActions: ProjectAction[];
 }
-
-/** Left on, the list would keep a new first row out of sight. */
-const SHOW_NEW_ROWS = { disabled: true };
 
 export function ProjectsScreen({ importSources, projectActions }: ProjectsScreenProps): ReactNode {
   const projects = useProjects();
@@ -58,10 +54,10 @@ export function ProjectsScreen({ importSources, projectActions }: ProjectsScreen
   }
   return (
     <Screen title="Projects" actions={buttons}>
-      <FlashList
+      <FlatList
         data={projects}
         keyExtractor={(project) => project.id}
-        maintainVisibleContentPosition={SHOW_NEW_ROWS}
+        windowSize={5}
         ListHeaderComponent={badge}
         renderItem={({ item }) => (
           <View style={[column, styles.row]}>
