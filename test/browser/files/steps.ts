@@ -1,0 +1,54 @@
+import { readFile } from 'node:fs/promises';
+import type { FileChooser } from '@playwright/test';
+import { strToU8, zipSync } from 'fflate';
+import type { AppDriver } from '../app-driver';
+import { EditorDriver } from '../editor/editor-driver';
+
+type Picked = Parameters<FileChooser['setFiles']>[0];
+
+export function zipOf(contents: Record<string, string>, level: 0 | 6 = 6) {
+  const entries = Object.entries(contents).map(([path, text]) => [path, strToU8(text)]);
+  return Buffer.from(zipSync(Object.fromEntries(entries), { level }));
+}
+
+export const fileNamed = (name: string, buffer: Buffer) => ({
+  name,
+  buffer,
+  mimeType: 'application/octet-stream',
+});
+
+/** Taps a button in the sheet or dialog on top. */
+export const choose = (app: AppDriver, name: string) =>
+  app.dialog().getByRole('button', { name, exact: true }).tap();
+
+export const treeRow = (app: AppDriver, name: string) => new EditorDriver(app).row(name);
+
+export async function chooseAndPick(app: AppDriver, name: string, picked: Picked) {
+  const chooser = app.page.waitForEvent('filechooser');
+  await choose(app, name);
+  await (await chooser).setFiles(picked);
+}
+
+export async function startImport(app: AppDriver, source: 'Zip file' | 'Folder', picked: Picked) {
+  await app.button('Import').tap();
+  await chooseAndPick(app, source, picked);
+}
+
+/** The browser's stand-in for the share sheet is a download. */
+export async function chooseAndReceive(app: AppDriver, name: string) {
+  const started = app.page.waitForEvent('download');
+  await choose(app, name);
+  const download = await started;
+  return fileNamed(download.suggestedFilename(), await readFile(await download.path()));
+}
+
+export async function showMenuOf(app: AppDriver, entry: string) {
+  // Hovering waits until no closing sheet is in the way.
+  await treeRow(app, entry).hover();
+  await app.longPress(treeRow(app, entry));
+}
+
+export async function chooseFor(app: AppDriver, entry: string, action: string) {
+  await showMenuOf(app, entry);
+  await choose(app, action);
+}
