@@ -1,7 +1,7 @@
 import { getServices } from '../../../services';
 import { absolutePath } from '../listing';
 import { decodeText } from './codec';
-import { ENCODINGS, type TextEncoding } from './encodings';
+import { ENCODINGS, isTextEncoding, type TextEncoding } from './encodings';
 
 /** Thousands of lines, and still one quick file call. */
 export const FIRST_PART_BYTES = 256 * 1024;
