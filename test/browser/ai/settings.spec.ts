@@ -95,12 +95,13 @@ test('after every kind of error, a key is only in the keychain and the header', 
     ai.server.answerNext(answer);
     await ai.ask(`provoke ${code}`);
     await expect(ai.prompt).toHaveValue(`provoke ${code}`);
-    messages.set(code, await ai.replies.getByRole('alert').last().innerText());
+    const newestNotice = ai.button('Retry').locator('..');
+    messages.set(code, await newestNotice.getByRole('alert').innerText());
+    seen.push(await page.content());
   }
   expect(new Set(messages.values()).size).toBe(answers.size);
   expect(messages.get('key-rejected')).toBe('Key rejected, check Settings');
   expect(messages.get('rate-limit')).toBe('Provider rate limit');
-  seen.push(await page.content());
 
   await app.button('Close project').tap();
   await app.longPress(app.button('demo'));

@@ -1,6 +1,6 @@
 import FileDiff from 'lucide-react-native/icons/file-diff';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Code, CodeBlock, Text, toast } from '../../../components';
 import { countOf } from '../../../services';
@@ -9,6 +9,7 @@ import { baseName } from '../../files';
 import { type FencedCode, FOLDED_LINES } from '../conversation/reply-blocks';
 import type { Turn } from '../conversation/rules';
 import { offerReplacement } from './offer-replacement';
+import { showWholeCode } from './show-whole-code';
 
 export interface ReplyCodeProps extends Pick<Turn, 'status' | 'path' | 'sentText'> {
   block: FencedCode;
@@ -26,7 +27,6 @@ export function ReplyCode({
   sentText,
 }: ReplyCodeProps): ReactNode {
   const { code, language, lineCount, closed } = block;
-  const [unfolded, setUnfolded] = useState(false);
   const hiddenLines = lineCount - FOLDED_LINES;
 
   if (status === 'streaming' && !closed) {
@@ -49,10 +49,10 @@ export function ReplyCode({
     <>
       {hiddenLines > 0 && (
         <Button
-          label={unfolded ? 'Show less' : `Show all ${countOf(lineCount, 'line')}`}
+          label={`Show all ${countOf(lineCount, 'line')}`}
           variant="plain"
           style={styles.fold}
-          onPress={() => setUnfolded(!unfolded)}
+          onPress={() => showWholeCode(block)}
         />
       )}
       <Button
@@ -76,10 +76,7 @@ export function ReplyCode({
 
   return (
     <CodeBlock code={code} language={language} actions={actions}>
-      <Code
-        code={unfolded ? code : code.split('\n', FOLDED_LINES).join('\n')}
-        language={language}
-      />
+      <Code code={code.split('\n', FOLDED_LINES).join('\n')} language={language} />
     </CodeBlock>
   );
 }

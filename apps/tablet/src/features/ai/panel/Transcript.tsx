@@ -1,42 +1,74 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { type NativeScrollEvent, ScrollView, StyleSheet } from 'react-native';
-import { EmptyState } from '../../../components';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, Markdown } from '../../../components';
+import { FollowingList } from '../../../components/FollowingList';
 import { space } from '../../../theme';
 import { useConversation } from '../conversation/conversation-store';
-import { TurnView, type TurnViewProps } from './TurnView';
+import type { ReplyBlock } from '../conversation/reply-blocks';
+import type { Turn } from '../conversation/rules';
+import { ReplyCode } from './ReplyCode';
+import { TurnEnding } from './TurnEnding';
+import { TurnOpening } from './TurnOpening';
 
-/** Points from the end within which new text is followed. */
-const FOLLOW_DISTANCE = 120;
+interface TranscriptProps {
+  projectId: string;
+  activePath: string | null;
+  /** Left out when nothing can be asked now. */
+  onRetry?(turn: Turn): void;
+}
 
-export function Transcript({ onRetry, ...editor }: Omit<TurnViewProps, 'turn'>): ReactNode {
+interface Entry {
+  key: string;
+  turn: Turn;
+  part: ReplyBlock | { kind: 'opening' } | { kind: 'ending'; newest: boolean };
+}
+
+function entriesOf(turns: Turn[]): Entry[] {
+  return turns.flatMap((turn): Entry[] => [
+    { key: turn.id, turn, part: { kind: 'opening' } },
+    ...turn.blocks.map((part, index) => ({ key: `${turn.id}/${index}`, turn, part })),
+    { key: `${turn.id}/end`, turn, part: { kind: 'ending', newest: turn === turns.at(-1) } },
+  ]);
+}
+
+function Part({
+  entry: { turn, part },
+  projectId,
+  activePath,
+  onRetry,
+}: TranscriptProps & { entry: Entry }): ReactNode {
+  const { provider, prompt, status, path, sentText } = turn;
+  switch (part.kind) {
+    case 'opening':
+      return (
+        <TurnOpening
+          provider={provider}
+          prompt={prompt}
+          sentPath={sentText === null ? null : path}
+        />
+      );
+    case 'prose':
+      return <Markdown>{part.text}</Markdown>;
+    case 'code':
+      return (
+        <ReplyCode
+          block={part}
+          status={status}
+          projectId={projectId}
+          activePath={activePath}
+          path={path}
+          sentText={sentText}
+        />
+      );
+    case 'ending':
+      return <TurnEnding turn={turn} onRetry={part.newest ? onRetry : undefined} />;
+  }
+}
+
+/** Each block is a row of its own, so only the part of a long reply that is in view is mounted. */
+export function Transcript(props: TranscriptProps): ReactNode {
   const turns = useConversation((state) => state.turns);
-  const newestId = turns.at(-1)?.id;
-  const scroller = useRef<ScrollView>(null);
-  const following = useRef(true);
-  const lastOffset = useRef(0);
-
-  useEffect(() => {
-    following.current = true;
-    scroller.current?.scrollToEnd({ animated: false });
-  }, [newestId]);
-
-  // Only scrolling up ends the following: text can outrun the distance between two frames.
-  const noteScroll = ({
-    contentOffset,
-    contentSize,
-    layoutMeasurement,
-  }: NativeScrollEvent): void => {
-    const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    if (distance <= FOLLOW_DISTANCE) following.current = true;
-    else if (contentOffset.y < lastOffset.current) following.current = false;
-    lastOffset.current = contentOffset.y;
-  };
-
-  const follow = (): void => {
-    if (following.current) scroller.current?.scrollToEnd({ animated: false });
-  };
-
   if (turns.length === 0) {
     return (
       <EmptyState
@@ -47,30 +79,23 @@ export function Transcript({ onRetry, ...editor }: Omit<TurnViewProps, 'turn'>):
     );
   }
   return (
-    <ScrollView
-      ref={scroller}
-      role="group"
-      aria-label="Replies"
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      contentContainerStyle={styles.turns}
-      onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
-      onContentSizeChange={follow}
-      onLayout={follow}
-    >
-      {turns.map((turn) => (
-        <TurnView
-          key={turn.id}
-          {...editor}
-          turn={turn}
-          onRetry={turn.id === newestId ? onRetry : undefined}
-        />
-      ))}
-    </ScrollView>
+    <View role="group" aria-label="Replies" style={styles.replies}>
+      <FollowingList
+        data={entriesOf(turns)}
+        followKey={turns.at(-1)?.id}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.part.kind}
+        renderItem={({ item }) => (
+          <View style={styles.entry}>
+            <Part key={item.key} {...props} entry={item} />
+          </View>
+        )}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  turns: { gap: space.xl, padding: space.md },
+  replies: { flex: 1 },
+  entry: { paddingHorizontal: space.md },
 });

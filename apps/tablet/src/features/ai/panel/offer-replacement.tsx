@@ -4,9 +4,7 @@ import { Button, Notice, SheetBody, showSheet, toast } from '../../../components
 import { replaceFileText } from '../../editor';
 import { baseName, DiffView, statEntry } from '../../files';
 import { requireText } from '../conversation/current-text';
-
-/** Points: room for a line of 90 characters and its numbers. */
-const SHEET_WIDTH = 860;
+import { CODE_SHEET_WIDTH } from './show-whole-code';
 
 interface Replacement {
   projectId: string;
@@ -57,7 +55,7 @@ export async function offerReplacement({
         </View>
       </SheetBody>
     ),
-    { label: title, width: SHEET_WIDTH },
+    { label: title, width: CODE_SHEET_WIDTH },
   );
   if (!agreed) return;
   await replaceFileText(path, after, 'ai');
