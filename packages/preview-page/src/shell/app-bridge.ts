@@ -12,8 +12,8 @@ export function connectToApp(onCommand: (command: PreviewCommand) => void): void
   function receive(event: Event): void {
     // The app dispatches its messages by script. Anything the browser itself delivers came from
     // a frame, even with no source, which is how a message from a removed frame arrives.
-    if (event.isTrusted || !(event instanceof MessageEvent)) return;
-    const command = JSON.parse(event.data) as PreviewCommand;
+    if (event.isTrusted) return;
+    const command = JSON.parse((event as MessageEvent<string>).data) as PreviewCommand;
     if (command.type !== 'connect') return onCommand(command);
     // The user's page can greet the app too, and must not restart the preview by it.
     if (command.key === key) return;
