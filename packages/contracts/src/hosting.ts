@@ -124,9 +124,14 @@ export interface RepoHost {
   identify(file: LocalFile): Promise<string>;
   /** Adds one commit to the branch, or changes nothing. It is never forced. */
   push(request: PushRequest): Promise<PushedCommit>;
-  downloadFile(repo: string, id: string, target: string): Promise<void>;
+  downloadFile(repo: string, id: string, target: string, signal?: AbortSignal): Promise<void>;
   /** A zip with one top folder. It may leave files out or alter them, so check their ids. */
-  downloadArchive(repo: string, commit: string, target: string): Promise<void>;
+  downloadArchive(
+    repo: string,
+    commit: string,
+    target: string,
+    signal?: AbortSignal,
+  ): Promise<void>;
   /** The commit's page on the host's site. */
   commitAddress(repo: string, commit: string): string;
 }
@@ -155,7 +160,7 @@ export interface FileTransfer {
   /** Posts the file as the request's body. The reply has to be UTF-8 text. */
   upload(request: FileUpload): Promise<HttpReply>;
   /** Follows a redirect. A successful reply goes to the file, and any other to `body`. */
-  download(request: FileRequest): Promise<HttpReply>;
+  download(request: FileRequest, signal?: AbortSignal): Promise<HttpReply>;
   /** In lower-case hexadecimal. */
   sha1(path: string): Promise<string>;
 }

@@ -42,10 +42,17 @@ function toReply({ statusCode, headers = {}, body }: NativeReply): HttpReply {
 function watch(
   start: (onActivity: () => void, onBroken: () => void) => NativeJob,
   stop: (jobId: number) => void,
+  signal?: AbortSignal,
 ): Promise<NativeReply> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
   return new Promise<NativeReply>((resolve, reject) => {
+    if (signal?.aborted) throw noReply();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function release(): void {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', onBroken);
+    }
     function onBroken(): void {
+      release();
       stop(job.jobId);
       reject(noReply());
     }
@@ -55,8 +62,9 @@ function watch(
     }
     const job = start(onActivity, onBroken);
     onActivity();
-    job.promise.then(resolve, reject);
-  }).finally(() => clearTimeout(timer));
+    signal?.addEventListener('abort', onBroken);
+    job.promise.finally(release).then(resolve, reject);
+  });
 }
 
 async function upload(request: FileUpload): Promise<HttpReply> {
@@ -90,7 +98,10 @@ async function upload(request: FileUpload): Promise<HttpReply> {
   }
 }
 
-async function download({ address, headers, path }: FileRequest): Promise<HttpReply> {
+async function download(
+  { address, headers, path }: FileRequest,
+  signal?: AbortSignal,
+): Promise<HttpReply> {
   const reply = await watch(
     (onActivity, onBroken) =>
       downloadFile({
@@ -106,6 +117,7 @@ async function download({ address, headers, path }: FileRequest): Promise<HttpRe
         resumable: onBroken,
       }),
     stopDownload,
+    signal,
   );
   return toReply(reply);
 }

@@ -91,11 +91,11 @@ export function snapshotCalls(rest: Rest): SnapshotCalls {
       const reply = await rest.call(under(repo, `compare/${commit}...${head}?per_page=1&page=2`));
       return !isMissing(reply) && readJson(reply, comparison).status === 'ahead';
     },
-    downloadFile: async (repo, id, target) =>
-      rest.download(under(repo, `git/blobs/${id}`), target, {
+    downloadFile: async (repo, id, target, signal) =>
+      rest.download(under(repo, `git/blobs/${id}`), target, signal, {
         Accept: 'application/vnd.github.raw+json',
       }),
-    downloadArchive: async (repo, commit, target) =>
-      rest.download(under(repo, `zipball/${commit}`), target),
+    downloadArchive: async (repo, commit, target, signal) =>
+      rest.download(under(repo, `zipball/${commit}`), target, signal),
   };
 }

@@ -19,8 +19,8 @@ export function createFetchTransfer(files: FileSystem): FileTransfer {
       });
       return replyOf(response, await response.text());
     },
-    async download({ address, headers, path }) {
-      const response = await fetch(address, { headers });
+    async download({ address, headers, path }, signal) {
+      const response = await fetch(address, { headers, signal });
       if (!response.ok) return replyOf(response, await response.text());
       await files.write(path, new Uint8Array(await response.arrayBuffer()));
       return replyOf(response, '');
