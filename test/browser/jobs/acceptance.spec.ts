@@ -48,10 +48,7 @@ test('acceptance 4: an exception fails the job, under the Failed filter', async 
   await jobs.expectStatus('Failed');
   await jobs.expectOutput(/Traceback.*File "main.py", line 1.*ValueError/s);
   await expect(jobs.console.getByText(/File "/)).toHaveCount(1);
-  await expect(jobs.console.getByText('before', { exact: true })).toHaveCSS(
-    'color',
-    'rgb(247, 248, 248)',
-  );
+  await expect(jobs.console.getByText(/^before/)).toHaveCSS('color', 'rgb(247, 248, 248)');
   await expect(jobs.console.getByText('Traceback')).toHaveCSS('color', 'rgb(224, 113, 141)');
   await app.expectAccessible();
 

@@ -59,7 +59,7 @@ export async function addClosingLine(job: JobKey, line: string): Promise<boolean
   const spans = spansOf(output);
   const last = spans.at(-1);
   const lineBreak = !last || last.text.endsWith('\n') ? '' : '\n';
-  spans.push({ stream: 'system', text: `${lineBreak}${line}\n`, t: last?.t ?? 0 });
+  spans.push({ stream: 'system', text: `${lineBreak}${line}\n`, t: last?.t ?? 0, style: '' });
   await replaceOutputFile(outputPath(job), { truncated, spans, line: [] });
   return truncated;
 }

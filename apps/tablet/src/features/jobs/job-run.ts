@@ -113,9 +113,10 @@ export class JobRun {
   }
 
   private receive(event: Exclude<RuntimeEvent, ExitEvent>): void {
-    if ('stream' in event) this.log.write(event.stream, event.text, event.t);
-    else if ('message' in event) workbenchEvents.emit(event);
-    else if (!this.stopRequested) updateActivity(event.jobId, { waiting: event.waiting });
+    if ('stream' in event) return this.log.write(event.stream, event.text, event.t);
+    if ('message' in event) return workbenchEvents.emit(event);
+    this.log.pauses.emit();
+    if (!this.stopRequested) updateActivity(event.jobId, { waiting: event.waiting });
   }
 
   private listChanges(files: ChangedFile[]): void {

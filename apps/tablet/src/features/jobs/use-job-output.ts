@@ -4,10 +4,19 @@ import { getOpenLog, readOutput } from './job-output';
 import type { Output } from './output/scrollback';
 
 const FRAME_MS = 16;
-/** Characters in one redraw beyond which output is scrolling past faster than anyone reads. */
-const FLOOD_LENGTH = 4000;
-/** Milliseconds between redraws in a flood, which leaves the thread free for Stop and typing. */
-const FLOOD_REDRAW_MS = 200;
+const SCREENFUL_LENGTH = 4000;
+const SCREENFUL_REDRAW_MS = 100;
+const TORRENT_LENGTH = 10 * SCREENFUL_LENGTH;
+const TORRENT_REDRAW_MS = 500;
+
+/**
+ * Milliseconds until the next redraw, given the characters that the last one took in. Output that
+ * passes faster than anyone reads is drawn less often, which leaves the thread free for Stop.
+ */
+function redrawDelay(characters: number): number {
+  if (characters > TORRENT_LENGTH) return TORRENT_REDRAW_MS;
+  return characters > SCREENFUL_LENGTH ? SCREENFUL_REDRAW_MS : FRAME_MS;
+}
 
 /** The job's output, null until it is read. A component shows one job: key it by the job's id. */
 export function useJobOutput({ id, projectId }: Job): { output: Output | null; error: unknown } {
@@ -21,19 +30,23 @@ export function useJobOutput({ id, projectId }: Job): { output: Output | null; e
 
     let timer: ReturnType<typeof setTimeout> | undefined;
     let arrived = 0;
-    let flooded = false;
+    let delay = FRAME_MS;
     const redraw = (): void => {
+      clearTimeout(timer);
       timer = undefined;
-      flooded = arrived > FLOOD_LENGTH;
+      delay = redrawDelay(arrived);
       arrived = 0;
       setOutput(log.read());
     };
-    const unsubscribe = log.changes.subscribe((length) => {
-      arrived += length;
-      timer ??= setTimeout(redraw, flooded ? FLOOD_REDRAW_MS : FRAME_MS);
-    });
+    const subscriptions = [
+      log.changes.subscribe((length) => {
+        arrived += length;
+        timer ??= setTimeout(redraw, delay);
+      }),
+      log.pauses.subscribe(redraw),
+    ];
     return () => {
-      unsubscribe();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       clearTimeout(timer);
     };
   }, [id, projectId]);

@@ -24,6 +24,10 @@ function lookOf({ stream, style }: Span, { colors, ansi }: Theme): TextStyle {
     look.backgroundColor = ansi[background] + BACKGROUND_ALPHA;
     if (color === 0) look.color = colors.text;
   }
+  if (decorations.includes('reverse')) {
+    look.backgroundColor = look.color;
+    look.color = colors.page;
+  }
   if (decorations.includes('bold')) look.fontFamily = fonts.monoBold;
   if (decorations.includes('underline')) look.textDecorationLine = 'underline';
   if (decorations.includes('strikethrough')) look.textDecorationLine = 'line-through';
@@ -56,11 +60,15 @@ export function ConsoleBlock({ block, onOpenFrame }: ConsoleBlockProps): ReactNo
         if (!frame) {
           return (
             <Text key={place} selectable variant="mono" style={[styles.passage, size]}>
-              {shown.map((span, index) => (
-                <NativeText key={index} style={lookOf(span, theme)}>
-                  {span.text}
-                </NativeText>
-              ))}
+              {shown.map((span, index) =>
+                span.stream === 'stdout' && !span.style ? (
+                  span.text
+                ) : (
+                  <NativeText key={index} style={lookOf(span, theme)}>
+                    {span.text}
+                  </NativeText>
+                ),
+              )}
             </Text>
           );
         }

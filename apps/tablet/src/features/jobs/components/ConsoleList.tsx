@@ -52,6 +52,7 @@ export function ConsoleList({ blocks, onOpenFrame }: ConsoleListProps): ReactNod
         renderItem={({ item }) => <ConsoleBlock block={item} onOpenFrame={onOpenFrame} />}
         initialScrollIndex={lastAtFirst || undefined}
         maintainVisibleContentPosition={{ disabled: following }}
+        drawDistance={following ? FOLLOW_DISTANCE : undefined}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="always"
         tabIndex={0}

@@ -41,12 +41,13 @@ export class CursorLine {
   }
 
   /** Writes text with no line end over whatever is at the cursor. */
-  write(look: Span, text: string): void {
+  write(span: Span): void {
+    const { text } = span;
     for (let start = 0; start < text.length;) {
       if (this.lengthBeforeCursor >= LINE_WIDTH) this.commitBeforeCursor();
       const end = characterBoundary(text, start + LINE_WIDTH - this.lengthBeforeCursor);
       const piece = text.slice(start, end);
-      appendText(this.beforeCursor, look, piece);
+      appendText(this.beforeCursor, span, piece);
       this.lengthBeforeCursor += piece.length;
       if (this.afterCursor.length > 0) {
         [, this.afterCursor] = splitSpans(this.afterCursor, countCharacters(piece));

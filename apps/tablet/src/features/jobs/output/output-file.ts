@@ -50,7 +50,7 @@ export async function readOutputFile(path: string): Promise<Output> {
       truncated ||= entry.output.truncated;
     } else {
       const notice = 'Part of this output is damaged, or was saved by a newer Coilpad.\n';
-      scrollback.add({ stream: 'system', text: notice, t: 0 });
+      scrollback.add({ stream: 'system', text: notice, t: 0, style: '' });
     }
   }
   const output = scrollback.tail(line);

@@ -14,6 +14,8 @@ const REWRITE_DELAY_MS = 2000;
 export class OutputLog {
   /** Gives the number of characters that arrived. */
   readonly changes = createSignal<number>();
+  /** The script has ended or waits for an answer, so what it printed should show at once. */
+  readonly pauses = createSignal<void>();
 
   private readonly scrollback = new Scrollback();
   private readonly terminal = new Terminal((span) => this.keep(span));
@@ -48,6 +50,7 @@ export class OutputLog {
   /** Leaves the file holding the tail and nothing more. */
   close(): Promise<void> {
     clearTimeout(this.saveTimer);
+    this.pauses.emit();
     return this.inOrder(() => this.save(true));
   }
 

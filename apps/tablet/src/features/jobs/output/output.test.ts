@@ -51,7 +51,7 @@ describe('the terminal', () => {
     const spans = spansOf(show('\x1b[1;32mok\nfine\x1b[0m plain \x1b[38;5;208;44mhot'));
     expect(spans.map(({ text, style }) => [text, style && decodeStyle(style)])).toEqual([
       ['ok\nfine', { color: 2, background: null, decorations: ['bold'] }],
-      [' plain ', undefined],
+      [' plain ', ''],
       ['hot', expect.objectContaining({ color: 'rgb(255, 135, 0)', background: 4 })],
     ]);
   });

@@ -8,20 +8,24 @@ export const spanSchema = v.object({
   /** Milliseconds from the job's start to the first character. */
   t: v.number(),
   /** See `ansi-style.ts`. */
-  style: v.optional(v.string()),
+  style: v.string(),
 });
 
 /** A stretch of output with one look. */
-export type Span = v.InferOutput<typeof spanSchema>;
+export type Span = Readonly<v.InferOutput<typeof spanSchema>>;
+
+function withText({ stream, t, style }: Span, text: string): Span {
+  return { stream, text, t, style };
+}
 
 /** Adds `text` in the look of `look`, merging it into the last span where that looks the same. */
 export function appendText(spans: Span[], look: Span, text: string): void {
   if (!text) return;
   const last = spans.at(-1);
   if (last?.stream === look.stream && last.style === look.style) {
-    spans[spans.length - 1] = { ...last, text: last.text + text };
+    spans[spans.length - 1] = withText(last, last.text + text);
   } else {
-    spans.push({ ...look, text });
+    spans.push(text === look.text ? look : withText(look, text));
   }
 }
 
@@ -39,11 +43,8 @@ const BEYOND_ASCII = /[\u0080-\uffff]/;
 
 /** The size of the text as UTF-8. */
 export function byteLength(spans: readonly Span[]): number {
-  let bytes = 0;
-  for (const { text } of spans) {
-    bytes += BEYOND_ASCII.test(text) ? utf8fromStringLoose(text).length : text.length;
-  }
-  return bytes;
+  const text = plainText(spans);
+  return BEYOND_ASCII.test(text) ? utf8fromStringLoose(text).length : text.length;
 }
 
 /** The first offset from `offset` on at which the text can be cut without halving a character. */
