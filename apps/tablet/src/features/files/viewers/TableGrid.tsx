@@ -12,6 +12,9 @@ const CHARACTER_WIDTH = 8.1;
 /** Longer values are cut, and a tap on their row shows them whole. */
 const MAX_COLUMN_CHARACTERS = 36;
 
+/** More than the widest screen has room for. */
+const MAX_CELL_CHARACTERS = 200;
+
 export function TableGrid({ table }: { table: Table }): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
@@ -24,13 +27,14 @@ export function TableGrid({ table }: { table: Table }): ReactNode {
   );
   const cellStyles = columns.map(({ numeric }, index): TextStyle => ({
     width: widths[index],
+    flexGrow: index === columns.length - 1 && !numeric ? 1 : 0,
     paddingHorizontal: space.gutter,
     textAlign: numeric ? 'right' : 'left',
   }));
   const shown = (values: string[]): string[] =>
     values
       .slice(0, columns.length)
-      .map((value) => value.slice(0, 2 * MAX_COLUMN_CHARACTERS).replace(/\n/g, ' '));
+      .map((value) => value.slice(0, MAX_CELL_CHARACTERS).replace(/\n/g, ' '));
   const renderCells = (values: string[], style?: TextStyle): ReactNode =>
     shown(values).map((value, index) => (
       <Text

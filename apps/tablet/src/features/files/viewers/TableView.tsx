@@ -1,7 +1,9 @@
 import TableIcon from 'lucide-react-native/icons/table';
 import { useState, type ReactNode } from 'react';
-import { ChoiceChips, EmptyState, Notice } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { ChoiceChips, EmptyState, Notice, Text } from '../../../components';
 import { countOf } from '../../../services';
+import { space } from '../../../theme';
 import { MAX_COLUMNS, readTable, type Separator } from './table';
 import { TableGrid } from './TableGrid';
 import { ViewerBar } from './ViewerBar';
@@ -38,7 +40,11 @@ export function TableView({ text, partial }: TableViewProps): ReactNode {
   const shownOf = columns.length > MAX_COLUMNS ? `${MAX_COLUMNS} of ` : '';
   return (
     <>
-      {titles.length > 0 && <Notice strip message={titles.join('\n')} />}
+      {titles.length > 0 && (
+        <Text variant="control" numberOfLines={4} style={styles.title}>
+          {titles.join('\n')}
+        </Text>
+      )}
       {isMisquoted && (
         <Notice
           strip
@@ -58,3 +64,7 @@ export function TableView({ text, partial }: TableViewProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: space.gutter, marginVertical: space.md },
+});
