@@ -9,9 +9,9 @@ export type PreviewFile =
   /** `reason` is a sentence. */
   | { kind: 'refused'; reason: string };
 
-/** A line of the preview's console. A `note` is Preview's own; the page wrote the others. */
+/** A line of the preview's console. The page wrote it, unless it is a `note` or `stopped`. */
 export interface PreviewEntry {
-  level: 'log' | 'warning' | 'error' | 'note';
+  level: 'log' | 'warning' | 'error' | 'note' | 'stopped';
   text: string;
   /** Lines count from 1. */
   source: { path: string; line: number } | null;

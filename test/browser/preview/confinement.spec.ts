@@ -5,14 +5,15 @@ test('no request reaches the network, and each blocked address gets a note', asy
   preview,
   outside,
 }) => {
-  const socket = outside.replace('http', 'ws');
+  const { address } = outside;
+  const socket = address.replace('http', 'ws');
   const site = {
-    'index.html': `<!doctype html><link rel="stylesheet" href="${outside}/sheet"><link rel="preconnect" href="${outside}/hint">
-      <style>@import "${outside}/import"; body { background: url(${outside}/background) }</style>
-      <script src="${outside}/script"></script><img src="${outside}/image" srcset="${outside}/candidate 2x">
-      <iframe src="${outside}/frame"></iframe><object data="${outside}/object"></object><audio src="${outside}/audio"></audio>
+    'index.html': `<!doctype html><link rel="stylesheet" href="${address}/sheet"><link rel="preconnect" href="${address}/hint">
+      <style>@import "${address}/import"; body { background: url(${address}/background) }</style>
+      <script src="${address}/script"></script><img src="${address}/image" srcset="${address}/candidate 2x">
+      <iframe src="${address}/frame"></iframe><object data="${address}/object"></object><audio src="${address}/audio"></audio>
       <div></div><p></p><script type="module">
-      const at = (name) => '${outside}/' + name;
+      const at = (name) => '${address}/' + name;
       new Image().src = at('set');
       document.querySelector('div').innerHTML = '<img src="' + at('markup') + '"><link rel="preconnect" href="' + at('late-hint') + '">';
       const request = new XMLHttpRequest(); request.open('GET', at('request')); request.send();
@@ -31,28 +32,32 @@ test('no request reaches the network, and each blocked address gets a note', asy
   const names =
     'audio background beacon candidate events fetch frame hint image import late-hint markup module object request script set sheet socket';
   await expect.poll(blocked).toEqual(names.split(' '));
+  expect(outside.connections()).toBe(0);
 });
 
-test('no navigation leaves the project', async ({ app, preview, outside, allowConsoleErrors }) => {
-  allowConsoleErrors(/Unsafe attempt to initiate navigation/);
+test('no navigation leaves the project', async ({ app, preview, outside }) => {
+  const { address } = outside;
   const site = {
-    'index.html': `<meta http-equiv="refresh" content="0; url=${outside}/refresh">
-      <a href="${outside}/link" target="_top">link</a>
-      <form action="${outside}/form" method="post"><button>form</button></form>
-      <button onclick="location.href = '${outside}/assign'">assign</button>
-      <button onclick="window.open('${outside}/window')">window</button>
-      <button onclick="top.location = '${outside}/top'">top</button>
-      <button onclick="window['location'] = '${outside}/computed'">computed</button>`,
+    'index.html': `<meta http-equiv="refresh" content="0; url=${address}/refresh">
+      <a href="${address}/link" target="_top">link</a>
+      <form action="${address}/form" method="post"><button>form</button></form>
+      <button onclick="location.href = '${address}/assign'">assign</button>
+      <button onclick="window.open('${address}/window')">window</button>
+      <button onclick="top.location = '${address}/top'">top</button>
+      <button onclick="window['loc' + 'ation'] = '${address}/computed'">computed</button>`,
   };
   await app.launch({ projects: { site } });
   await preview.open('site');
-  await expect(preview.console).toContainText(`${outside}/refresh was blocked`);
+  await expect(preview.console).toContainText(`${address}/refresh was blocked`);
   for (const name of ['link', 'form', 'assign', 'window', 'top']) {
     await preview.site.getByText(name).tap();
-    await expect(preview.console).toContainText(`${outside}/${name} was blocked`);
+    await expect(preview.console).toContainText(`${address}/${name} was blocked`);
   }
+  expect(outside.connections()).toBe(0);
+
+  // The resolver cannot see this one, so it is the shell's policy that refuses it.
   await preview.site.getByText('computed').tap();
-  await expect(preview.console).toContainText(`${outside} was blocked`);
+  await expect(preview.console).toContainText(`${address} was blocked`);
   await app.button('Refresh').tap();
   await expect(preview.site.getByText('link')).toBeVisible();
 });

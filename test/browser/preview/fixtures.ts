@@ -6,24 +6,24 @@ import { serveFiles } from './servers';
 interface Fixtures {
   editor: EditorDriver;
   preview: PreviewDriver;
-  /** The address of a server that stands for the network. Any contact with it fails the test. */
-  outside: string;
+  /** A server that stands for the network. Any request to it fails the test. */
+  outside: Awaited<ReturnType<typeof serveFiles>>;
 }
 
 export const test = base.extend<Fixtures>({
   editor: ({ app }, use) => use(new EditorDriver(app)),
   preview({ app, allowConsoleErrors }, use) {
     // The browser logs what the user's page fails to load, as it does for any site.
-    allowConsoleErrors(/Content Security Policy/, /Failed to load resource/);
+    allowConsoleErrors(/Content Security Policy/, /Failed to load resource/, /MIME type/);
     return use(new PreviewDriver(app));
   },
   outside: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
     async ({}, use) => {
       const server = await serveFiles();
-      await use(server.address);
+      await use(server);
       server.close();
-      expect(server.contacts).toEqual([]);
+      expect(server.requests).toEqual([]);
     },
     { auto: true },
   ],

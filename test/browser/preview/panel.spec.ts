@@ -76,8 +76,8 @@ test('case 23: paths and links resolve within the project, and what is missing g
 }) => {
   const site = {
     'index.html': `<!doctype html><a href="#end">Down</a><p style="height: 4000px"></p>
-      <nav id="end"><a href="pages/about.html" onclick="event.stopPropagation()">About</a> <a href="Docs/">Typo</a>
-      <button onclick="location = 'docs?from=home'">Docs</button></nav>`,
+      <nav id="end"><a href="pages/about.html" onclick="event.stopImmediatePropagation()">About</a> <a href="Docs/">Typo</a>
+      <button onclick="location = 'docs?from=home'">Docs</button></nav><p style="height: 4000px">`,
     'pages/about.html': `<!doctype html><link rel="stylesheet" href="../css/site.css">
       <link rel="stylesheet" href="/css/extra.css?v=2">
       <link rel="stylesheet" href="gone.css"><h1>About</h1><img src="../img/my%20logo.png">`,

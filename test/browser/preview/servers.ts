@@ -6,9 +6,10 @@ import type { SeedFiles } from '../harness/options';
 
 /** A plain file server on loopback, which records every connection and request. */
 export async function serveFiles(files: Record<string, SeedFiles[string] | Buffer> = {}) {
-  const contacts: string[] = [];
+  const requests: string[] = [];
+  let connections = 0;
   const server = createServer((request, response) => {
-    contacts.push(`${request.method} ${request.url}`);
+    requests.push(`${request.method} ${request.url}`);
     const { pathname } = new URL(request.url!, 'http://127.0.0.1');
     const path = decodeURIComponent(pathname).replace(/\/$/, '/index.html').slice(1);
     const content = files[path];
@@ -20,11 +21,12 @@ export async function serveFiles(files: Record<string, SeedFiles[string] | Buffe
     });
     response.end(Buffer.from(content));
   });
-  server.on('connection', () => contacts.push('connection'));
+  server.on('connection', () => (connections += 1));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     address: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    contacts,
+    requests,
+    connections: () => connections,
     close() {
       server.closeAllConnections();
       server.close();

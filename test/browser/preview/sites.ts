@@ -139,7 +139,7 @@ export const sites: Record<string, SeedFiles> = {
   legacy: {
     'index.html': [
       ...Buffer.from(
-        `<HTML><HEAD><META http-equiv="Content-Type" content="text/html; charset=iso-8859-1"><BASE HREF="old/">\r
+        `<!DOCTYPE HTML PUBLIC "-//W3C//DTD HTML 4.01//EN"><HTML><HEAD><META http-equiv="Content-Type" content="text/html; charset=iso-8859-1"><BASE HREF="old/">\r
         <LINK REL=STYLESHEET HREF=wide.css></HEAD><BODY BGCOLOR=ivory><CENTER>Déjà vu</CENTER><IMG SRC=dot.bmp>\r
         <SCRIPT LANGUAGE="JavaScript"><!--\r
         console.log(document.compatMode, 'é'); onload = function () { console.log('done') }\r
@@ -147,7 +147,7 @@ export const sites: Record<string, SeedFiles> = {
         'latin1',
       ),
     ],
-    'old/wide.css': [...Buffer.from('\uFEFFcenter { color: maroon; width: 120 }', 'utf16le')],
+    'old/wide.css': [...Buffer.from('\uFEFFcenter { color: maroon; width: 120px }', 'utf16le')],
     'old/dot.bmp': bitmap(3, 3),
   },
   components: {

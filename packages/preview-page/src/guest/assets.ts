@@ -23,12 +23,11 @@ const failing = new Map<string, string>();
 const answers = new Map<number, (link: Link) => void>();
 let requests = 0;
 
-/** A URL that fails to load, as the missing or blocked address would. */
+/** Fails as the missing or blocked address would: nothing takes an empty image, not even a script. */
 function failingUrl(written: string): string {
   let url = failing.get(written);
   if (!url) {
-    url = URL.createObjectURL(new Blob());
-    URL.revokeObjectURL(url);
+    url = URL.createObjectURL(new Blob([], { type: 'image/png' }));
     failing.set(written, url);
     origins.set(url, { address: null, written });
   }
@@ -128,7 +127,7 @@ export function resolveNow({ kind, written }: Reference, base = document.baseURI
 
 export function resolve(reference: Reference, base = document.baseURI): Promise<Link> {
   // Only the shell knows the page's import map.
-  const known = reference.kind === 'module' ? null : resolveNow(reference, base);
+  const known = reference.kind === 'import' ? null : resolveNow(reference, base);
   return new Promise((answer) => {
     if (known) return answer(known);
     requests += 1;

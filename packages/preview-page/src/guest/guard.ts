@@ -47,7 +47,7 @@ export function bePatient(): void {
 
 function stop(reason: string): never {
   halt();
-  report('note', `The page was stopped: ${reason}`);
+  report('stopped', `The page was stopped: ${reason}`);
   const elements = document.getElementsByTagName('*').length;
   if (elements > MAX_ELEMENTS || document.body?.textContent.length > MAX_TEXT) {
     document.documentElement.style.setProperty('display', 'none', 'important');

@@ -13,6 +13,11 @@ function replaceDefault(event: Event, action: () => void): void {
     event.preventDefault();
     action();
   }
+  // After this call no listener runs, ours included, but a microtask still precedes the default.
+  patchMethod(event, 'stopImmediatePropagation', (_, stop) => {
+    stop();
+    queueMicrotask(() => finish(event));
+  });
   path.forEach((target) => target.addEventListener(event.type, finish));
   setTimeout(() => path.forEach((target) => target.removeEventListener(event.type, finish)));
 }

@@ -83,9 +83,10 @@ function patchXmlHttpRequest(): void {
     const load = (link: Link): void => {
       if (opened.get(request) !== details) return;
       if (!isOutside(written)) details.answer = answerFor(method, link);
-      const url = details.answer ? URL.createObjectURL(details.answer.body) : urlOf(link);
+      const url = URL.createObjectURL(details.answer?.body ?? new Blob());
       request.addEventListener('loadend', () => URL.revokeObjectURL(url), { once: true });
-      reopen.call(request, 'GET', url, waits);
+      // A blob answers anything but GET with a network error, as a blocked address should.
+      reopen.call(request, details.answer ? 'GET' : 'POST', url, waits);
       send();
     };
     return waits ? void resolve(fileAt(written)).then(load) : load(linkAtHand(written));

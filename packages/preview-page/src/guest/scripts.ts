@@ -13,7 +13,7 @@ function importer(address: string | null) {
   return async (specifier: unknown, options?: ImportCallOptions): Promise<unknown> => {
     const written = String(specifier);
     if (/^(data|blob):/.test(written)) return import(written);
-    const kind = options?.with?.type === 'json' ? 'file' : 'module';
+    const kind = options?.with?.type === 'json' ? 'file' : 'import';
     const link = await resolve({ kind, written, line: 0 }, address ?? undefined);
     const body = assetOf(link)?.body;
     if (!body) throw new TypeError(`Failed to fetch dynamically imported module: ${written}`);

@@ -30,9 +30,6 @@ export interface PageTemplate {
   notes: { text: string; line: number }[];
 }
 
-/** A frame never falls back to quirks mode by itself, as a page with no doctype does. */
-const QUIRKS_DOCTYPE = '<!doctype quirks>';
-
 function* elementsOf(root: Tree.ParentNode): Generator<Tree.Element> {
   const pending: Tree.Node[] = [root];
   for (let node = pending.pop(); node; node = pending.pop()) {
@@ -128,7 +125,6 @@ export function compileHtml(source: string): PageTemplate {
   }
 
   page.parts = applyEdits<Hole>(source, [
-    { start: 0, end: 0, parts: doctype ? [] : [QUIRKS_DOCTYPE] },
     { start: headStart, end: headStart, parts: [{ kind: 'head' }] },
     ...edits,
   ]);

@@ -38,7 +38,7 @@ function hintsIn(node: AnyNode): Reference[] {
     const written = stringIn(source);
     return written !== null && needsResolving(written) ? [{ kind, written, line: 0 }] : [];
   };
-  if (node.type === 'ImportExpression' && !node.options) return hint('module', node.source);
+  if (node.type === 'ImportExpression' && !node.options) return hint('import', node.source);
   if (node.type === 'NewExpression' && isName(node.callee, 'Worker')) {
     return hint('file', node.arguments[0]);
   }
@@ -133,7 +133,7 @@ export function compileScript(source: string, options: ScriptOptions = {}): Temp
         const written = stringIn(node.source);
         if (!node.source || written === null || /^(data|blob):/.test(written)) break;
         const { start, end } = node.source;
-        const kind = node.attributes.length > 0 ? 'file' : 'module';
+        const kind = node.attributes.length > 0 ? 'file' : 'import';
         replacements.push({
           start,
           end,
@@ -168,7 +168,12 @@ export function compileScript(source: string, options: ScriptOptions = {}): Temp
         }
         break;
       case 'MemberExpression':
-        if (node.computed || !isName(node.property, 'location')) break;
+        if (
+          node.computed
+            ? stringIn(node.property) !== 'location'
+            : !isName(node.property, 'location')
+        )
+          break;
         if (isPlainChain(node.object) && !isConstructed()) {
           wrap(node.object, `${RUNTIME}.owner(`, ')');
         }

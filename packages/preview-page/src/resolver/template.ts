@@ -1,10 +1,13 @@
 import type { Target } from './address';
 
-export const REFERENCE_KINDS = ['file', 'image', 'style', 'script', 'module'] as const;
+export const REFERENCE_KINDS = ['file', 'image', 'style', 'script', 'module', 'import'] as const;
 
 /** An address in the user's code, and how the file there is used. */
 export interface Reference {
-  /** An `image` is sure to be shown, unlike a `srcset` candidate, which is a plain `file`. */
+  /**
+   * An `image` is sure to be shown, unlike a `srcset` candidate, which is a plain `file`. An
+   * `import` is a module named by a specifier, to which the import map applies.
+   */
   kind: (typeof REFERENCE_KINDS)[number];
   written: string;
   /** From 1, or 0 when a script made the address. */
@@ -61,8 +64,12 @@ export function lineCounter(source: string, firstLine: number): (offset: number)
   };
 }
 
+export function isModule(kind: Reference['kind']): boolean {
+  return kind === 'module' || kind === 'import';
+}
+
 /** Browsers run a module once for each address, query included. Other files are the same for any. */
 export function assetKey(kind: Reference['kind'], target: Target & { place: 'project' }): string {
-  if (kind === 'module') return `module:${target.address}`;
+  if (isModule(kind)) return `module:${target.address}`;
   return `${kind === 'image' ? 'file' : kind}:${target.path}`;
 }

@@ -22,7 +22,7 @@ const fromFrame: v.GenericSchema<unknown, FromFrame> = v.variant('type', [
     type: v.literal('console'),
     entries: v.array(
       v.object({
-        level: v.picklist(['log', 'warning', 'error', 'note']),
+        level: v.picklist(['log', 'warning', 'error', 'note', 'stopped']),
         text: v.string(),
         source: v.nullable(
           v.object({ path: v.string(), line: v.pipe(v.number(), v.integer(), v.minValue(1)) }),

@@ -6,7 +6,7 @@ import { compileCss } from '../resolver/css';
 import { compileHtml } from '../resolver/html';
 import { moduleResolver, type ModuleResolver } from '../resolver/import-map';
 import { compileScript } from '../resolver/script';
-import { assetKey, type Reference, type Template } from '../resolver/template';
+import { assetKey, isModule, type Reference, type Template } from '../resolver/template';
 import { bareModuleNote, blockedNote, unavailableNote } from './notes';
 import { readFile, type ProjectFile, type SourceFile } from './project-files';
 
@@ -38,7 +38,7 @@ function pageSource(path: string, file: ProjectFile): string {
 
 function compileFile(kind: Reference['kind'], file: SourceFile, address: string): Template {
   if (kind === 'style') return { parts: compileCss(file.text), hints: [] };
-  return compileScript(file.text, { module: kind === 'module', address });
+  return compileScript(file.text, { module: isModule(kind), address });
 }
 
 /** Everything that one load of one page uses, gathered by following its references. */
@@ -127,7 +127,7 @@ export class Site {
       if (!origin.quiet) this.note(text, origin.path === null ? null : { path: origin.path, line });
       return { key: null, written, fragment: '' };
     };
-    const wanted = kind === 'module' ? this.resolveModule(written, origin.base) : written;
+    const wanted = kind === 'import' ? this.resolveModule(written, origin.base) : written;
     if (wanted === null) return fail(bareModuleNote(written));
     const target = locate(wanted, origin.base);
     if (target.place === 'outside') return fail(blockedNote(target.address));
@@ -140,7 +140,7 @@ export class Site {
     if (kind === 'image') this.images.add(key);
     if (!this.claimed.has(key)) {
       this.claimed.add(key);
-      const address = kind === 'module' ? target.address : addressOf(path);
+      const address = isModule(kind) ? target.address : addressOf(path);
       const facts = { key, address, revision: `${file.revision}` };
       if (kind === 'file' || kind === 'image') {
         this.assets.set(key, { ...facts, type: file.type, body: file.blob });
@@ -152,7 +152,7 @@ export class Site {
         );
       }
     }
-    return { key, written, fragment: kind === 'module' ? '' : fragment };
+    return { key, written, fragment: isModule(kind) ? '' : fragment };
   }
 
   private add(facts: Omit<Asset, 'body'>, template: Template, origin: Origin): void {
@@ -162,7 +162,7 @@ export class Site {
     // An import is relative to its script, and any other request to the page.
     const hints = template.hints.map((hint) =>
       this.link(hint, {
-        base: hint.kind === 'module' ? origin.base : this.base,
+        base: hint.kind === 'import' ? origin.base : this.base,
         path: null,
         quiet: true,
       }),

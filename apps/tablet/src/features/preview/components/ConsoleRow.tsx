@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Info from 'lucide-react-native/icons/info';
+import OctagonPause from 'lucide-react-native/icons/octagon-pause';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import type { ConsoleLine } from '../console-lines';
 const LOOKS = {
   log: { Icon: ChevronRight, tone: undefined },
   note: { Icon: Info, tone: 'warning' },
+  stopped: { Icon: OctagonPause, tone: 'warning' },
   warning: { Icon: TriangleAlert, tone: 'warning' },
   error: { Icon: CircleX, tone: 'error' },
 } as const;
@@ -35,7 +37,10 @@ export function ConsoleRow({ projectId, line }: ConsoleRowProps): ReactNode {
       </View>
       {count > 1 && <Chip label={`${count}×`} />}
       <View style={styles.words}>
-        <Text variant={level === 'note' ? 'detail' : 'mono'} style={styles.text}>
+        <Text
+          variant={level === 'note' || level === 'stopped' ? 'detail' : 'mono'}
+          style={styles.text}
+        >
           {text}
         </Text>
         {source && (

@@ -20,6 +20,7 @@ function ProjectPreview({ projectId, activePath, onClose }: EditorPaneProps): Re
   const [width, setWidth] = useState<number | null>(null);
   const generation = useStore(store, (state) => state.generation);
   const unresponsive = useStore(store, (state) => state.unresponsive);
+  const stopped = useStore(store, ({ lines }) => lines.some(({ level }) => level === 'stopped'));
   const storageProblem = useStore(store, (state) => state.storageProblem);
 
   useEffect(() => watch(), [watch]);
@@ -35,6 +36,13 @@ function ProjectPreview({ projectId, activePath, onClose }: EditorPaneProps): Re
         <Notice strip tone="warning" message="The page is busy, or is waiting for an answer.">
           <Button label="Restart" variant="plain" onPress={refresh} />
         </Notice>
+      )}
+      {stopped && (
+        <Notice
+          strip
+          tone="warning"
+          message="This page's scripts are off until the next edit or Refresh."
+        />
       )}
       {storageProblem !== null && <Notice strip tone="warning" message={storageProblem} />}
       <View style={styles.page}>
