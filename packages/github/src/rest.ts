@@ -1,5 +1,5 @@
 import type { FileTransfer, HttpReply } from '@coilpad/contracts';
-import { hostError, requireSuccess, unreachable } from './errors';
+import { hostError, requireSuccess } from './errors';
 import { restHeaders, send } from './http';
 import type { Session } from './session';
 
@@ -33,7 +33,10 @@ export function createRest(apiAddress: string, session: Session, transfer: FileT
             Promise.reject(
               signal?.aborted
                 ? hostError('cancelled', 'The download was cancelled.')
-                : unreachable(),
+                : hostError(
+                    'unreachable',
+                    'The download failed. Check the connection and this tablet’s free storage.',
+                  ),
             ),
           ),
       );

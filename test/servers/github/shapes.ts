@@ -89,14 +89,15 @@ export function gitCommitShape(url: string, sha: string, tree: string) {
 
 function commitShape(url: string, sha: string, tree: string) {
   const { node_id, html_url, parents, ...commit } = gitCommitShape(url, sha, tree);
-  const people = { author: null, committer: null };
   return {
     sha,
     node_id,
     url,
     html_url,
     parents,
-    ...people,
+    comments_url: url,
+    author: owner(url),
+    committer: owner(url),
     commit: { ...commit, comment_count: 0 },
   };
 }

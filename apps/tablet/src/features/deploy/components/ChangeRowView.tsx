@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Checkbox, Row, Text } from '../../../components';
 import { formatSize } from '../../../services';
 import { radius, space, themedStyles, useTheme } from '../../../theme';
+import { baseName, parentOf } from '../../files';
 import type { ChangeRow } from '../change-rows';
 import { setTicked, useDeployState } from '../deploy-store';
 import type { HoldReason } from '../sync/held-files';
@@ -21,6 +22,15 @@ const HOLD_REASONS: Record<HoldReason, string> = {
   cache: 'Python’s cache',
   litter: 'Left by an operating system',
 };
+
+/** Characters that fit a row's two lines in the narrowest list. */
+const MAX_LABEL_LENGTH = 48;
+
+/** A long path would lose its end, so its folder moves below the file's name. */
+function wordsFor(path: string, note?: string): { label: string; detail: string | undefined } {
+  if (path.length <= MAX_LABEL_LENGTH) return { label: path, detail: note };
+  return { label: baseName(path), detail: [parentOf(path), note].filter(Boolean).join('\n') };
+}
 
 function StatusBadge({ status }: { status: keyof typeof BADGES }): ReactNode {
   const styles = useStyles();
@@ -73,8 +83,7 @@ export function ChangeRowView({
       return (
         <Row
           mono
-          label={path}
-          detail={replaces ? 'Replaces a different file on GitHub' : undefined}
+          {...wordsFor(path, replaces ? 'Replaces a different file on GitHub' : undefined)}
           leading={<StatusBadge status={status} />}
           style={styles.row}
         >
@@ -86,14 +95,18 @@ export function ChangeRowView({
     }
     case 'deletion':
       return (
-        <Row mono label={row.path} leading={<StatusBadge status="deleted" />} style={styles.row} />
+        <Row
+          mono
+          {...wordsFor(row.path)}
+          leading={<StatusBadge status="deleted" />}
+          style={styles.row}
+        />
       );
     case 'skipped':
       return (
         <Row
           mono
-          label={row.path}
-          detail={row.reason}
+          {...wordsFor(row.path, row.reason)}
           leading={<StatusBadge status="skipped" />}
           style={styles.row}
         />
@@ -102,8 +115,7 @@ export function ChangeRowView({
       return (
         <Checkbox
           mono
-          label={row.path}
-          detail={HOLD_REASONS[row.reason]}
+          {...wordsFor(row.path, HOLD_REASONS[row.reason])}
           checked={row.isTicked}
           disabled={activity !== null}
           style={styles.row}

@@ -47,7 +47,7 @@ export function HostingSettings(): ReactNode {
   return (
     <Group
       title="GitHub"
-      footer="The sign-in is kept in this tablet’s secure storage and sent only to GitHub."
+      footer="The sign-in is kept in this tablet’s keychain and sent only to GitHub."
     >
       {row()}
     </Group>
