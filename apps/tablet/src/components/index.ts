@@ -6,6 +6,7 @@ export { ChoiceChips } from './ChoiceChips';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';
+export { FollowingList } from './FollowingList';
 export { Group } from './Group';
 export { Header } from './Header';
 export { Hideable } from './Hideable';
