@@ -25,7 +25,7 @@ for (const by of ['touch', 'keyboard']) {
     await pick('Open file by name', 'mn', 'main.py');
     await expect(app.button('1 problem')).toBeVisible();
     await run('Problems', 'Mod+Shift+M');
-    await app.button(/^`os` imported but unused/).tap();
+    await app.button(/^“os” imported but unused/).tap();
     await expect(editor.tool('Line 1, column 8')).toBeVisible();
     await app.button(/^Fix/).tap();
     await expect(page.getByText('No problems')).toBeVisible();
@@ -80,3 +80,28 @@ for (const by of ['touch', 'keyboard']) {
     await expect(app.dialog('Keyboard shortcuts')).toContainText('Search projectCtrl+Shift+F');
   });
 }
+
+test('a breakpoint keeps its condition, moves with edits and outlasts a restart', async ({
+  app,
+  editor,
+  page,
+  start,
+}) => {
+  const condition = page.getByRole('textbox', { name: 'Condition' });
+  await start({ 'main.py': 'total = 1\n' });
+  await editor.open('main.py');
+  await editor.command('Set breakpoint condition');
+  await condition.fill('total > 0');
+  await editor.choose('Set');
+  await editor.press('Enter', 'Enter');
+  await editor.tool('Close project').tap();
+  await app.button('New').waitFor();
+
+  await app.restart();
+  await app.openProject('demo');
+  await editor.expectText('\n\ntotal = 1\n');
+  await editor.press('Enter');
+  await editor.command('Set breakpoint condition');
+  await expect(app.dialog('Breakpoint on line 4')).toBeVisible();
+  await expect(condition).toHaveValue('total > 0');
+});

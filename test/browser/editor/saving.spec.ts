@@ -35,6 +35,8 @@ test('case 2: a deleted or renamed file does not come back', async ({
   await editor.type('gone = 1');
   await app.longPress(editor.row('t.py'));
   await editor.choose('Delete');
+  await app.dialog('Delete “t.py”?').waitFor();
+  await editor.choose('Delete');
   await expect(app.tab('t.py')).toBeHidden();
 
   await editor.createFile('t.py');

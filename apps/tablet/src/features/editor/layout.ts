@@ -21,18 +21,24 @@ export function paneWidthWithin(room: number, wanted: EditorPane['width']): numb
 }
 
 /** The toolbar's own buttons and the least of the title, with and without its optional buttons. */
-const TOOLBAR_FIXED = { roomy: 380, tight: 230 };
+const TOOLBAR_FIXED = { roomy: 400, tight: 260 };
 const TOOLBAR_ROOMY_FROM = 600;
+const FULL_TOOLS_FROM = 1000;
 
-/** A typical tool button with its remaining count, at the standard text size. */
-const TOOL_WIDTH = 110;
+/** A typical compact tool button, at the standard text size. */
+const TOOL_WIDTH = 84;
 
-/** Whether the toolbar shows its optional buttons, and how many tools fit beside them. */
-export function toolbarRoom(
-  width: number,
-  fontScale: number,
-): { roomy: boolean; toolCount: number } {
+interface ToolbarRoom {
+  /** Whether the optional buttons show. */
+  roomy: boolean;
+  /** Whether a tool's remaining count goes below its name. */
+  compact: boolean;
+  toolCount: number;
+}
+
+export function toolbarRoom(width: number, fontScale: number): ToolbarRoom {
   const roomy = width >= TOOLBAR_ROOMY_FROM;
   const free = width - TOOLBAR_FIXED[roomy ? 'roomy' : 'tight'];
-  return { roomy, toolCount: Math.max(0, Math.floor(free / (TOOL_WIDTH * fontScale))) };
+  const toolCount = Math.max(0, Math.floor(free / (TOOL_WIDTH * fontScale)));
+  return { roomy, compact: width < FULL_TOOLS_FROM * fontScale, toolCount };
 }

@@ -1,7 +1,6 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { statEntry, writeFile } from '../files';
-import { openTab } from './documents/tabs';
-import { focusPage } from './page/connection';
+import { editAt } from './documents/tabs';
 
 const BLANK_PAGE = [
   '<!doctype html>',
@@ -28,6 +27,5 @@ export async function createStarter(projectId: string, path: keyof typeof STARTE
   const { text, ...place } = STARTERS[path];
   if (!(await statEntry(projectId, path)))
     await writeFile(projectId, path, utf8fromString(text), 'save');
-  await openTab(path, place);
-  focusPage();
+  await editAt(path, place);
 }

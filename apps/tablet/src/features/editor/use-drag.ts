@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { ViewProps } from 'react-native';
+import type { GestureResponderEvent, ViewProps } from 'react-native';
 
 interface DragCallbacks {
   onStart(): void;
@@ -14,6 +14,8 @@ export function useDrag({ onStart, onMove }: DragCallbacks): {
 } {
   const origin = useRef({ pageX: 0, pageY: 0 });
   const [dragging, setDragging] = useState(false);
+  const move = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void =>
+    onMove(pageX - origin.current.pageX, pageY - origin.current.pageY);
   return {
     dragging,
     handlers: {
@@ -24,9 +26,11 @@ export function useDrag({ onStart, onMove }: DragCallbacks): {
         setDragging(true);
         onStart();
       },
-      onResponderMove: ({ nativeEvent: { pageX, pageY } }) =>
-        onMove(pageX - origin.current.pageX, pageY - origin.current.pageY),
-      onResponderRelease: () => setDragging(false),
+      onResponderMove: move,
+      onResponderRelease: (event) => {
+        move(event);
+        setDragging(false);
+      },
       onResponderTerminate: () => setDragging(false),
     },
   };

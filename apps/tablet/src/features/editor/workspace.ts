@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { defineRecords } from '../../services';
 import { isTextEncoding, type TextEncoding } from '../files';
 import { getBreakpoints, useDebugMarks } from './documents/breakpoints';
-import { dropIfMissing } from './documents/disk-changes';
+import { checkUnloadedTab } from './documents/disk-changes';
 import { positionOf, updatePosition } from './documents/positions';
 import { activateTab, dropTabs, newTab } from './documents/tabs';
 import { findTab, getActiveTab, useTabs } from './documents/tabs-store';
@@ -96,7 +96,7 @@ export async function switchWorkspace(projectId: string | null): Promise<void> {
   if (projectId !== useTabs.getState().projectId) return;
   if (workspace) restore(workspace);
   useTabs.setState({ restored: true });
-  await Promise.all(useTabs.getState().tabs.map(({ path }) => dropIfMissing(projectId, path)));
+  await Promise.all(useTabs.getState().tabs.map(({ id }) => checkUnloadedTab(projectId, id)));
 }
 
 export async function forgetWorkspace(projectId: string): Promise<void> {

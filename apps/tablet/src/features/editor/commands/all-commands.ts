@@ -10,8 +10,9 @@ import { workspaceCommands } from './workspace-commands';
 export function allCommands(tools: EditorTool[], toggleTree: () => void): EditorCommand[] {
   const others: EditorCommand[] = [
     ...tools.flatMap((tool) => tool.commands),
+    ...textCommands.filter((command) => command.placement),
     ...workspaceCommands,
-    ...textCommands,
+    ...textCommands.filter((command) => !command.placement),
     {
       id: 'toggleTree',
       title: 'Show or hide files',

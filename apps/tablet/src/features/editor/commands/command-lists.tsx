@@ -1,4 +1,6 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Wrench from 'lucide-react-native/icons/wrench';
 import {
   Button,
   Group,
@@ -51,6 +53,12 @@ export async function showCommandMenu(commands: EditorCommand[]): Promise<void> 
   runCommand((await showMenu({ title: 'More', items }))?.command);
 }
 
+/** Keys of the page that have no command, as touch does the same on a mark or outside the code. */
+const PAGE_KEYS = [
+  { id: 'fix', title: 'Fix the problem on this line', icon: Wrench, shortcut: 'Alt-Enter' },
+  { id: 'leave', title: 'Leave the code', icon: LogOut, shortcut: 'Esc, then Tab' },
+];
+
 export async function showShortcuts(commands: EditorCommand[]): Promise<void> {
   const title = 'Keyboard shortcuts';
   await showSheet(
@@ -62,7 +70,7 @@ export async function showShortcuts(commands: EditorCommand[]): Promise<void> {
         footer={<Button label="Done" variant="plain" onPress={() => close()} />}
       >
         <Group>
-          {commands.flatMap(({ id, title: label, icon, shortcut }) =>
+          {[...commands, ...PAGE_KEYS].flatMap(({ id, title: label, icon, shortcut }) =>
             shortcut ? (
               <Row key={id} label={label} icon={icon} value={shortcutLabel(shortcut)} />
             ) : (

@@ -10,9 +10,9 @@ import { askName, toast } from '../../../components';
 import { lookUp } from '../../library';
 import { FileIcon } from '../components/FileIcon';
 import { buffers } from '../documents/buffers';
-import { openTab, type Place } from '../documents/tabs';
+import { editAt, type Place } from '../documents/tabs';
 import { useTabs, type Tab } from '../documents/tabs-store';
-import { askPage, focusPage } from '../page/connection';
+import { askPage } from '../page/connection';
 import { listOwnFiles } from '../project-files';
 import { closeDrawer } from '../tree/tree-actions';
 import { pickOne } from './pick-one';
@@ -26,13 +26,8 @@ const SYMBOL_ICONS: Record<EditorSymbol['kind'], LucideIcon> = {
   rule: Hash,
 };
 
-async function editAt(path: string, place?: Place): Promise<void> {
-  closeDrawer();
-  await openTab(path, place);
-  focusPage();
-}
-
 export async function openByName(projectId: string): Promise<void> {
+  closeDrawer();
   const open = useTabs.getState().tabs;
   const paths = new Set([...open, ...(await listOwnFiles(projectId))].map(({ path }) => path));
   const file = await pickOne({

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button, Notice, toast } from '../../../components';
 import { getServices } from '../../../services';
+import { space } from '../../../theme';
 import { baseName } from '../../files';
 import { getBufferText } from '../documents/buffers';
 import { loadFromDisk } from '../documents/disk-changes';
@@ -21,8 +23,10 @@ export function SaveNotice(): ReactNode {
   if (trouble.kind === 'failed') {
     return (
       <Notice strip tone="error" message={`${name} is not saved. ${trouble.message}`}>
-        <Button label="Copy text" variant="plain" onPress={() => copyText(path)} />
-        <Button label="Try again" variant="secondary" onPress={saveAll} />
+        <View style={styles.actions}>
+          <Button label="Copy text" variant="plain" onPress={() => copyText(path)} />
+          <Button label="Try again" variant="secondary" onPress={saveAll} />
+        </View>
       </Notice>
     );
   }
@@ -33,12 +37,18 @@ export function SaveNotice(): ReactNode {
       tone="warning"
       message={`${name} was ${changed ? 'changed' : 'removed'} outside the editor while you were editing it.`}
     >
-      <Button
-        label={changed ? 'Reload file' : 'Discard mine'}
-        variant="secondary"
-        onPress={() => loadFromDisk(id)}
-      />
-      <Button label="Keep mine" variant="secondary" onPress={() => saveTab(id, 'overwrite')} />
+      <View style={styles.actions}>
+        <Button
+          label={changed ? 'Reload file' : 'Discard mine'}
+          variant="secondary"
+          onPress={() => loadFromDisk(id)}
+        />
+        <Button label="Keep mine" variant="secondary" onPress={() => saveTab(id, 'overwrite')} />
+      </View>
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

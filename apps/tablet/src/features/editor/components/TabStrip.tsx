@@ -10,9 +10,6 @@ import { activateTab, closeTab, setRendered } from '../documents/tabs';
 import { selectActiveTab, useTabs, type Tab } from '../documents/tabs-store';
 import { ProblemCount } from '../problems/ProblemCount';
 
-/** Points of the previous tab that stay in view when the strip scrolls to the active one. */
-const PEEK = 72;
-
 const VIEW_LABELS = { table: 'Table', markdown: 'Formatted' };
 
 interface TabItemProps {
@@ -93,13 +90,15 @@ export function TabStrip(): ReactNode {
   const active = useTabs(selectActiveTab);
   const scroller = useRef<ScrollView>(null);
   const [widths, setWidths] = useState<Partial<Record<string, number>>>({});
+  const [room, setRoom] = useState(0);
   const activeStart = tabs
     .slice(0, active ? tabs.indexOf(active) : 0)
     .reduce((sum, tab) => sum + (widths[tab.id] ?? 0), 0);
+  const activeMiddle = activeStart + (widths[active?.id ?? 0] ?? 0) / 2;
 
   useEffect(() => {
-    scroller.current?.scrollTo({ x: Math.max(0, activeStart - PEEK), animated: false });
-  }, [activeStart, widths]);
+    scroller.current?.scrollTo({ x: Math.max(0, activeMiddle - room / 2), animated: false });
+  }, [activeMiddle, room]);
 
   return (
     <View style={styles.strip}>
@@ -108,6 +107,7 @@ export function TabStrip(): ReactNode {
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
+        onLayout={(event) => setRoom(event.nativeEvent.layout.width)}
       >
         {tabs.map((tab) => (
           <TabItem

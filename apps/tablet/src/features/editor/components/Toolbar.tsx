@@ -64,7 +64,7 @@ export function Toolbar({ context, commands, treeShown, onToggleTree }: ToolbarP
   const styles = useStyles();
   const project = useProject(context.projectId);
   const { width, fontScale } = useWindowDimensions();
-  const { roomy, toolCount } = toolbarRoom(width, fontScale);
+  const { roomy, compact, toolCount } = toolbarRoom(width, fontScale);
   const tools = commands.filter(({ placement }) => placement === 'toolbar');
   const shownTools =
     tools.length <= toolCount
@@ -101,7 +101,7 @@ export function Toolbar({ context, commands, treeShown, onToggleTree }: ToolbarP
         </>
       )}
       {shownTools.map((tool) => (
-        <ToolButton key={tool.id} command={tool} context={context} />
+        <ToolButton key={tool.id} command={tool} context={context} compact={compact} />
       ))}
       <IconButton label="More" icon={Ellipsis} onPress={showMore} />
     </View>

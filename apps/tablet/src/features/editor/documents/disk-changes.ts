@@ -16,7 +16,10 @@ import { buffers, textOf, type TextBuffer } from './buffers';
 import { showActiveInPage } from './page-documents';
 import { inSaveOrder, isBeingSaved, saveWithin } from './saving';
 import { dropTabs, reopenTab, whenNotLoading } from './tabs';
-import { findTab, getTab, updateTab, useTabs, type Tab } from './tabs-store';
+import { getTab, updateTab, useTabs } from './tabs-store';
+
+/** A larger file whose size and time are as they were is not read again at each check. */
+const ALWAYS_REREAD_BYTES = 256 * 1024;
 
 type OnDisk = TextFile | 'same' | 'missing' | 'uneditable';
 
@@ -24,7 +27,10 @@ function lookAtDisk(id: EditorDocumentId, buffer: TextBuffer): Promise<OnDisk> {
   return inSaveOrder(async () => {
     const tab = getTab(id);
     if (!tab) return 'same';
-    if ((await statEntry(buffer.projectId, tab.path))?.kind !== 'file') return 'missing';
+    const stat = await statEntry(buffer.projectId, tab.path);
+    if (stat?.kind !== 'file') return 'missing';
+    const untouched = stat.size === buffer.file.size && stat.modifiedAt === buffer.file.modifiedAt;
+    if (untouched && stat.size > ALWAYS_REREAD_BYTES) return 'same';
     const file = await readTextFile(buffer.projectId, tab.path, tab.encoding);
     if (file.kind !== 'text') return 'uneditable';
     return sameBytes(file.bytes, buffer.file.bytes) ? 'same' : file;
@@ -53,25 +59,25 @@ export async function loadFromDisk(id: EditorDocumentId): Promise<void> {
   await buffer?.inReloadOrder(async () => follow(id, buffer, await lookAtDisk(id, buffer)));
 }
 
-/** Closes the tab of a file that is gone, unless it holds changes. */
-export async function dropIfMissing(projectId: string, path: string): Promise<void> {
-  const id = findTab(path)?.id;
-  if ((await statEntry(projectId, path))?.kind === 'file') return;
-  dropTabs((tab) => tab.id === id && tab.path === path && !tab.unsaved);
+/** Closes a tab whose file is gone. A viewer's file that has changed may now be editable. */
+export async function checkUnloadedTab(projectId: string, id: EditorDocumentId): Promise<void> {
+  const { path, foundAt } = getTab(id) ?? {};
+  if (!path) return;
+  const stat = await statEntry(projectId, path);
+  if (stat?.kind !== 'file') dropTabs((tab) => tab.id === id && tab.path === path && !tab.unsaved);
+  else if (foundAt !== undefined && foundAt !== stat.modifiedAt) await reopenTab(id);
 }
 
 /** An unedited tab follows its file. An edited one keeps its text, and asks. */
-async function checkTab(projectId: string, { id, path }: Tab): Promise<void> {
+async function checkTab(projectId: string, id: EditorDocumentId): Promise<void> {
   await whenNotLoading(id);
   const buffer = buffers.get(id);
   if (!buffer) {
-    await dropIfMissing(projectId, path);
-    const { content } = getTab(id) ?? {};
-    if (content !== 'unread' && content !== 'text') await reopenTab(id);
-    return;
+    return checkUnloadedTab(projectId, id);
   }
   await buffer.inReloadOrder(async () => {
-    const found = await lookAtDisk(id, buffer);
+    // A running script can remove a file in mid-read. The next check, or a save, notices.
+    const found = await lookAtDisk(id, buffer).catch((): OnDisk => 'same');
     if (found === 'same') return;
     await flushPage();
     const tab = getTab(id);
@@ -96,7 +102,7 @@ export async function followFileChange(change: FileChange): Promise<void> {
     showActiveInPage();
   } else {
     const stale = affected.filter((tab) => change.kind === 'unknown' || !isBeingSaved(tab.id));
-    await Promise.all(stale.map((tab) => checkTab(change.projectId, tab)));
+    await Promise.all(stale.map((tab) => checkTab(change.projectId, tab.id)));
   }
 }
 

@@ -12,6 +12,8 @@ export interface Tab {
   path: string;
   /** `other` is anything that cannot be edited, which a viewer shows. */
   content: 'unread' | 'text' | 'other' | { error: string };
+  /** With `other`: the file's time when it was found to be so. */
+  foundAt?: number;
   /** Whether a table or Markdown file shows as such, and not as its text. */
   rendered: boolean;
   /** Set when the user chose one. */

@@ -34,7 +34,8 @@ async function read(id: EditorDocumentId): Promise<void> {
   try {
     const file = await readTextFile(projectId, path, encoding);
     const tab = getTab(id);
-    if (!tab || file.kind !== 'text') return updateTab(id, { content: 'other' });
+    if (!tab) return;
+    if (file.kind !== 'text') return updateTab(id, { content: 'other', foundAt: file.modifiedAt });
     createBuffer(id, projectId, file);
     updateTab(id, { content: 'text', rendered: tab.rendered && file.text !== '' });
     openInPage(tab);
@@ -93,6 +94,12 @@ export async function openTab(path: string, place?: Place): Promise<void> {
   await bringUp(path, place);
   const tab = getActiveTab();
   if (tab?.path === path && buffers.get(tab.id)?.rope.length === 0) focusPage();
+}
+
+/** Opens a file with the keyboard in it. */
+export async function editAt(path: string, place?: Place): Promise<void> {
+  await openTab(path, place);
+  focusPage();
 }
 
 function release({ id, path, unsaved }: Tab): void {

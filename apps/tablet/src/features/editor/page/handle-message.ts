@@ -5,10 +5,9 @@ import { updateSettings } from '../../settings';
 import { askBreakpointCondition, receiveBreakpoints } from '../documents/breakpoints';
 import { openInPage, showActiveInPage } from '../documents/page-documents';
 import { updatePosition } from '../documents/positions';
-import { openTab } from '../documents/tabs';
+import { editAt } from '../documents/tabs';
 import { getTab, useTabs } from '../documents/tabs-store';
 import { receiveChanges } from '../documents/typing';
-import { focusPage } from './connection';
 import type { PageMessage } from './messages';
 import { usePageStatus, type Check } from './page-status';
 import { answerReadFile, renewPythonFiles } from './python-files';
@@ -58,7 +57,7 @@ export function handlePageMessage(message: PageMessage): unknown {
     case 'readFile':
       return answerReadFile(message.id, message.path);
     case 'openLocation':
-      return openTab(message.path, message).then(focusPage);
+      return editAt(message.path, message);
     case 'lookUp':
       return lookUp(message.word);
     case 'notice':

@@ -10,10 +10,10 @@ import type { EditorDocumentId, EditorProblem } from '@coilpad/contracts';
 import { Button, EmptyState, Header, IconButton, Row, Screen, toast } from '../../../components';
 import { space, themedStyles, useTheme } from '../../../theme';
 import { baseName } from '../../files';
-import { openTab } from '../documents/tabs';
+import { editAt } from '../documents/tabs';
 import { useTabs } from '../documents/tabs-store';
 import type { EditorPaneProps } from '../editor-tool';
-import { askPage, focusPage } from '../page/connection';
+import { askPage } from '../page/connection';
 import { usePageStatus } from '../page/page-status';
 
 interface OpenFile {
@@ -30,11 +30,11 @@ function ProblemRow({ doc, path, problem }: OpenFile & { problem: EditorProblem 
   return (
     <View style={styles.row}>
       <Row
-        label={problem.message}
+        label={problem.message.replace(/`([^`]*)`/g, '“$1”')}
         detail={`Line ${problem.line}, column ${problem.column}`}
         leading={<Severity severity={problem.severity} />}
         style={styles.problem}
-        onPress={() => openTab(path, problem).then(focusPage)}
+        onPress={() => editAt(path, problem)}
       />
       {problem.fix !== null && (
         <Button

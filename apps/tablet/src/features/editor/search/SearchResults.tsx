@@ -4,7 +4,7 @@ import type { EditorSearchMatch } from '@coilpad/contracts';
 import { Checkbox, Chip, Row, Text, Touchable } from '../../../components';
 import { space, themedStyles } from '../../../theme';
 import { FileIcon } from '../components/FileIcon';
-import { openTab } from '../documents/tabs';
+import { editAt } from '../documents/tabs';
 import type { FileMatches } from './search-project';
 
 /** Characters shown before a match, few enough that the match stays in view in a narrow pane. */
@@ -26,7 +26,7 @@ function MatchRow({ path, match }: { path: string; match: EditorSearchMatch }): 
       aria-label={`${path}, line ${line}: ${(before + text + after).trim()}`}
       accessibilityHint={replacement === undefined ? undefined : `Becomes ${replacement}`}
       style={styles.match}
-      onPress={() => openTab(path, { line, column, length: to - from })}
+      onPress={() => editAt(path, { line, column, length: to - from })}
     >
       <Text variant="mono" tone="detail" style={styles.line}>
         {line}
