@@ -211,14 +211,17 @@ describeRuntimes((python) => {
   ])('case 11: Stop ends %s, and the next job runs', async (_name, script, exitCode) => {
     const job = await stopWhenReady(script);
     expect(job.exit).toEqual({ jobId: job.id, exitCode, stopped: true });
-    const next = await python.run('import asyncio, sys; print(asyncio.run(asyncio.sleep(0, 1)), sys.exception())');
+    const next = await python.run(
+      'import asyncio, sys; print(asyncio.run(asyncio.sleep(0, 1)), sys.exception())',
+    );
     expect(next.stdout).toBe('1 None\n');
   });
 
   test('case 12: after a stop during a slow import, the next run is whole', async () => {
     const files = {
       'main.py': 'import slow\nprint(slow.ANSWER)',
-      'slow.py': 'import sys, time\nprint("ready")\ntime.sleep(0 if sys.argv[1:] else 600)\nANSWER = 42',
+      'slow.py':
+        'import sys, time\nprint("ready")\ntime.sleep(0 if sys.argv[1:] else 600)\nANSWER = 42',
     };
     const { folder } = await stopWhenReady(files);
     expect((await python.run({}, { folder, args: ['quick'] })).stdout).toBe('ready\n42\n');

@@ -19,7 +19,10 @@ test('python:host speaks a JSON object a line, survives bad ones, and exits with
     start('b', 'raise SystemExit(4)'),
   ].join('\n');
   const host = spawnSync('npm', ['run', '-s', 'python:host'], { input, encoding: 'utf8' });
-  const events = host.stdout.trimEnd().split('\n').map((line) => JSON.parse(line));
+  const events = host.stdout
+    .trimEnd()
+    .split('\n')
+    .map((line) => JSON.parse(line));
 
   expect(events.map((event) => event.text ?? '').join('')).toBe('Zoë 🙂 \ufffd}\n');
   expect(events.filter((event) => !event.stream && !event.waiting)).toEqual([
@@ -61,5 +64,9 @@ test('a flood waits for an app that has stopped reading, and can still be stoppe
 
   expect(batches).toHaveLength(3);
   expect(batches.join('').length).toBeLessThan(4_000_000);
-  expect(JSON.parse(batches[2]!).at(-1)).toEqual({ jobId: 'a', exitCode: expect.any(Number), stopped: true });
+  expect(JSON.parse(batches[2]!).at(-1)).toEqual({
+    jobId: 'a',
+    exitCode: expect.any(Number),
+    stopped: true,
+  });
 });

@@ -21,7 +21,11 @@ const CHANGES: [modules: string, change: string, probe: string][] = [
   ['decimal', 'decimal.getcontext().prec = 3', 'decimal.getcontext().prec'],
   ['decimal', 'decimal.DefaultContext.prec = 3', 'decimal.Context().prec'],
   ['socket', 'socket.setdefaulttimeout(1)', 'socket.getdefaulttimeout()'],
-  ['csv', 'csv.register_dialect("x"); csv.field_size_limit(1)', 'csv.list_dialects(), csv.field_size_limit()'],
+  [
+    'csv',
+    'csv.register_dialect("x"); csv.field_size_limit(1)',
+    'csv.list_dialects(), csv.field_size_limit()',
+  ],
   ['calendar', 'calendar.setfirstweekday(6)', 'calendar.firstweekday()'],
   ['random', 'random.seed(1)', 'random.getstate() == random.Random(1).getstate()'],
   ['math, time', 'math.pi = 3; del time.time', 'math.pi, hasattr(time, "time")'],
@@ -69,9 +73,12 @@ describe('in one process', () => {
 
   test("the process's own settings come back", async () => {
     const probe = 'print(time.strftime("%Z"), locale.setlocale(locale.LC_ALL), os.umask(0o777))';
-    const run = (setUp: string) => python.run(`import locale, os, signal, time\n${setUp}\n${probe}`);
+    const run = (setUp: string) =>
+      python.run(`import locale, os, signal, time\n${setUp}\n${probe}`);
     const before = await run('');
-    await run('os.environ["TZ"] = "JST-9"; time.tzset(); signal.setitimer(signal.ITIMER_REAL, 0.3)');
+    await run(
+      'os.environ["TZ"] = "JST-9"; time.tzset(); signal.setitimer(signal.ITIMER_REAL, 0.3)',
+    );
     expect((await run('time.sleep(0.4)')).stdout).toBe(before.stdout);
   });
 

@@ -15,7 +15,10 @@ describe('in the app’s own process', () => {
     ['os.kill(os.getpid(), signal.SIGKILL)', 137],
     ['signal.raise_signal(signal.SIGTERM)', 143],
     ['signal.setitimer(signal.ITIMER_REAL, 0.01); time.sleep(600)', 142],
-    ['signal.signal(signal.SIGALRM, signal.SIG_DFL); signal.setitimer(0, 0.01); time.sleep(600)', 142],
+    [
+      'signal.signal(signal.SIGALRM, signal.SIG_DFL); signal.setitimer(0, 0.01); time.sleep(600)',
+      142,
+    ],
     ['sys.stdout.close(); os.close(1); os.closerange(0, 100)', 0],
     ['sys.setrecursionlimit(10**9)\nclass A:\n def __getattr__(self, _): self.b\nA().b', 1],
   ])('%s ends only the job', async (statement, exitCode) => {
@@ -30,11 +33,15 @@ describe('in the app’s own process', () => {
     'list(range(10**9))',
     'import sys\nsys.setrecursionlimit(10**9)\ndef f(): f()\nf()',
     'kept = []\nwhile True:\n try: kept.append(bytearray(1_000_000))\n except MemoryError: pass',
-  ])('the memory ceiling stops: %s', async (script) => {
-    const job = await python.run(script);
-    expect(job.system).toBe('The script reached the memory limit of 64 MB.\n');
-    expect(job.exit?.exitCode).toBeGreaterThan(0);
-  }, 20_000);
+  ])(
+    'the memory ceiling stops: %s',
+    async (script) => {
+      const job = await python.run(script);
+      expect(job.system).toBe('The script reached the memory limit of 64 MB.\n');
+      expect(job.exit?.exitCode).toBeGreaterThan(0);
+    },
+    20_000,
+  );
 
   test.each([
     ['a lock', 'lock = threading.Lock(); lock.acquire(); ready(); lock.acquire()'],
@@ -77,7 +84,8 @@ describe('a parked job', () => {
     python.runtime.stop(job.id);
     expect(await job.ended).toMatchObject({ stopped: true, needsRestart: true });
 
-    const cpuTicks = () => readFileSync(`/proc/${python.runtime.processId()}/stat`, 'utf8').split(' ')[13];
+    const cpuTicks = () =>
+      readFileSync(`/proc/${python.runtime.processId()}/stat`, 'utf8').split(' ')[13];
     let before;
     for (let tries = 0; tries < 20 && before !== cpuTicks(); tries++) {
       before = cpuTicks();

@@ -39,12 +39,15 @@ test(`${JOBS} jobs, every third stopped at a random moment, grow by under 20 MB`
       const job = await python.start(ENDLESS[index % ENDLESS.length]!, { folder });
       if (delays[index]) await sleep(delays[index]);
       python.runtime.stop(job.id);
-      expect(await job.ended).toEqual({ jobId: job.id, exitCode: expect.any(Number), stopped: true });
+      expect(await job.ended).toEqual({
+        jobId: job.id,
+        exitCode: expect.any(Number),
+        stopped: true,
+      });
     } else {
       const job = await python.run(FINITE[index % FINITE.length]!, { folder });
       expect([job.stdout, job.stderr, job.exit?.exitCode]).toEqual(['42\n', '', 0]);
     }
   }
-  console.log(before, residentMegabytes());
   expect(residentMegabytes() - before).toBeLessThan(20);
 }, 300_000);

@@ -14,8 +14,8 @@ size_t Platform::defaultMemoryCeilingMegabytes() {
   return std::min<size_t>(deviceMegabytes / 4, 1024);
 }
 
-void startIsolatedPython(const std::string &executable, const std::string &home,
-                         const std::vector<std::string> &importFolders) {
+static void startIsolated(const PythonLocations &locations) {
+  const auto &[executable, home, runnerFolder] = locations;
   PyConfig config;
   PyConfig_InitIsolatedConfig(&config);
   config.site_import = 0;
@@ -28,10 +28,13 @@ void startIsolatedPython(const std::string &executable, const std::string &home,
   PyConfig_Clear(&config);
   if (PyStatus_Exception(status)) throw std::runtime_error(status.err_msg ? status.err_msg : "");
 
-  for (const std::string &folder : importFolders) {
-    PyList_Append(PySys_GetObject("path"), Owned(PyUnicode_DecodeFSDefault(folder.c_str())).get());
-  }
+  PyObject *path = PySys_GetObject("path");
+  PyList_Append(path, Owned(PyUnicode_DecodeFSDefault(runnerFolder.c_str())).get());
   PyEval_SaveThread();
+}
+
+std::function<void()> isolatedPython(PythonLocations locations) {
+  return [locations] { startIsolated(locations); };
 }
 
 } // namespace coilpad

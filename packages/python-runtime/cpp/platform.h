@@ -26,8 +26,14 @@ struct Platform {
   static size_t defaultMemoryCeilingMegabytes();
 };
 
-/** A `startPython` for shells with no other. An empty `home` is found from `executable`. */
-void startIsolatedPython(const std::string &executable, const std::string &home,
-                         const std::vector<std::string> &importFolders);
+struct PythonLocations {
+  std::string executable;
+  /** If empty, Python works it out from `executable`. */
+  std::string home;
+  std::string runnerFolder;
+};
+
+/** A `startPython` that takes nothing from the environment. */
+std::function<void()> isolatedPython(PythonLocations locations);
 
 } // namespace coilpad

@@ -108,7 +108,7 @@ void Runtime::tellPython() {
 
 bool Runtime::tryToAdd(Stream stream, std::string_view bytes) {
   const Lock lock(mutex_);
-  if (!running_ || running_->exitCode) return true;
+  if (!running_ || running_->exitCode || running_->isMuted) return true;
   // A reader that has stalled must not keep a forced job from ending.
   if (running_->events.isFull()) return running_->forcedAt.has_value();
   if (running_->events.isEmpty()) senderNews_.notify_one();
@@ -145,7 +145,9 @@ bool Runtime::isStopRequested() {
 
 void Runtime::force() {
   const Lock lock(mutex_);
-  if (running_ && !running_->forcedAt) running_->forcedAt = Clock::now();
+  if (!running_) return;
+  running_->isMuted = true;
+  if (!running_->forcedAt) running_->forcedAt = Clock::now();
   senderNews_.notify_one();
 }
 

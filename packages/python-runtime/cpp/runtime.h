@@ -58,6 +58,7 @@ private:
     std::string id;
     std::string request;
     EventQueue events;
+    bool isMuted = false;
     std::string input;
     bool inputHasEnded = false;
     std::deque<std::string> commands;

@@ -1,5 +1,7 @@
 // The core as a desktop program. `docs/python.md` describes what it reads and writes.
 
+#include "python-api.h"
+
 #include "line-server.h"
 
 #include <fcntl.h>
@@ -13,6 +15,12 @@
 constexpr std::chrono::seconds kPatience{5};
 
 int main(int count, char **arguments) {
+  // Plain Python on the same libpython, so that the benchmark can tell the core's cost from its.
+  if (count > 1 && std::string_view(arguments[1]) == "--without-core") {
+    arguments[1] = const_cast<char *>(PYTHON_EXECUTABLE);
+    return Py_BytesMain(count - 1, arguments + 1);
+  }
+
   coilpad::Platform platform;
   platform.isPaced = false;
   for (int index = 1; index < count; index++) {
@@ -30,7 +38,7 @@ int main(int count, char **arguments) {
     return 1;
   }
   platform.tempFolder = tempFolder + "/runner";
-  platform.startPython = [] { coilpad::startIsolatedPython(PYTHON_EXECUTABLE, "", {RUNNER_FOLDER}); };
+  platform.startPython = coilpad::isolatedPython({PYTHON_EXECUTABLE, "", RUNNER_FOLDER});
 
   // C code that a script calls must not read the requests or write among the events.
   const int requests = dup(STDIN_FILENO);

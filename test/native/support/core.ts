@@ -7,8 +7,10 @@ import { createInterface } from 'node:readline';
 
 import { connectToCore } from '../../../packages/python-runtime/src/core-client';
 
+export const hostCommand = (...args: string[]) => [process.env.COILPAD_HOST!, '--paced', ...args];
+
 /** The tablets' own client and core, with a desktop process in place of the platform's shell. */
-export function openCore(mode: 'ios' | 'android', hostArgs: string[] = []) {
+export function openCore(mode: 'ios' | 'android', command = hostCommand(), env = {}) {
   const emitter = new EventEmitter();
   const temp = mkdtempSync(join(tmpdir(), 'coilpad-host-'));
   const endings: Promise<unknown>[] = [];
@@ -16,9 +18,9 @@ export function openCore(mode: 'ios' | 'android', hostArgs: string[] = []) {
 
   function launch(coreId: number) {
     host?.kill('SIGKILL');
-    host = spawn(process.env.COILPAD_HOST!, ['--paced', ...hostArgs], {
+    host = spawn(command[0]!, command.slice(1), {
       stdio: ['pipe', 'pipe', 'inherit'],
-      env: { ...process.env, TMPDIR: temp },
+      env: { ...process.env, ...env, TMPDIR: temp },
     });
     host.stdin!.on('error', () => {});
     createInterface(host.stdout!).on('line', (json) => emitter.emit('events', { coreId, json }));

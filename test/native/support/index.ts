@@ -1,4 +1,4 @@
-import { openCore } from './core';
+import { hostCommand, openCore } from './core';
 import { Driver } from './driver';
 import { openStandIn } from './stand-in';
 
@@ -11,8 +11,8 @@ export const PLAIN_PYTHON = process.env.COILPAD_PYTHON || 'python3.12';
 const KINDS = (process.env.COILPAD_RUNTIMES ?? 'ios,android,browser').split(',') as Kind[];
 
 /** The C++ core on the desktop, closed after the enclosing suite. */
-export function useCore(mode: 'ios' | 'android' = 'ios', hostArgs?: string[]) {
-  const driver = new Driver(() => openCore(mode, hostArgs));
+export function useCore(mode: 'ios' | 'android' = 'ios', hostArgs: string[] = []) {
+  const driver = new Driver(() => openCore(mode, hostCommand(...hostArgs)));
   afterAll(() => driver.close());
   return driver;
 }

@@ -18,8 +18,8 @@ from . import settings
 from .library import is_library_file
 from .snapshot import Snapshot, restore_dict
 
-# Their C halves are set up once a process, and keep hold of the Python modules they first saw.
-_CANNOT_RELOAD = ("datetime", "_strptime", "decimal", "numbers")
+# Their C halves keep hold of the Python modules that they first saw, or leak at each import.
+_CANNOT_RELOAD = ("datetime", "_strptime", "decimal", "numbers", "ctypes", "_socket")
 _OUR_MODULES = (__package__, "_coilpad_host")
 
 
@@ -28,7 +28,7 @@ def _source_of(module: object) -> str:
 
 
 class Baseline:
-    def __init__(self) -> None:
+    def __init__(self, *, serves_one_job: bool) -> None:
         for name in _CANNOT_RELOAD:
             import_module(name)
         self._modules = sys.modules
@@ -49,7 +49,7 @@ class Baseline:
         self._setting_steps = settings.capture_settings(
             value for module in library for value in vars(module).values()
         )
-        self._snapshot = Snapshot(library)
+        self._snapshot = Snapshot([] if serves_one_job else library)
         self._restore_settings()
         gc.collect()
         gc.freeze()

@@ -56,7 +56,7 @@ class Runner:
         self._inputs: Inputs | None = None
         self._exit_code = 0
 
-        if "java.android" in sys.modules:
+        if chaquopy.is_host():
             chaquopy.restore_defaults()
         sys.dont_write_bytecode = True
         site.setquit()
@@ -65,7 +65,7 @@ class Runner:
         for part in (console, open_files, guard, process, stopping, adapters):
             part.install()
         console.attach()
-        self._baseline = Baseline()
+        self._baseline = Baseline(serves_one_job=chaquopy.is_host())
         host.watch_events(
             {
                 **guard.AUDIT_HANDLERS,
@@ -116,8 +116,6 @@ class Runner:
         setrecursionlimit(self._recursion_limit)
         self._inputs = None
         self._baseline.regain_control()
-        if stopping.state.exit_code is not None:
-            vars(sys).update(stdout=None, stderr=None)
         try:
             self._dispose_of_job()
         except Exception:

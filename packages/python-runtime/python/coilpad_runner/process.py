@@ -90,9 +90,8 @@ def install() -> None:
     wraps_builtin("abort", os, posix)(lambda _original: halt(128 + signal.SIGABRT))
     # Nothing forks, and a handler, which cannot be removed, would keep its module in memory.
     wraps_builtin("register_at_fork", os, posix)(lambda _original, **_handlers: None)
-    # Python for iOS is built without these.
-    for name in ("system", "fork"):
-        vars(os).setdefault(name, refuse_process)
+    # Python for iOS is built without it.
+    vars(os).setdefault("system", refuse_process)
 
     signal.signal(signal.SIGINT, _ignore)
     for number in _SAFE_DEFAULTS:

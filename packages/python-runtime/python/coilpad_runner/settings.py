@@ -1,5 +1,6 @@
 """State that lives in C or in the process, where a snapshot of Python objects cannot see it."""
 
+import _socket
 import _thread
 import _tracemalloc
 import abc
@@ -167,6 +168,7 @@ def capture_settings(members: Iterable[object]) -> list[Step]:
         partial(gc.set_debug, 0),
         partial(gc.set_threshold, *gc.get_threshold()),
         partial(locale.setlocale, locale.LC_ALL, locale.setlocale(locale.LC_ALL)),
+        partial(_socket.setdefaulttimeout, None),
         partial(os.umask, umask),
         partial(signal.pthread_sigmask, signal.SIG_UNBLOCK, [signal.SIGINT, FORCE_SIGNAL]),
         partial(signal.set_wakeup_fd, -1),

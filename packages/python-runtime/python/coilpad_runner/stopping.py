@@ -3,7 +3,8 @@
 import _thread
 import signal
 import threading
-from collections.abc import Iterator
+import time
+from collections.abc import Callable, Iterator
 from contextlib import suppress
 from sys import _current_frames, monitoring
 from time import monotonic
@@ -13,13 +14,15 @@ from typing import NoReturn
 import _coilpad_host as host
 
 from .library import is_library_file
+from .patching import wraps_builtin
 
 # The host sends this to force a job. It is ignored by default, and no runtime on a tablet uses it.
 FORCE_SIGNAL = signal.SIGURG
 # Python reserves the `sys.monitoring` ids 0 to 2 and 5 for debuggers, profilers and the like.
 MONITORING_TOOL = 4
-# A busy thread needs one turn to unwind. A sleeping one ends when it wakes, and is not waited for.
+# A busy thread needs one turn to unwind. One that is blocked in C ends when it returns.
 _THREAD_GRACE_SECONDS = 0.02
+_MAIN_THREAD = _thread.get_ident()
 
 
 class Halt(SystemExit):
@@ -70,10 +73,19 @@ def _on_force(_number: int, frame: FrameType | None) -> None:
         halt(128 + signal.SIGKILL)
 
 
+def _wakeable_sleep(sleep: Callable[[float], None], seconds: float, /) -> None:
+    """Signals end only the main thread's sleep, so any other waits on a lock instead."""
+    if _thread.get_ident() == _MAIN_THREAD or type(seconds) not in (int, float) or seconds <= 0:
+        return sleep(seconds)
+    waiter = _thread.allocate_lock()
+    waiter.acquire()
+    waiter.acquire(timeout=seconds)
+
+
 def _wake(frame: FrameType) -> None:
-    """Ends a wait on a queue, event or idle pool, which would otherwise hold its thread forever."""
+    """Ends a sleep, or a wait on a queue, event or idle pool, so that the thread can unwind."""
     with suppress(KeyError, RuntimeError):
-        if frame.f_code.co_qualname == "Condition.wait":
+        if frame.f_code.co_qualname in ("Condition.wait", _wakeable_sleep.__qualname__):
             frame.f_locals["waiter"].release()
         elif frame.f_globals["__name__"] == "concurrent.futures.thread":
             frame.f_locals["work_queue"].put(None)
@@ -105,3 +117,4 @@ def install() -> None:
     monitoring.use_tool_id(MONITORING_TOOL, "coilpad")
     monitoring.register_callback(MONITORING_TOOL, monitoring.events.INSTRUCTION, _raise_halt)
     signal.signal(FORCE_SIGNAL, _on_force)
+    wraps_builtin("sleep", time)(_wakeable_sleep)

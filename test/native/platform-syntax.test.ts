@@ -1,0 +1,104 @@
+// What can be checked without a platform SDK. Nothing here checks types.
+import { parse, registerDynamicLanguage } from '@ast-grep/napi';
+import { execFileSync, spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+
+import { PLAIN_PYTHON } from './support';
+
+const tracked = (...patterns: string[]) =>
+  execFileSync('git', ['ls-files', '-z', ...patterns], { encoding: 'utf8' })
+    .split('\0')
+    .slice(0, -1);
+const read = (path: string) => readFileSync(path, 'utf8');
+
+function expectToPass(command: string, ...args: string[]) {
+  const { status, stdout, stderr } = spawnSync(command, args, { encoding: 'utf8' });
+  expect(status === 0 ? '' : `${command} failed:\n${stdout}${stderr}`).toBe('');
+}
+
+registerDynamicLanguage({ swift: require('@ast-grep/lang-swift') });
+
+test.each(tracked('*.swift'))('Swift: %s', (path) => {
+  const errors = parse('swift', read(path))
+    .root()
+    .findAll({ rule: { kind: 'ERROR' } });
+  expect(errors.map((node) => `${node.range().start.line + 1}: ${node.text()}`)).toEqual([]);
+});
+
+test('Kotlin', () => expectToPass('ktlint', '--relative', ...tracked('*.kt', '*.kts')));
+
+test.each(tracked('*.rb', '*.podspec', '*Podfile', '*Gemfile'))('Ruby: %s', (path) =>
+  expectToPass('ruby', '-c', path),
+);
+
+test.each(tracked('*.sh'))('shell: %s', (path) => expectToPass('bash', '-n', path));
+
+test('XML and property lists', () => {
+  const paths = tracked('*.xml', '*.plist', '*.xcprivacy', '*.xcscheme', '*.storyboard');
+  const script = 'import sys, xml.dom.minidom as x\nfor p in sys.argv[1:]: print(p); x.parse(p)';
+  expectToPass(PLAIN_PYTHON, '-c', script, ...paths);
+});
+
+test.each(tracked('*.pbxproj'))('%s parses, and names no object that it lacks', (path) => {
+  const { objects } = require('@bacons/xcode/json').parse(read(path));
+  const ids = read(path).match(/\b[0-9A-F]{24}\b/g)!;
+  expect(ids.filter((id) => !(id in objects))).toEqual([]);
+});
+
+const withoutTextOrComments = (source: string) =>
+  source.replace(/\/\/.*|\/\*[^]*?\*\/|"(?:\\.|[^"\\\n])*"|'(?:\\.|[^'\\])'/g, '');
+
+test.each(tracked('*.mm', '*.m'))('Objective-C++ closes all that it opens: %s', (path) => {
+  const closers: Record<string, string> = {
+    '(': ')',
+    '[': ']',
+    '{': '}',
+    '#if': '#endif',
+    '@interface': '@end',
+    '@implementation': '@end',
+  };
+  const open: string[] = [];
+  const tokens = /[()[\]{}"]|#if|#endif|@interface|@implementation|@end/g;
+  for (const [token] of withoutTextOrComments(read(path)).matchAll(tokens)) {
+    if (token in closers) open.push(closers[token]!);
+    else expect(token).toBe(open.pop());
+  }
+  expect(open).toEqual([]);
+});
+
+describe.each(tracked('packages/*/src/Native*.ts'))('what codegen makes of %s', (spec) => {
+  const { TypeScriptParser } = require('@react-native/codegen/lib/parsers/typescript/parser');
+  const { allGenerators } = require('@react-native/codegen/lib/generators/RNCodegen');
+  const schema = new TypeScriptParser().parseFile(spec);
+  const generate = (name: string) =>
+    [...allGenerators[name]('Spec', schema, 'app.coilpad', true).values()].join('\n');
+  const sources = (pattern: string) =>
+    withoutTextOrComments(
+      tracked(`${dirname(dirname(spec))}/${pattern}`)
+        .map(read)
+        .join('\n'),
+    );
+
+  test('is implemented in Objective-C++, with the same types', () => {
+    const signatures = (source: string) =>
+      [...source.matchAll(/^- \([^;{]+/gm)].map(([signature]) =>
+        signature.replace(/(:\([^)]*\))\w+/g, '$1').replace(/\s|_Nullable|_Nonnull|<[^)]*>/g, ''),
+      );
+    const required = signatures(/@protocol[^]*?@end/.exec(generate('generateModuleObjCpp'))![0]);
+    expect(required.length).toBeGreaterThan(0);
+    expect(signatures(sources('*.mm'))).toEqual(expect.arrayContaining(required));
+  });
+
+  test('is implemented in Kotlin, with as many parameters', () => {
+    const methods = (source: string, pattern: RegExp) =>
+      [...source.matchAll(pattern)].map(
+        ([, name, list]) => `${name}/${list!.split(',').filter((item) => item.trim()).length}`,
+      );
+    const required = methods(generate('generateModuleJavaSpec'), /abstract .* (\w+)\((.*)\);/g);
+    expect(required.length).toBeGreaterThan(0);
+    expect(methods(sources('*.kt'), /override fun (\w+)\(([^)]*)\)/g)).toEqual(
+      expect.arrayContaining(required),
+    );
+  });
+});
