@@ -24,7 +24,7 @@ test('acceptance 9: Insert places the reply at the cursor, and counts one sessio
 }) => {
   const editor = await begin(ai, { 'main.py': 'class Text:\n    \nprint(1)\n' });
   await expect(ai.panel).toContainText('3 sessions left');
-  await editor.code.locator('.cm-line').nth(1).tap();
+  await editor.press('ArrowDown', 'End');
   await page.getByLabel('Line 2, column 5').waitFor();
 
   await ai.prompt.fill('x'.repeat(4001));

@@ -1,8 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, Markdown } from '../../../components';
-import { FollowingList } from '../../../components/FollowingList';
+import { EmptyState, FollowingList, Markdown } from '../../../components';
 import { space } from '../../../theme';
 import { useConversation } from '../conversation/conversation-store';
 import type { ReplyBlock } from '../conversation/reply-blocks';
