@@ -6,11 +6,11 @@ import { driveJobs } from './jobs-driver';
 async function writeScript(app: AppDriver, code: string) {
   await app.launch({ warmPython: true });
   await app.createProject('demo');
-  await app.button(/main\.py/).tap();
+  await app.openProject('demo');
+  await app.button('Create main.py').tap();
   const jobs = driveJobs(app);
   await jobs.editor.expectActive('main.py');
   await jobs.editor.code.tap();
-  await jobs.editor.press('ControlOrMeta+a');
   await jobs.editor.type(code);
   await jobs.editor.expectText(code);
   return jobs;

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ErrorState, Notice, Skeleton, Text } from '../../../components';
+import { ErrorState, FollowingList, Notice, Skeleton, Text } from '../../../components';
 import { space } from '../../../theme';
 import { isFinished, type Job } from '../job';
 import { openJobFile } from '../job-actions';
 import { TRUNCATION_NOTICE } from '../job-output';
+import type { Frame } from '../output/traceback';
 import { useJobOutput } from '../use-job-output';
-import { ConsoleList } from './ConsoleList';
+import { ConsoleBlock } from './ConsoleBlock';
 
 export function Console({ job }: { job: Job }): ReactNode {
   const { output, error } = useJobOutput(job);
+  const openFrame = ({ path, line }: Frame): unknown => openJobFile(job, path, line);
   if (error) return <ErrorState title="The output could not be read" error={error} />;
   return (
     <View role="log" aria-label="Console" aria-live="off" style={styles.console}>
@@ -21,9 +23,11 @@ export function Console({ job }: { job: Job }): ReactNode {
         </Text>
       )}
       {!!output?.blocks.length && (
-        <ConsoleList
-          blocks={output.blocks}
-          onOpenFrame={({ path, line }) => openJobFile(job, path, line)}
+        <FollowingList
+          data={output.blocks}
+          keyExtractor={(block) => String(block.id)}
+          renderItem={({ item }) => <ConsoleBlock block={item} onOpenFrame={openFrame} />}
+          contentContainerStyle={styles.blocks}
         />
       )}
     </View>
@@ -32,5 +36,6 @@ export function Console({ job }: { job: Job }): ReactNode {
 
 const styles = StyleSheet.create({
   console: { flex: 1, minHeight: 64 },
+  blocks: { paddingVertical: space.md },
   silence: { padding: space.gutter },
 });
