@@ -53,6 +53,7 @@ afterAll(() => rmSync(work, { recursive: true, force: true }));
 function useJvm(...args: string[]) {
   const command = [
     'java',
+    '--enable-native-access=ALL-UNNAMED',
     `-Djava.library.path=${work}`,
     '-cp',
     jar,

@@ -48,10 +48,10 @@ const VANDALS = [
 ];
 
 describeRuntimes((python) => {
-  // A new process has nothing to inherit.
-  if (python.kind === 'android') return;
+  // A new process has nothing to inherit but files.
+  const changes = python.kind === 'android' ? CHANGES.slice(-1) : CHANGES;
 
-  test.each(CHANGES)('the next job does not see: import %s; %s', async (modules, change, probe) => {
+  test.each(changes)('the next job does not see: import %s; %s', async (modules, change, probe) => {
     const show = async (setUp: string) => {
       const job = await python.run(`import ${modules}\n${setUp}\nprint(${probe})`);
       expect(job.stderr).toBe('');
@@ -111,7 +111,7 @@ describe('in one process', () => {
       if os.path.exists("a.gz"): print(gzip.open("a.gz").read())
       held = gzip.open("a.gz", "w"), socket.socketpair(), sqlite3.connect("a.db")
       held[0].write(b"whole")
-      print(os.open("main.py", os.O_RDONLY))
+      print(open("main.py").fileno())
     `;
     const first = await python.run(script);
     const second = await python.run({}, { folder: first.folder });

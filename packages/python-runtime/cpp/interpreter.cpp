@@ -25,6 +25,10 @@ Interpreter::Interpreter(const Platform &platform, Runtime &runtime) {
   PyPreConfig config;
   PyPreConfig_InitIsolatedConfig(&config);
   config.utf8_mode = 1;
+  config.allocator = PYMEM_ALLOCATOR_DEFAULT;
+  // `Py_Initialize` inherits these two, and Chaquopy passes it the library's place in PYTHONPATH.
+  config.isolated = 0;
+  config.use_environment = 1;
   const PyStatus status = Py_PreInitialize(&config);
   if (PyStatus_IsError(status)) throw std::runtime_error(status.err_msg);
   memory::install(platform.memoryCeilingMegabytes * 1024 * 1024);

@@ -62,7 +62,7 @@ export const INTERPRETER_SCRIPTS: Record<string, Files | string> = {
     atexit.register(lambda: 1 / 0)
     atexit.register(print, "last registered")
     threading.Thread(target=lambda: (threading.main_thread().join(), print("thread"))).start()
-    threading.Thread(target=lambda: (time.sleep(30), print("never")), daemon=True).start()
+    threading.Thread(target=time.sleep, args=[600], daemon=True).start()
     print(threading.current_thread().name, [thread.name for thread in threading.enumerate()])
   `,
   'an exception in a thread': 'import threading\nthreading.Thread(target=lambda: 1 / 0).start()',

@@ -116,7 +116,7 @@ AUDIT_HANDLERS: dict[str, Callable[..., object]] = {
     "os.scandir": check_read,
     "os.setxattr": lambda path, *_: check_write(path),
     "os.symlink": _refuse_special_file,
-    "os.truncate": lambda path, _length: isinstance(path, int) or check_write(path),
+    "os.truncate": lambda path, _length: None if isinstance(path, int) else check_write(path),
     "os.utime": lambda path, _times, _nanoseconds, folder: check_write(path, folder),
     "socket.bind": _check_socket,
     "socket.connect": _check_socket,

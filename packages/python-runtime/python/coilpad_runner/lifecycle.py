@@ -71,7 +71,7 @@ class Runner:
                 **guard.AUDIT_HANDLERS,
                 **process.AUDIT_HANDLERS,
                 **settings.AUDIT_HANDLERS,
-                "exec": lambda code: self._inputs and self._inputs.before_running(code),
+                "exec": lambda code: self._inputs.before_running(code) if self._inputs else None,
                 "sqlite3.connect": sqlite_guard.check_database,
             }
         )
@@ -93,6 +93,8 @@ class Runner:
                 self._exit_code = Context().run(script.run_to_end, job)
         finally:
             stopping.state.script_is_running = False
+            # Hooks hold the job until the reset, and the script's globals must go before that.
+            del job.main
 
     def _set_up(self, request: str) -> Job:
         job = Job(loads(request))

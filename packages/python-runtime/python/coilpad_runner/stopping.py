@@ -93,12 +93,13 @@ def _wake(frame: FrameType) -> None:
 
 def end_threads() -> None:
     current = _thread.get_ident()
-    if len(_current_frames()) == 1:
-        return
     threads = [thread for thread in threading.enumerate() if thread.ident != current]
+    if not threads and len(_current_frames()) == 1:
+        return
     for thread in threads:
-        # It may end during a later job, whose `threading` has never heard of it.
-        vars(thread).update(_delete=lambda: None, _invoke_excepthook=lambda _thread: None)
+        # It may begin or end during a later job, whose `threading` has never heard of it.
+        for method in ("_bootstrap_inner", "_invoke_excepthook", "_delete"):
+            vars(thread)[method] = lambda *_: None
     for ident, frame in _current_frames().items():
         if ident != current:
             _doom(frame)
