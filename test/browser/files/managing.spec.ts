@@ -77,3 +77,26 @@ test('history shows what changed, and one tap restores it into the open tab', as
   await editor.expectText('VAT = 19\n');
   expect(await app.readFile('demo', 'rates.py')).toBe('VAT = 19\r\n');
 });
+
+test('a delete too large to keep says that it is permanent, and Cancel keeps the file', async ({
+  app,
+  page,
+}) => {
+  await app.launch({ projects: { demo: { 'huge.bin': [0] } } });
+  await app.openProject('demo');
+  await page.evaluate(() => {
+    const { files } = window.coilpad.services;
+    const { stat } = files;
+    files.stat = async (path) => {
+      const found = await stat(path);
+      return found && path.endsWith('/huge.bin') ? { ...found, size: 600 * 2 ** 20 } : found;
+    };
+  });
+  await chooseFor(app, 'huge.bin', 'Delete');
+  await expect(app.dialog('Delete “huge.bin” permanently?')).toContainText('500 MB');
+  await choose(app, 'Cancel');
+  expect(await app.listFiles('demo')).toEqual(['huge.bin']);
+  await chooseFor(app, 'huge.bin', 'Delete');
+  await choose(app, 'Delete permanently');
+  await expect.poll(() => app.listFiles('demo')).toEqual([]);
+});

@@ -5,7 +5,6 @@ export { absolutePath, listFolder, namesIn, statEntry, walkProject } from './lis
 export { acceptableName, composed, freeName, nameKey, nameProblem, sameName } from './names';
 export {
   createFile,
-  createFolder,
   deleteEntry,
   destroyEntry,
   duplicateEntry,
@@ -23,10 +22,10 @@ export {
   pathAfterMove,
 } from './paths';
 export { inScratchFolder } from './scratch';
-export { decodeText, encodeText, looksBinary, sameBytes } from './text/codec';
-export { compareLines, type LineRun } from './text/compare-lines';
+export { sameBytes } from './text/codec';
+export { compareLines } from './text/compare-lines';
 export { isTextEncoding, type TextEncoding } from './text/encodings';
-export { readTextFile, SaveConflict, saveTextFile } from './text/text-file';
+export { readTextFile, SaveConflict, saveTextFile, stillHolds } from './text/text-file';
 export type { TextFile, UneditableFile } from './text/text-file';
 export { moveFileIn, writeFile } from './writing';
 export { addFilesFromPicker } from './add-files';
@@ -35,7 +34,7 @@ export { askNewEntry } from './entry-actions';
 export { showEntryMenu } from './entry-menu';
 export { FileHistoryScreen } from './keeping/FileHistoryScreen';
 export { RecentlyDeletedScreen } from './keeping/RecentlyDeletedScreen';
-export { shareableLocation, shareFile, shareText } from './sharing';
+export { shareableLocation, shareText } from './sharing';
 export { pickProjectFiles } from './sheets/pick-project-files';
 export { startFiles } from './start';
 export { FileViewer } from './viewers/FileViewer';

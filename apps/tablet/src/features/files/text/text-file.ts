@@ -62,7 +62,12 @@ export async function readTextFile(
   return { ...decoded, kind: 'text', size: bytes.length, modifiedAt };
 }
 
-async function stillHolds(location: string, stat: FileStat, file: TextFile): Promise<boolean> {
+/** Whether the file at a sandbox path, described by `stat`, is still the one that was read. */
+export async function stillHolds(
+  location: string,
+  stat: FileStat,
+  file: TextFile,
+): Promise<boolean> {
   if (stat.kind !== 'file' || stat.size !== file.size) return false;
   if (stat.modifiedAt === file.modifiedAt && stat.size > ALWAYS_COMPARED_BYTES) return true;
   return sameBytes(await getServices().files.read(location), file.bytes);

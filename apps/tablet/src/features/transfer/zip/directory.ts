@@ -15,7 +15,7 @@ const IN_ZIP64_FIELD = 0xffffffff;
 const UNIX_FOLDER = 0x4;
 const UNIX_LINK = 0xa;
 
-export const DAMAGED = 'The archive is damaged or incomplete. Download or create it again.';
+const DAMAGED = 'The archive is damaged or incomplete. Download or create it again.';
 
 /** One entry, as the archive's central directory declares it. */
 export interface DirectoryRecord {
