@@ -5,7 +5,7 @@ import { OUTPUT_CAP_BYTES, Scrollback, type Output } from './scrollback';
 import { appendText, type Span } from './span';
 import { Terminal } from './terminal';
 
-/** Milliseconds of output that a sudden end of the app can lose. */
+/** Milliseconds between saves, and so of output that a sudden end of the app can lose. */
 const SAVE_DELAY_MS = 250;
 /** The same during a flood, when each save rewrites the whole file. */
 const REWRITE_DELAY_MS = 2000;
@@ -24,7 +24,7 @@ export class OutputLog {
   private unsavedLength = 0;
   /** Added to the file since it was last written whole. */
   private appendedBytes = 0;
-  private saveDelay = SAVE_DELAY_MS;
+  private nextSaveAt = 0;
   private saveTimer: ReturnType<typeof setTimeout> | undefined;
   private lastStream: OutputStream = 'system';
 
@@ -37,10 +37,13 @@ export class OutputLog {
     this.lastStream = stream;
     this.terminal.write(stream, text, t);
     this.changes.emit(text.length);
-    this.saveTimer ??= setTimeout(() => {
-      // A failed save is made good by the next one, and `close` reports what stays unsaved.
-      this.inOrder(() => this.save(this.outgrewFile())).catch(() => undefined);
-    }, this.saveDelay);
+    this.saveTimer ??= setTimeout(
+      () => {
+        // A failed save is made good by the next one, and `close` reports what stays unsaved.
+        this.inOrder(() => this.save(this.outgrewFile())).catch(() => undefined);
+      },
+      Math.min(Math.max(this.nextSaveAt - Date.now(), 0), REWRITE_DELAY_MS),
+    );
   }
 
   read(): Output {
@@ -70,7 +73,7 @@ export class OutputLog {
     this.unsaved = [];
     this.unsavedLength = 0;
     this.saveTimer = undefined;
-    this.saveDelay = whole ? REWRITE_DELAY_MS : SAVE_DELAY_MS;
+    this.nextSaveAt = Date.now() + (whole ? REWRITE_DELAY_MS : SAVE_DELAY_MS);
     try {
       if (whole) {
         const { blocks, truncated } = this.scrollback.tail([]);

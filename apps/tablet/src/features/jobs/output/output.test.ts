@@ -107,6 +107,11 @@ describe('the cap', () => {
     expect(show('x'.repeat(OUTPUT_CAP_BYTES), 'y').truncated).toBe(true);
   });
 
+  test('colour codes count, so a picture made of them is capped too', () => {
+    const pixels = '\x1b[48;2;100;100;100m \x1b[48;2;200;200;200m '.repeat(50);
+    expect(show(`${pixels}\n`.repeat(700)).truncated).toBe(true);
+  });
+
   test('a progress line that is redrawn for long pushes nothing out', () => {
     const output = show('first\n', `\r${'#'.repeat(200)}`.repeat(6000));
     expect(textOf(output)).toBe(`first\n${'#'.repeat(200)}`);
@@ -203,7 +208,7 @@ Note: more
       'ExceptionGroup',
       '  + Exception Group Traceback (most recent call last):\n  |   File "main.py", line 3, in <module>\n  | ExceptionGroup: all (1 sub-exception)\n',
     ],
-  ])('a %s is found', (exception, text) => {
+  ])('%s is found', (exception, text) => {
     expect(findTraceback(show(['stderr', text]))).toMatchObject({ exception, line: 3 });
   });
 

@@ -41,10 +41,11 @@ export function plainText(spans: readonly Span[]): string {
 
 const BEYOND_ASCII = /[\u0080-\uffff]/;
 
-/** The size of the text as UTF-8. */
+/** The size of the text as UTF-8, with its colour codes, which can outweigh it many times. */
 export function byteLength(spans: readonly Span[]): number {
   const text = plainText(spans);
-  return BEYOND_ASCII.test(text) ? utf8fromStringLoose(text).length : text.length;
+  const textBytes = BEYOND_ASCII.test(text) ? utf8fromStringLoose(text).length : text.length;
+  return spans.reduce((bytes, { style }) => bytes + style.length, textBytes);
 }
 
 /** The first offset from `offset` on at which the text can be cut without halving a character. */
