@@ -14,7 +14,10 @@ interface FollowingListProps<Item> extends FlashListProps<Item> {
   followKey?: string;
 }
 
-/** A list that grows at its end. It opens there, and stays there until the user scrolls back. */
+/**
+ * A list that grows at its end. It opens there, and stays there until the user scrolls back. It sets
+ * no `initialScrollIndex`: FlashList keeps returning to that for 100 ms, as if the user had.
+ */
 export function FollowingList<Item>({
   followKey = '',
   ...props
@@ -23,11 +26,12 @@ export function FollowingList<Item>({
   const list = useRef<FlashListRef<Item>>(null);
   const position = useRef({ offset: 0, contentHeight: 0 });
   const [leftAtKey, setLeftAtKey] = useState<string | null>(null);
-  const [lastAtFirst] = useState(props.data.length - 1);
+  const dragging = useRef(false);
   const following = leftAtKey !== followKey;
 
   const follow = (): void => {
-    if (following) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    if (!following || dragging.current) return;
+    list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   };
   useEffect(follow, [following]);
 
@@ -48,11 +52,13 @@ export function FollowingList<Item>({
       <FlashList
         {...props}
         ref={list}
-        initialScrollIndex={lastAtFirst > 0 ? lastAtFirst : undefined}
         maintainVisibleContentPosition={{ disabled: following }}
+        drawDistance={following ? FOLLOW_DISTANCE : undefined}
         keyboardShouldPersistTaps="always"
         tabIndex={0}
         onScroll={(event) => trackScroll(event.nativeEvent)}
+        onScrollBeginDrag={() => (dragging.current = true)}
+        onScrollEndDrag={() => (dragging.current = false)}
         onContentSizeChange={(_width, height) => {
           position.current.contentHeight = height;
           follow();
