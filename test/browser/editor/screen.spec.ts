@@ -56,6 +56,8 @@ test('one web view lasts through panes, rotation, a narrow window and another pr
     { projects: { other: { 'c.txt': 'gamma' } } },
   );
   await editor.open('a.txt');
+  await editor.code.getByText('alpha').tap();
+  await expect(editor.tool('Line 1, column 6')).toBeVisible();
   await editor.code.evaluate(() => (document.title = 'the first page'));
 
   await editor.tool('Search project').tap();

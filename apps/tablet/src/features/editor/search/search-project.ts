@@ -10,6 +10,9 @@ export const MAX_MATCHES = 10_000;
 const BATCH_FILES = 100;
 const BATCH_BYTES = 1024 * 1024;
 
+/** After the first results, the list is redrawn at most this often. */
+const REPORT_INTERVAL_MS = 250;
+
 export interface FileMatches {
   path: string;
   matches: EditorSearchMatch[];
@@ -61,7 +64,7 @@ async function readBatch(
 }
 
 /**
- * Reports all that has been found so far after each batch. The page's worker does the matching,
+ * Reports all that has been found so far as it goes. The page's worker does the matching,
  * since Hermes has no thread on which a runaway pattern could be stopped.
  */
 export async function searchProject(
@@ -74,9 +77,12 @@ export async function searchProject(
   const [files] = await Promise.all([listOwnFiles(projectId), flushPage()]);
   const batches = inBatches(files.filter(({ path }) => viewKindOf(path) !== 'image'));
   let findings = NO_FINDINGS;
-  for (const [index, paths] of batches.entries()) {
-    const { texts, unsearched } = await readBatch(projectId, paths);
+  let reportedAt = 0;
+  let reading = readBatch(projectId, batches[0] ?? []);
+  for (const index of batches.keys()) {
+    const { texts, unsearched } = await reading;
     if (signal.aborted) return;
+    reading = readBatch(projectId, batches[index + 1] ?? []);
     signal.addEventListener('abort', stopMatching);
     const limit = MAX_MATCHES - findings.matchCount;
     const found = await askPage('search', { query, files: texts, limit }).finally(() =>
@@ -90,7 +96,9 @@ export async function searchProject(
       unsearched: [...findings.unsearched, ...unsearched],
     };
     if (findings.matchCount >= MAX_MATCHES) break;
+    if (Date.now() - reportedAt < REPORT_INTERVAL_MS) continue;
     report(findings);
+    reportedAt = Date.now();
   }
   if (!signal.aborted) report({ ...findings, progress: 1 });
 }

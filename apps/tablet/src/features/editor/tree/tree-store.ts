@@ -18,13 +18,16 @@ export const useTree = create<TreeState>(() => ({
 }));
 
 const inTurn = createSerialQueue();
-let refreshWaiting = false;
+let readWaiting = false;
+let listingsOutdated = true;
 
 async function listFoldersInView(projectId: string): Promise<Partial<TreeState>> {
   const { expanded } = useTree.getState();
+  const known = listingsOutdated ? null : useTree.getState().listings;
+  listingsOutdated = false;
   const listings = new Map<string, FileEntry[]>();
   const visit = async (folder: string): Promise<void> => {
-    const entries = await listFolder(projectId, folder);
+    const entries = known?.get(folder) ?? (await listFolder(projectId, folder));
     listings.set(folder, entries);
     const open = entries.filter(({ kind, path }) => kind === 'folder' && expanded.has(path));
     await Promise.all(open.map(({ path }) => visit(path)));
@@ -35,18 +38,23 @@ async function listFoldersInView(projectId: string): Promise<Partial<TreeState>>
   );
 }
 
-/** Reads the folders in view again. Any number of calls during one read share the next. */
-export function refreshTree(): void {
-  if (refreshWaiting) return;
-  refreshWaiting = true;
+/** Any number of calls during one read share the next. */
+function readTree(): void {
+  if (readWaiting) return;
+  readWaiting = true;
   void inTurn(async () => {
-    refreshWaiting = false;
+    readWaiting = false;
     const { projectId } = useTabs.getState();
     if (!projectId) return;
     const found = await listFoldersInView(projectId);
-    const outdated = projectId !== useTabs.getState().projectId || (found.error && refreshWaiting);
+    const outdated = projectId !== useTabs.getState().projectId || (found.error && readWaiting);
     if (!outdated) useTree.setState(found);
   });
+}
+
+export function refreshTree(): void {
+  listingsOutdated = true;
+  readTree();
 }
 
 function setExpanded(change: (folders: string[]) => string[]): void {
@@ -56,7 +64,7 @@ function setExpanded(change: (folders: string[]) => string[]): void {
 export function expandFolders(folders: string[]): void {
   if (folders.every((folder) => useTree.getState().expanded.has(folder))) return;
   setExpanded((open) => [...open, ...folders]);
-  refreshTree();
+  readTree();
 }
 
 export function toggleFolder(folder: string): void {
