@@ -14,7 +14,11 @@ export const test = base.extend<Fixtures>({
   editor: ({ app }, use) => use(new EditorDriver(app)),
   preview({ app, allowConsoleErrors }, use) {
     // The browser logs what the user's page fails to load, as it does for any site.
-    allowConsoleErrors(/Content Security Policy/, /Failed to load resource/, /MIME type/);
+    allowConsoleErrors(
+      /Content Security Policy/,
+      /Failed to load resource/,
+      /Not allowed to load local resource/,
+    );
     return use(new PreviewDriver(app));
   },
   outside: [

@@ -83,7 +83,7 @@ export const sites: Record<string, SeedFiles> = {
       console.log([...document.images].map((image) => image.naturalWidth).join(), plain.getAttribute('src'), plain.src.endsWith('/img/a.bmp'));
       plain.src = 'img/' + 'c.bmp'; console.log(plain.complete, await settled(plain), plain.naturalWidth);
       list.innerHTML = '<img src="img/d.bmp">'; console.log(await settled(list.firstChild), list.innerHTML);
-      const loose = new Image(); loose.setAttribute('src', 'img/e.bmp'); await loose.decode();
+      const loose = new Image(); loose.setAttribute('src', 'img/e.bmp'); await Promise.all([loose.decode(), settled(loose)]);
       const pen = document.createElement('canvas').getContext('2d'); pen.drawImage(loose, 0, 0);
       console.log(pen.getImageData(0, 0, 1, 1).data[0]);
       loose.src = 'img/none.bmp'; console.log(await settled(loose));

@@ -23,11 +23,12 @@ const failing = new Map<string, string>();
 const answers = new Map<number, (link: Link) => void>();
 let requests = 0;
 
-/** Fails as the missing or blocked address would: nothing takes an empty image, not even a script. */
+/** A URL that fails to load, as the missing or blocked address would. */
 function failingUrl(written: string): string {
   let url = failing.get(written);
   if (!url) {
-    url = URL.createObjectURL(new Blob([], { type: 'image/png' }));
+    url = URL.createObjectURL(new Blob());
+    URL.revokeObjectURL(url);
     failing.set(written, url);
     origins.set(url, { address: null, written });
   }

@@ -12,8 +12,10 @@ const PATIENT_LIMIT = 2000;
 const MAX_GAP = 100;
 /** Guards passed between readings of the clock, which costs far more than a guard. */
 const MAX_STRIDE = 256;
-/** Dialogs in one run that got no typed answer. Without a limit, a loop of them traps the user. */
+/** Dialogs in a row that got no typed answer. Without a limit, a loop of them traps the user. */
 const MAX_DIALOGS = 20;
+/** Milliseconds between dialogs that leave the user no time to close the panel. */
+const DIALOG_GAP = 500;
 /** What a stopped page may keep. Laying out all that a runaway loop adds would take seconds. */
 const MAX_ELEMENTS = 10_000;
 const MAX_TEXT = 100_000;
@@ -25,11 +27,14 @@ const yielded = new MessageChannel();
 const HALT = new Error('The page was stopped.');
 let limit = TYPING_LIMIT;
 let halted = false;
+let unreported = false;
+let stoppedAt: Error | null = null;
 let running = false;
 let spent = 0;
 let lastReading = 0;
 let stride = 0;
 let dialogs = 0;
+let lastDialog = 0;
 
 export function isHalted(): boolean {
   return halted;
@@ -45,34 +50,46 @@ export function bePatient(): void {
   limit = PATIENT_LIMIT;
 }
 
-function stop(reason: string): never {
-  halt();
-  report('stopped', `The page was stopped: ${reason}`);
+function reportStop(): void {
+  const advice = limit === TYPING_LIMIT ? ', or tap Refresh to give it longer' : '';
+  const reason =
+    dialogs > MAX_DIALOGS
+      ? `it opened ${MAX_DIALOGS} dialogs in a row.`
+      : `a script ran for ${limit / 1000} s without a pause. Look for an endless loop${advice}.`;
+  report('stopped', `The page was stopped: ${reason}`, sourceIn(stoppedAt?.stack));
   const elements = document.getElementsByTagName('*').length;
   if (elements > MAX_ELEMENTS || document.body?.textContent.length > MAX_TEXT) {
     document.documentElement.style.setProperty('display', 'none', 'important');
   }
-  throw HALT;
 }
 
+/**
+ * Runaway recursion gets here with the stack nearly full, where any call can fail. So the page is
+ * halted without one, and the report is tried again at each guard as the stack unwinds.
+ */
 function refuel(): void {
-  if (halted) throw HALT;
-  const now = performance.now();
-  if (running) {
-    const gap = now - lastReading;
-    spent += Math.min(gap, MAX_GAP);
-    stride = gap > 1 ? 0 : Math.min(stride * 2 + 1, MAX_STRIDE);
-  } else {
-    running = true;
-    spent = stride = dialogs = 0;
-    yielded.port2.postMessage(null);
+  if (!halted) {
+    const now = performance.now();
+    if (running) {
+      const gap = now - lastReading;
+      spent += Math.min(gap, MAX_GAP);
+      stride = gap > 1 ? 0 : Math.min(stride * 2 + 1, MAX_STRIDE);
+    } else {
+      yielded.port2.postMessage(null);
+      running = true;
+      spent = stride = 0;
+    }
+    lastReading = now;
+    halted = unreported = spent > limit || dialogs > MAX_DIALOGS;
+    guard.fuel = halted ? 0 : stride;
+    if (!halted) return;
   }
-  lastReading = now;
-  guard.fuel = stride;
-  if (spent > limit) {
-    const advice = limit === TYPING_LIMIT ? ', or tap Refresh to give it longer' : '';
-    stop(`a script ran for ${limit / 1000} s without a pause. Look for an endless loop${advice}.`);
+  if (unreported) {
+    stoppedAt = new Error();
+    queueMicrotask(reportStop);
+    unreported = false;
   }
+  throw HALT;
 }
 
 export function installGuard(): void {
@@ -83,12 +100,12 @@ export function installGuard(): void {
   listen('pointerdown', (event) => event.isTrusted && bePatient());
   for (const name of ['alert', 'confirm', 'prompt']) {
     patchMethod(window, name, (_, open, ...values) => {
+      dialogs = performance.now() - lastDialog < DIALOG_GAP ? dialogs + 1 : 1;
       refuel();
-      if (dialogs >= MAX_DIALOGS) stop(`it opened ${MAX_DIALOGS} dialogs in a row.`);
       const answer = open(...values);
-      dialogs = typeof answer === 'string' && answer !== '' ? 0 : dialogs + 1;
+      if (typeof answer === 'string' && answer !== '') dialogs = 0;
       // Waiting for the user is not running.
-      lastReading = performance.now();
+      lastReading = lastDialog = performance.now();
       spent = 0;
       return answer;
     });

@@ -103,13 +103,8 @@ async function loadEntry(entry: HistoryEntry, patient = false): Promise<void> {
   spare = null;
   load.frame = frame;
   frame.onMessage = (message) => void receive(load, frame, message);
-  frame.supply(site.assets.values());
   const { visit, ...place } = entry;
-  const keys = [...site.assets.keys()];
-  frame.send({
-    type: 'render',
-    setup: { ...page, ...place, keys, storage: storedItems(), patient },
-  });
+  frame.render(site.assets, { ...page, ...place, storage: storedItems(), patient });
 }
 
 /** Follows a link. One that leads nowhere leaves the page as it is, with a note. */

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Asset, FromFrame, ScrollOffset, ToFrame } from '../frame-messages';
+import type { Asset, FromFrame, PageSetup, ScrollOffset, ToFrame } from '../frame-messages';
 import { REFERENCE_KINDS } from '../resolver/template';
 
 /** Milliseconds that a page gets to say where it was scrolled to, before it is replaced anyway. */
@@ -90,6 +90,12 @@ export class Frame {
     const assets = [...all].filter(({ key, revision }) => this.sent.get(key) !== revision);
     assets.forEach(({ key, revision }) => this.sent.set(key, revision));
     if (assets.length > 0) this.send({ type: 'assets', assets });
+  }
+
+  render(assets: Map<string, Asset>, setup: Omit<PageSetup, 'keys'>): void {
+    for (const key of this.sent.keys()) if (!assets.has(key)) this.sent.delete(key);
+    this.supply(assets.values());
+    this.send({ type: 'render', setup: { ...setup, keys: [...assets.keys()] } });
   }
 
   /** Lets the page save its state, then halts it. It stays in sight until it is replaced. */

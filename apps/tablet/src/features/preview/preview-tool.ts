@@ -13,8 +13,8 @@ async function showPreview(path: string): Promise<void> {
     return;
   }
   await runCounted('previews', async (count) => {
-    showPane(PANE);
     await count();
+    showPane(PANE);
   });
 }
 

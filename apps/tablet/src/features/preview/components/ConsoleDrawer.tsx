@@ -1,17 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Chip, Text, Touchable } from '../../../components';
+import { Chip, FollowingList, Text, Touchable } from '../../../components';
 import { radius, space, themedStyles, useTheme, type Signal } from '../../../theme';
 import type { PreviewConnection } from '../connection';
 import type { ConsoleLine } from '../console-lines';
 import { ConsoleRow } from './ConsoleRow';
-
-/** New lines are followed while the end is within this share of the list's height. */
-const FOLLOW = { autoscrollToBottomThreshold: 0.3, animateAutoScrollToBottom: false };
 
 interface ConsoleDrawerProps {
   projectId: string;
@@ -55,12 +51,10 @@ export function ConsoleDrawer({ projectId, connection, children }: ConsoleDrawer
       {expanded && (
         <View role="log" aria-label="Preview console" style={styles.lines}>
           {lines.length > 0 ? (
-            <FlashList
+            <FollowingList
               data={lines}
               keyExtractor={({ id }) => `${id}`}
               renderItem={({ item }) => <ConsoleRow projectId={projectId} line={item} />}
-              maintainVisibleContentPosition={FOLLOW}
-              keyboardShouldPersistTaps="handled"
             />
           ) : (
             <Text variant="detail" tone="detail" style={styles.empty}>
