@@ -32,7 +32,7 @@ export const sites: Record<string, SeedFiles> = {
       <script>document.write('<b>written</b>'); console.log(document.currentScript.parentNode.nodeName)</script>
       <script type="application/json" id="data">{"while": 1}</script>
       <script src="gone.js" onerror="console.log('no gone.js')"></script><script src="/two.js"></script>`,
-    'one.js': `var first = 1; const URL = 'mine'; function Map() {} console.log('one')`,
+    'one.js': `var first = 1; const URL = 'mine'; function Image() {} console.log('one')`,
     'two.js': `function strict() { 'use strict'
         return this === undefined }
       const place = (location) => { location = location + '!'; return { location }; };

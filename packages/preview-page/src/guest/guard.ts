@@ -1,5 +1,5 @@
 import { listen, patchMethod } from './patch';
-import { report } from './report';
+import { report, sourceIn } from './report';
 
 /**
  * Milliseconds that scripts may run without yielding. Android's web views share one thread, so
