@@ -23,7 +23,9 @@ test.each(tracked('*.swift'))('Swift: %s', (path) => {
   const errors = parse('swift', read(path))
     .root()
     .findAll({ rule: { kind: 'ERROR' } });
-  expect(errors.map((node) => `${node.range().start.line + 1}: ${node.text().slice(0, 40)}`)).toEqual([]);
+  expect(
+    errors.map((node) => `${node.range().start.line + 1}: ${node.text().slice(0, 40)}`),
+  ).toEqual([]);
 });
 
 test('Kotlin', () => expectToPass('ktlint', '--relative', ...tracked('*.kt', '*.kts')));

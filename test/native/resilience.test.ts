@@ -12,6 +12,10 @@ describe('in the app’s own process', () => {
 
   test.each([
     ['os.abort()', 134],
+    [
+      'import threading as t\nwhile True: t.Thread(target=time.sleep, args=[600], daemon=True).start()',
+      1,
+    ],
     ['os.kill(os.getpid(), signal.SIGKILL)', 137],
     ['signal.raise_signal(signal.SIGTERM)', 143],
     ['signal.setitimer(signal.ITIMER_REAL, 0.01); time.sleep(600)', 142],
@@ -92,6 +96,24 @@ describe('a parked job', () => {
       await sleep(300);
     }
     expect(cpuTicks()).toBe(before);
+  });
+});
+
+describe('a stack overflow in C', () => {
+  const python = useCore('ios');
+
+  test('fails the job and asks for a restart, and the process lives', async () => {
+    const job = await python.run(py`
+      chain = iter([1])
+      for _ in range(2_000_000): chain = map(abs, chain)
+      print("kept")
+      next(chain)
+    `);
+    expect(job.stdout + job.system).toBe(
+      'kept\nPython crashed. Restart Coilpad to run Python again.\n',
+    );
+    expect(job.exit).toEqual({ jobId: job.id, exitCode: 1, needsRestart: true });
+    expect(await python.runtime.version()).toMatch(/^3\.12/);
   });
 });
 

@@ -24,7 +24,7 @@ struct AuditHandler {
 /** By the event's first letter. `id()` raises an event on every call, so a miss must be cheap. */
 auto &auditHandlers = *new std::array<std::vector<AuditHandler>, 256>;
 
-/** Passes on the result of a call into the runner. If it raised, the runner's frames are dropped. */
+/** Passes on the result of a call into the runner, whose frames are dropped if it raised. */
 PyObject *withoutRunnerFrames(PyObject *result) {
   if (result != nullptr) return result;
   PyObject *error = PyErr_GetRaisedException();

@@ -20,15 +20,15 @@ InProcessConnection::InProcessConnection(Platform platform, Runtime::Sink sink)
   currentSink = &sink_;
   if (!sharedRuntime) sharedRuntime = new Runtime(std::move(platform), forwardToCurrentSink);
   // For the batches that an earlier connection never answered.
-  send(R"({"op":"ack"})");
+  runtime().handle(R"({"op":"ack"})");
 }
 
 InProcessConnection::~InProcessConnection() {
   const std::lock_guard lock(connectionMutex);
   if (currentSink == &sink_) currentSink = nullptr;
-  send(R"({"op":"stopAll"})");
+  runtime().handle(R"({"op":"stopAll"})");
 }
 
-void InProcessConnection::send(std::string_view request) { sharedRuntime->handle(request); }
+Runtime &InProcessConnection::runtime() { return *sharedRuntime; }
 
 } // namespace coilpad

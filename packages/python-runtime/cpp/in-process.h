@@ -5,8 +5,8 @@
 namespace coilpad {
 
 /**
- * A hold on the process's one runtime, for iOS. The runtime outlives it, since React Native makes
- * a new module when its JavaScript reloads. There is one at a time.
+ * A hold on the process's one runtime. The runtime outlives it, since on iOS React Native makes a
+ * new module when its JavaScript reloads. There is one at a time.
  */
 class InProcessConnection {
 public:
@@ -16,7 +16,7 @@ public:
   /** Stops its jobs. Its sink is not called after this returns. */
   ~InProcessConnection();
 
-  void send(std::string_view request);
+  Runtime &runtime();
 
 private:
   const Runtime::Sink sink_;

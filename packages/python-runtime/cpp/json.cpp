@@ -102,7 +102,8 @@ std::optional<std::string> unquote(std::string_view literal) {
         appendCodePoint(out, (*unit & 0xF800) == 0xD800 ? kReplacementCharacter : *unit);
       }
     } else {
-      const size_t kind = rest.size() < 2 ? rest.npos : std::string_view("\"\\/bfnrt").find(rest[1]);
+      if (rest.size() < 2) return std::nullopt;
+      const size_t kind = std::string_view("\"\\/bfnrt").find(rest[1]);
       if (kind == rest.npos) return std::nullopt;
       out += "\"\\/\b\f\n\r\t"[kind];
       rest.remove_prefix(2);

@@ -27,10 +27,11 @@ void writeFully(int output, std::string_view bytes) {
 
 } // namespace
 
-Runtime &serveLines(Platform platform, int input, int output) {
+void serveLines(Platform platform, int input, int output, Clock::duration patience) {
   signal(SIGPIPE, SIG_IGN);
   const auto sink = [output](const std::string &lines) { writeFully(output, lines); };
-  Runtime &runtime = *new Runtime(std::move(platform), sink);
+  InProcessConnection connection(std::move(platform), sink);
+  Runtime &runtime = connection.runtime();
 
   std::string line;
   char buffer[16 * 1024];
@@ -46,7 +47,7 @@ Runtime &serveLines(Platform platform, int input, int output) {
     }
   }
   if (!line.empty()) runtime.handle(line);
-  return runtime;
+  runtime.finishJobs(patience);
 }
 
 } // namespace coilpad

@@ -1,10 +1,10 @@
 #pragma once
 
-#include "runtime.h"
+#include "in-process.h"
 
 namespace coilpad {
 
-/** Starts the runtime, and serves it over two descriptors until `input` ends. */
-Runtime &serveLines(Platform platform, int input, int output);
+/** Serves the runtime over two descriptors until `input` ends, and then finishes its jobs. */
+void serveLines(Platform platform, int input, int output, Clock::duration patience = {});
 
 } // namespace coilpad

@@ -2,6 +2,8 @@
 
 #include "python-api.h"
 
+#include "thread-signals.h"
+
 #include <unistd.h>
 
 #include <algorithm>
@@ -30,6 +32,7 @@ static void startIsolated(const PythonLocations &locations) {
 
   PyObject *path = PySys_GetObject("path");
   PyList_Append(path, Owned(PyUnicode_DecodeFSDefault(runnerFolder.c_str())).get());
+  signals::containCrashes();
   PyEval_SaveThread();
 }
 

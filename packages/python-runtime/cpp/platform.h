@@ -33,7 +33,7 @@ struct PythonLocations {
   std::string runnerFolder;
 };
 
-/** A `startPython` that takes nothing from the environment. */
+/** A `startPython` for the app's own process. It ignores the environment and contains crashes. */
 std::function<void()> isolatedPython(PythonLocations locations);
 
 } // namespace coilpad

@@ -33,6 +33,7 @@ std::string joinEvents(const std::vector<std::string> &events, bool asArray) {
 void Runtime::escalate(Job &job) {
   const auto now = Clock::now();
   if (job.exitCode || now < job.nextSignalAt) return;
+  if (signals::hasCrashed()) failure_ = std::string("Python crashed. ") + kNeedsRestart;
   if (!failure_.empty()) {
     job.events.add(Stream::System, failure_ + "\n");
     job.exitCode = 1;
@@ -48,9 +49,8 @@ void Runtime::escalate(Job &job) {
   if (job.forcedAt) signals::force();
   else signals::nudge();
 
-  if (!isOverdue || now < std::max(*job.forcedAt, *job.stoppedAt + kForceAfter) + kGiveUpAfterForce) {
-    return;
-  }
+  if (!isOverdue) return;
+  if (now < std::max(*job.forcedAt, *job.stoppedAt + kForceAfter) + kGiveUpAfterForce) return;
   job.exitCode = kKilledExitCode;
   // Freeing a large heap takes a while, but it ends, and the next job can wait for it.
   if (running_ && !job.isCleaningUp) {

@@ -39,8 +39,8 @@ void Runtime::runJobs() {
     if (job->exitCode) continue;
     job->exitCode = exitCode.value_or(1);
     if (memory::refusals() > 0 && job->exitCode != 0) {
-      const std::string ceiling = std::to_string(platform_.memoryCeilingMegabytes);
-      job->events.add(Stream::System, "The script reached the memory limit of " + ceiling + " MB.\n");
+      const std::string limit = std::to_string(platform_.memoryCeilingMegabytes) + " MB";
+      job->events.add(Stream::System, "The script reached the memory limit of " + limit + ".\n");
     }
   }
 }

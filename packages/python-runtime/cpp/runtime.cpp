@@ -14,7 +14,7 @@
 namespace coilpad {
 namespace {
 
-/** Python's recursion limits assume a main thread's 8 MB. Sanitizers need up to twice that. */
+/** Twice the 8 MB that Python's recursion limits assume. A tablet's default is 1 MB or less. */
 constexpr size_t kPythonStackBytes = 16 * 1024 * 1024;
 /** A signal does not end a wait on a condition, so a script's own timers are looked for. */
 constexpr std::chrono::milliseconds kSignalPollInterval{50};

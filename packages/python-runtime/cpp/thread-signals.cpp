@@ -26,6 +26,8 @@ std::atomic<bool> acceptsInterrupts = false;
 std::atomic<bool> wantsInterrupt = false;
 std::atomic<bool> wantsForce = false;
 std::atomic<bool> isParked = false;
+std::atomic<bool> isCrashed = false;
+struct sigaction earlierCrashActions[NSIG];
 
 /** Where the thread was when last signalled, and the pages of code in which it may be parked. */
 std::atomic<uintptr_t> lastAddress = 0;
@@ -54,6 +56,21 @@ bool isPythonCode(uintptr_t address) {
          std::strstr(image.dli_fname, ".app/Frameworks/");
 }
 
+[[noreturn]] void sleepForever() {
+  sigset_t everything;
+  sigfillset(&everything);
+  while (true) sigsuspend(&everything);
+}
+
+void onCrash(int number) {
+  if (PyGILState_GetThisThreadState() != nullptr) {
+    isCrashed = true;
+    sleepForever();
+  }
+  // Some other part of the app. On return it faults again, and is reported as it would have been.
+  sigaction(number, &earlierCrashActions[number], nullptr);
+}
+
 void onSignal(int number, siginfo_t *, void *context) {
   const int savedErrno = errno;
   if (!pthread_equal(pthread_self(), pythonThread)) {
@@ -64,9 +81,7 @@ void onSignal(int number, siginfo_t *, void *context) {
     lastAddress = interruptedAddress(context);
     if (std::count(parkingPages.begin(), parkingPages.end(), lastAddress / kPageBytes) > 0) {
       isParked = true;
-      sigset_t everything;
-      sigfillset(&everything);
-      while (true) sigsuspend(&everything);
+      sleepForever();
     }
     if (wantsInterrupt.exchange(false) && acceptsInterrupts) PyErr_SetInterruptEx(SIGINT);
     if (wantsForce.exchange(false)) PyErr_SetInterruptEx(kCarrier);
@@ -124,5 +139,23 @@ bool tryToPark() {
   nudge();
   return false;
 }
+
+void containCrashes() {
+  static char handlerStack[128 * 1024];
+  stack_t stack = {};
+  stack.ss_sp = handlerStack;
+  stack.ss_size = sizeof handlerStack;
+  sigaltstack(&stack, nullptr);
+
+  struct sigaction action = {};
+  action.sa_handler = onCrash;
+  action.sa_flags = SA_ONSTACK;
+  sigemptyset(&action.sa_mask);
+  for (const int number : {SIGSEGV, SIGBUS}) {
+    sigaction(number, &action, &earlierCrashActions[number]);
+  }
+}
+
+bool hasCrashed() { return isCrashed; }
 
 } // namespace coilpad::signals

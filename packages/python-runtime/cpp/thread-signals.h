@@ -27,4 +27,12 @@ void nudge();
 /** One attempt to halt the thread for good. Repeat it until it returns true. */
 bool tryToPark();
 
+/**
+ * Python thread only. From now on a crash in Python, as when C recursion overflows the stack, halts
+ * that thread and not the process. It is not for a process with a JVM, which uses these signals.
+ */
+void containCrashes();
+
+bool hasCrashed();
+
 } // namespace coilpad::signals

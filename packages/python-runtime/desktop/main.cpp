@@ -24,9 +24,10 @@ int main(int count, char **arguments) {
   coilpad::Platform platform;
   platform.isPaced = false;
   for (int index = 1; index < count; index++) {
-    if (std::string_view(arguments[index]) == "--paced") {
+    const char *argument = arguments[index];
+    if (std::string_view(argument) == "--paced") {
       platform.isPaced = true;
-    } else if (std::sscanf(arguments[index], "--memory=%zu", &platform.memoryCeilingMegabytes) < 1) {
+    } else if (std::sscanf(argument, "--memory=%zu", &platform.memoryCeilingMegabytes) < 1) {
       std::fputs("Usage: python-host [--paced] [--memory=MEGABYTES]\n", stderr);
       return 2;
     }
@@ -46,7 +47,7 @@ int main(int count, char **arguments) {
   dup2(open("/dev/null", O_RDONLY), STDIN_FILENO);
   dup2(STDERR_FILENO, STDOUT_FILENO);
 
-  coilpad::serveLines(platform, requests, events).finishJobs(kPatience);
+  coilpad::serveLines(platform, requests, events, kPatience);
 
   std::error_code ignored;
   std::filesystem::remove_all(tempFolder, ignored);

@@ -1,5 +1,6 @@
 """On iOS a script shares the app's process, so whatever would end a process ends only the job."""
 
+import _thread
 import os
 import posix
 import signal
@@ -18,6 +19,8 @@ NO_PROCESSES = (
     "and multiprocessing cannot be used. Import the code instead, or use threading or asyncio"
 )
 
+# Their stacks take 4 GB of address space, which leaves the app room for threads of its own.
+_MAX_THREADS = 500
 _IGNORED_BY_DEFAULT = (0, signal.SIGCHLD, signal.SIGCONT, signal.SIGWINCH)
 
 
@@ -46,6 +49,11 @@ def _refuse_control(*_args: object) -> NoReturn:
     raise PermissionError(EPERM, "Scripts cannot control the app's process or any other")
 
 
+def _check_thread_count(*_args: object) -> None:
+    if _thread._count() >= _MAX_THREADS:
+        raise RuntimeError(f"can't start new thread: a script may have {_MAX_THREADS} at once")
+
+
 def _check_signal(number: int) -> None:
     if number not in _IGNORED_BY_DEFAULT and signal.getsignal(number) in (signal.SIG_DFL, None):
         halt(128 + number)
@@ -58,6 +66,7 @@ def _check_kill(process: int, number: int) -> None:
 
 
 AUDIT_HANDLERS: dict[str, Callable[..., object]] = {
+    "_thread.start_new_thread": _check_thread_count,
     "os.exec": refuse_process,
     "os.fork": refuse_process,
     "os.forkpty": refuse_process,

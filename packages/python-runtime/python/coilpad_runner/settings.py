@@ -24,7 +24,7 @@ from .stopping import FORCE_SIGNAL, MONITORING_TOOL
 type Step = Callable[[], object]
 
 # Android gives a thread 1 MB, in which recursion through C crashes before Python notices.
-_THREAD_STACK_BYTES = 16 * 1024 * 1024
+_THREAD_STACK_BYTES = 8 * 1024 * 1024
 _MONITORING_TOOLS = 6
 _DECIMAL_FIELDS = ("prec", "rounding", "Emin", "Emax", "capitals", "clamp", "flags", "traps")
 _ERROR_HANDLERS = (
