@@ -14,6 +14,7 @@ import re
 import sys
 import warnings
 from functools import cache
+from itertools import dropwhile
 
 from stubs import Definition, class_members, exported_names, module_names, resolve, resolve_node
 
@@ -26,7 +27,9 @@ LEFT_OUT = re.compile(
 # In characters: what fits one line of the signature card.
 SUMMARY_LIMIT = 140
 # Some docstrings begin by repeating the call, as in `max(iterable) -> value`.
-CALL_LINE = re.compile(r"[\w.]+\(.*\)\s*(->.*)?$|[\w.]+\([^)]*$")
+CALL_LINE = re.compile(r"(\w+ = )?[\w.]+\((.*\)\s*(-+>.*)?|[^)]*)$")
+# Others go on to say something, as in `dict() -> new empty dictionary`.
+CALL_WITH_PROSE = re.compile(r"^[\w.]+\(.*\)(.*? -- | -+> (?=\w+ \w+ \w+))")
 
 Entry = tuple[str, str, str, str]
 
@@ -49,12 +52,21 @@ def live_member(owner: object, name: str) -> object:
         return None
 
 
+def prose_of(lines: list[str]) -> str:
+    """A docstring's paragraph without the calls that it may begin with."""
+    if not lines or not (CALL_LINE.match(lines[0]) or CALL_WITH_PROSE.match(lines[0])):
+        is_example = lines and re.match(r"\s+(\w+ = |\[or\])", lines[0])
+        return "" if is_example else " ".join(lines)
+    if CALL_WITH_PROSE.match(lines[0]):
+        return CALL_WITH_PROSE.sub("", lines[0])
+    return prose_of(list(dropwhile(lambda line: line.startswith(" "), lines[1:])))
+
+
 def first_sentence(docstring: object) -> str:
     if not isinstance(docstring, str):
         return ""
-    lines = [re.sub(r"^[\w.]+\(.*\).*? -- ", "", line.strip()) for line in docstring.splitlines()]
-    prose = "\n".join(line for line in lines if not CALL_LINE.match(line))
-    paragraph = " ".join(prose.strip().split("\n\n")[0].split())
+    paragraphs = (text.splitlines() for text in docstring.replace("`", "").strip().split("\n\n"))
+    paragraph = " ".join(next(filter(None, map(prose_of, paragraphs)), "").split())
     sentence = re.split(r"(?<=[a-z)]{2}\.) ", paragraph)[0]
     return sentence if len(sentence) <= SUMMARY_LIMIT else sentence[: SUMMARY_LIMIT - 1] + "…"
 
@@ -66,16 +78,32 @@ def summary_of(node: ast.FunctionDef | ast.AsyncFunctionDef | ast.ClassDef, live
 
 
 def stub_signature(definition: Definition, bound: bool) -> str:
-    """The longest overload's parameters, without annotations."""
-    signatures = [""]
-    for node in definition.nodes:
-        if isinstance(node, ast.FunctionDef | ast.AsyncFunctionDef):
-            named = [*node.args.posonlyargs, *node.args.args, *node.args.kwonlyargs]
-            for parameter in filter(None, [*named, node.args.vararg, node.args.kwarg]):
-                parameter.annotation = None
-            text = ast.unparse(node.args).replace(", /", "")
-            signatures.append(re.sub(r"^\w+(, )?", "", text) if bound else text)
-    return f"({max(signatures, key=lambda text: text.count(',') + bool(text))})"
+    """The parameters of the most general overload, without annotations."""
+    functions = ast.FunctionDef | ast.AsyncFunctionDef
+    overloads = [node.args for node in definition.nodes if isinstance(node, functions)]
+    if not overloads:
+        return "()"
+    chosen = max(overloads, key=generality)
+    for parameter in ast.walk(chosen):
+        if isinstance(parameter, ast.arg):
+            parameter.annotation = None
+    text = ast.unparse(chosen).replace(", /", "")
+    return f"({re.sub(r'^\w+(, )?', '', text) if bound else text})"
+
+
+def generality(parameters: ast.arguments) -> int:
+    return len([*parameters.posonlyargs, *parameters.args, *parameters.defaults])
+
+
+def documented_signature(docstring: str) -> str:
+    """The longest call in a docstring's first paragraph, with `(a[, b])` as `(a, b=...)`."""
+    calls = re.findall(r"^[\w.]+\(([^()\n]*)\)", docstring.split("\n\n")[0], re.MULTILINE)
+    if not calls:
+        return ""
+    required, _, rest = max(calls, key=len).partition("[")
+    optional = (item.strip() for item in re.sub(r"[][]", "", rest).split(","))
+    defaulted = [item if "=" in item else f"{item}=..." for item in optional if item]
+    return f"({', '.join(filter(None, [required.strip(', '), *defaulted]))})"
 
 
 def signature_of(definition: Definition, live: object, bound: bool) -> str:
@@ -84,6 +112,8 @@ def signature_of(definition: Definition, live: object, bound: bool) -> str:
             text = re.sub(r"^\(self\b(, )?", "(", str(inspect.signature(live)).replace(", /", ""))
             if "<" not in text and not text.startswith("(*"):
                 return text
+        if documented := documented_signature(live.__doc__ or ""):
+            return documented
     return stub_signature(definition, bound)
 
 

@@ -132,9 +132,9 @@ def resolve(module: str, name: str) -> Definition | str | None:
     if name in stub.definitions:
         return stub.definitions[name]
     source, original = stub.imports.get(name, (module, name))
-    if (source, original) != (module, name):
+    if source != module:
         return source if original is None else resolve(source, original)
-    return f"{module}.{name}" if f"{module}.{name}" in module_names() else None
+    return f"{module}.{original}" if f"{module}.{original}" in module_names() else None
 
 
 def inherited(owner: Definition | str | None, name: str) -> Definition | None:

@@ -22,7 +22,7 @@ export function reconfiguration(): StateEffect<unknown> {
 
 export function setFontSize(view: EditorView, size: number): void {
   document.documentElement.style.setProperty('--font-size', `${size}px`);
-  view.requestMeasure();
+  view.requestMeasure(undefined, { measureContent: true });
 }
 
 export function configure(

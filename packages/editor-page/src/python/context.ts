@@ -50,21 +50,26 @@ interface Excerpt {
   from: number;
 }
 
-function maskedLines(state: EditorState, first: number, last: number): Excerpt {
-  const { from, number } = state.doc.line(Math.max(first, 1));
-  const { to } = state.doc.line(Math.min(last, state.doc.lines));
-  if (to - from > NEARBY_LENGTH_LIMIT) return { code: '', from };
-  return { code: mask(state.sliceDoc(from, to), carriedInto(state, number)), from };
+/** Whole lines around the one at `offset`: as many of those asked for as the length limit allows. */
+function maskedLines(state: EditorState, offset: number, above: number, below: number): Excerpt {
+  const { doc } = state;
+  const { number } = doc.lineAt(offset);
+  const first = doc.line(Math.max(number - above, 1));
+  const { to } = doc.line(Math.min(number + below, doc.lines));
+  if (to - first.from <= NEARBY_LENGTH_LIMIT) {
+    const code = mask(doc.sliceString(first.from, to), carriedInto(state, first.number));
+    return { code, from: first.from };
+  }
+  if (above + below === 0) return { code: '', from: offset };
+  return maskedLines(state, offset, above >> 1, below >> 1);
 }
 
 export function codeBefore(state: EditorState, offset: number, lines = NEARBY_LINES): Excerpt {
-  const { number } = state.doc.lineAt(offset);
-  const { code, from } = maskedLines(state, number - lines, number);
+  const { code, from } = maskedLines(state, offset, lines, 0);
   return { code: code.slice(0, offset - from), from };
 }
 
 export function codeAfter(state: EditorState, offset: number, lines = NEARBY_LINES): string {
-  const { number } = state.doc.lineAt(offset);
-  const { code, from } = maskedLines(state, number, number + lines);
+  const { code, from } = maskedLines(state, offset, 0, lines);
   return code.slice(offset - from);
 }

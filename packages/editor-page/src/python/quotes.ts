@@ -5,7 +5,7 @@ import { prefixBefore } from './scan';
 
 const WORD_CHARACTER = /\p{ID_Continue}/u;
 
-/** What typing a quote or a brace does, where it is more than inserting the character. */
+/** What typing a quote or a bracket does. Null leaves it to the stock handling. */
 function pairing(state: EditorState, key: string): TransactionSpec | null {
   const { from, to, anchor, head } = state.selection.main;
   const isQuote = key === '"' || key === "'";
@@ -33,9 +33,11 @@ function pairing(state: EditorState, key: string): TransactionSpec | null {
       const isEscaped = /(^|[^\\])\\$/.test(before);
       return next === key && stretch.quote.startsWith(key) && !isEscaped ? { selection } : null;
     }
-    return stretch.prefix.includes('f') && !WORD_CHARACTER.test(next) ? closedBy('}') : null;
+    const opensField = key === '{' && stretch.prefix.includes('f') && !WORD_CHARACTER.test(next);
+    return closedBy(opensField ? '}' : '');
   }
-  if (!isQuote || stretch === 'comment' || WORD_CHARACTER.test(next)) return null;
+  if (stretch === 'comment') return closedBy('');
+  if (!isQuote || WORD_CHARACTER.test(next)) return null;
   if (before.endsWith(key + key)) return before === key.repeat(3) ? null : closedBy(key.repeat(3));
   const followsName = WORD_CHARACTER.test(before.slice(-1)) && !prefixBefore(before, before.length);
   return followsName ? null : closedBy(key);
@@ -53,11 +55,11 @@ function deleteEmptyString(view: EditorView): boolean {
   return true;
 }
 
-/** Pairs quotes and f-string braces. The stock pairing needs a syntax tree to tell strings. */
+/** Pairs quotes and f-string braces, and nothing in prose. The stock pairing needs a syntax tree. */
 export const pythonQuotes = Prec.high([
   EditorView.inputHandler.of((view, from, to, text) => {
     const { main } = view.state.selection;
-    if (!/^["'{}]$/.test(text) || view.composing || view.state.readOnly) return false;
+    if (!/^["'([{}]$/.test(text) || view.composing || view.state.readOnly) return false;
     const spec = from === main.from && to === main.to ? pairing(view.state, text) : null;
     if (spec) view.dispatch(spec, { userEvent: 'input.type', scrollIntoView: true });
     return spec !== null;
