@@ -4,6 +4,7 @@ import type { EditorDocumentId } from '@coilpad/contracts';
 import { send } from './bridge';
 import { configuration, reconfiguration } from './configuration';
 import { identity } from './document-state';
+import { completion } from './editing/completion';
 import { report } from './report';
 
 interface OpenDocument {
@@ -22,6 +23,8 @@ function blankState(): EditorState {
   return EditorState.create({
     extensions: [
       configuration(),
+      // A suggestion that was on its way when the last file was hidden still looks for this.
+      completion,
       EditorState.readOnly.of(true),
       EditorView.editable.of(false),
       EditorView.editorAttributes.of({ class: 'blank' }),

@@ -81,6 +81,12 @@ view.contentDOM.addEventListener('focus', () => {
 });
 view.contentDOM.addEventListener('blur', () => send({ type: 'focus', focused: false }));
 
+// Soon after gaining focus CodeMirror writes its selection to the page. On a busy tablet that comes
+// before `selectionchange`, and would undo the tap that gave the focus.
+view.contentDOM.addEventListener('mouseup', () =>
+  document.dispatchEvent(new Event('selectionchange')),
+);
+
 // The app shrinks the page to make room for the on-screen keyboard, which may hide the cursor.
 let lastHeight = window.innerHeight;
 window.addEventListener('resize', () => {

@@ -22,7 +22,7 @@ test('each file keeps its own undo history, cursor and scroll', async ({ editor,
   await editor.command('undo');
   expect(await editor.marked(first)).toBe(long.replace('value_1500 = 0', '$&¦'));
 
-  await editor.send({ type: 'close', doc: first });
+  await editor.send({ type: 'type', text: 'v' }, { type: 'close', doc: first });
   await expect(editor.text(first)).rejects.toThrow('no longer open');
   await editor.send(
     { type: 'open', doc: 9, path: 'first.py', text: long, version: 4, top },

@@ -24,6 +24,7 @@ const ALIAS = pattern(String.raw`\sas\s+(${NAME})`, 'g');
 const WALRUS = pattern(String.raw`\b(${NAME})\s*:=`, 'g');
 const PARAMETER = pattern(String.raw`^(\s*\**)(${NAME})\s*(?::([^=]*))?(?:=([^]*))?`);
 const LOOP = /\bfor\s([^:=]{1,200}?)\sin\b/g;
+const LAMBDA = /\blambda\s([^:]{1,200}):/g;
 const BLOCK_HEADER = /^(if|elif|else|while|for|with|try|except|finally|async)\b/;
 
 /** The names in an assignment's or a loop's target. Only a lone name takes `source`. */
@@ -112,7 +113,10 @@ export function namesBoundBy(code: string): Bound[] {
       source: { by: 'value', expression: code.slice(index + whole.length) },
     }),
   );
-  return [...simple, ...loops, ...aliasesOf(code), ...inline];
+  const lambdas = [...code.matchAll(LAMBDA)].flatMap(({ 1: names = '', index }) =>
+    targetsOf(names, index + 'lambda '.length, UNKNOWN_SOURCE),
+  );
+  return [...simple, ...loops, ...aliasesOf(code), ...inline, ...lambdas];
 }
 
 /** The text between a bracket and its partner, or to the end while that is yet to be typed. */

@@ -1,4 +1,4 @@
-import { type Entity, type EntityKind, namesUnder, UNKNOWN } from './entity';
+import { type Entity, type EntityKind, membersOf, namesUnder, UNKNOWN } from './entity';
 
 /**
  * `type` is a module's name, a class's key, or the class of a variable or of a function's result:
@@ -11,6 +11,14 @@ interface LibraryIndex {
   modules: Record<string, { summary: string; members: Record<string, Entry> }>;
   classes: Record<string, { bases: string[]; members: Record<string, Entry> }>;
 }
+
+/** The types of the variables that the runner gives a script. */
+const PREDEFINED: Record<string, string> = {
+  input_file_text: 'builtins.str',
+  input_files: 'builtins.list[builtins.str]',
+  __name__: 'builtins.str',
+  __file__: 'builtins.str',
+};
 
 function own<Value>(record: Record<string, Value>, key: string): Value | undefined {
   return Object.hasOwn(record, key) ? record[key] : undefined;
@@ -51,6 +59,19 @@ export class Library {
           : this.module(`${name}.${member}`);
       },
     };
+  }
+
+  /** The names that every script has without importing them. */
+  globals(): Entity {
+    const predefined: Entity = {
+      ...UNKNOWN,
+      names: () => Object.keys(PREDEFINED),
+      member: (name) => {
+        const value = this.instance(own(PREDEFINED, name) ?? '');
+        return value && { ...value, libraryName: name };
+      },
+    };
+    return { ...UNKNOWN, ...membersOf(() => [this.module('builtins'), predefined]) };
   }
 
   /** A value of a type, written as in an entry. */

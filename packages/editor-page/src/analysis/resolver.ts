@@ -29,7 +29,7 @@ export class Resolver {
     for (let outer = scope.parent; outer; outer = outer.parent) {
       if (outer.kind !== 'class') found.push(this.namespace(outer));
     }
-    return [...found, this.library.module('builtins')];
+    return [...found, this.library.globals()];
   }
 
   /** The names that can follow `prefix` in an import; it is empty or ends in a dot. */
@@ -69,8 +69,13 @@ export class Resolver {
   }
 
   private surroundings(scope: Scope, offset: number): Surroundings {
+    const names = this.members(() => this.namespaces(scope, offset));
+    const owner = scope.parent;
     return {
-      lookUp: this.members(() => this.namespaces(scope, offset)).member,
+      lookUp: (name) =>
+        name === 'super' && owner?.kind === 'class'
+          ? { ...UNKNOWN, call: () => this.members(() => this.basesOf(owner)) }
+          : names.member(name),
       builtin: (type) => this.library.instance(`builtins.${type}`),
     };
   }
@@ -147,12 +152,13 @@ export class Resolver {
   }
 
   private objectOf(scope: Scope): Entity {
-    return this.members(() => [
-      this.namespace(scope),
-      ...scope.parameters.map((base) =>
-        this.valueOf(base.replace(/\[.*/, ''), scope.parent ?? scope, scope.at),
-      ),
-    ]);
+    return this.members(() => [this.namespace(scope), ...this.basesOf(scope)]);
+  }
+
+  private basesOf(scope: Scope): (Entity | null)[] {
+    return scope.parameters.map((base) =>
+      this.valueOf(base.replace(/\[.*/, ''), scope.parent ?? scope, scope.at),
+    );
   }
 
   private variable(value: () => Entity | null): Entity {

@@ -33,7 +33,6 @@ const BOOST = { keywordArgument: 4, ownName: 3, common: 2, keyword: 1, constant:
 
 const IS_NAME = new RegExp(`^${NAME}=?$`, 'u');
 const NEW_NAME_AHEAD = /\b(def|class|as)\s+$|\b(for|lambda)\s((?!\bin\b)[^:])*$/;
-const RUNNER_NAMES = ['input_file_text', 'input_files', '__name__', '__file__'];
 /** Listed before the rarer names that begin alike, such as `pow` and `repr`. */
 const COMMON = new Set(
   'print input int len range str return import def for if else while open append split'.split(' '),
@@ -109,7 +108,6 @@ function poolsAt(resolver: Resolver, place: Place, before: string): Pool[] {
     fixedPool([...KEYWORDS, ...CONSTANTS], 'keyword', BOOST.keyword),
     fixedPool(['match', 'case'], 'keyword', BOOST.constant),
     poolOf(builtins),
-    fixedPool(RUNNER_NAMES, 'variable'),
   ];
 }
 

@@ -92,7 +92,7 @@ function createPanel(view: EditorView): Panel {
       'div',
       { class: 'actions' },
       optionButton('Aa', 'Match case', 'matchCase', restart),
-      optionButton('\\b', 'Whole word', 'wholeWord', restart),
+      optionButton('Word', 'Whole word', 'wholeWord', restart),
       optionButton('.*', 'Regular expression', 'regex', restart),
       iconButton('chevron up', 'Previous match', () => finder.move(-1)),
       iconButton('chevron down', 'Next match', () => finder.move(1)),

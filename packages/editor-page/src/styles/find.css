@@ -66,7 +66,7 @@
 .find .option {
   padding: 0;
   color: var(--muted);
-  font-family: var(--code-font);
+  font: 13px var(--code-font);
   font-variant-ligatures: none;
 }
 

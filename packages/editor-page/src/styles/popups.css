@@ -97,6 +97,10 @@
   flex-wrap: nowrap;
 }
 
+.cm-editor:not(.cm-focused) > .signature {
+  visibility: hidden;
+}
+
 .signature > div {
   min-width: 0;
   padding: 8px 12px;
