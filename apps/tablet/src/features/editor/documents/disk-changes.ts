@@ -1,10 +1,11 @@
 import type { EditorDocumentId } from '@coilpad/contracts';
 import {
+  absolutePath,
   isWithin,
   pathAfterMove,
   readTextFile,
-  sameBytes,
   statEntry,
+  stillHolds,
   viewKindOf,
   type FileChange,
   type FileNotice,
@@ -18,9 +19,6 @@ import { inSaveOrder, isBeingSaved, saveWithin } from './saving';
 import { dropTabs, reopenTab, whenNotLoading } from './tabs';
 import { getTab, updateTab, useTabs } from './tabs-store';
 
-/** A larger file whose size and time are as they were is not read again at each check. */
-const ALWAYS_REREAD_BYTES = 256 * 1024;
-
 type OnDisk = TextFile | 'same' | 'missing' | 'uneditable';
 
 function lookAtDisk(id: EditorDocumentId, buffer: TextBuffer): Promise<OnDisk> {
@@ -29,11 +27,10 @@ function lookAtDisk(id: EditorDocumentId, buffer: TextBuffer): Promise<OnDisk> {
     if (!tab) return 'same';
     const stat = await statEntry(buffer.projectId, tab.path);
     if (stat?.kind !== 'file') return 'missing';
-    const untouched = stat.size === buffer.file.size && stat.modifiedAt === buffer.file.modifiedAt;
-    if (untouched && stat.size > ALWAYS_REREAD_BYTES) return 'same';
+    if (await stillHolds(absolutePath(buffer.projectId, tab.path), stat, buffer.file))
+      return 'same';
     const file = await readTextFile(buffer.projectId, tab.path, tab.encoding);
-    if (file.kind !== 'text') return 'uneditable';
-    return sameBytes(file.bytes, buffer.file.bytes) ? 'same' : file;
+    return file.kind === 'text' ? file : 'uneditable';
   });
 }
 
