@@ -78,6 +78,7 @@ describe("Android's JNI layer on a desktop JVM", () => {
     python.runtime.sendInput(job.id, `${text}\n`);
     await job.ended;
     expect(job.stderr + job.system).toBe('');
+    expect(job.exit).toEqual({ jobId: job.id, exitCode: 0 });
     expect(job.stdout === text).toBe(true);
   });
 

@@ -105,6 +105,19 @@ describe('in one process', () => {
     expect(job.stdout + job.stderr).toBe('mine 1\n');
   }, 20_000);
 
+  test("a daemon thread's server gives up its port", async () => {
+    const script = py`
+      import socket, sys, threading, time
+      server = socket.create_server(("127.0.0.1", int(sys.argv[1])))
+      threading.Thread(target=server.accept, daemon=True).start()
+      time.sleep(0.05)
+      print(server.getsockname()[1])
+    `;
+    const { stdout: port } = await python.run(script, { args: ['0'] });
+    expect(Number(port)).toBeGreaterThan(0);
+    expect((await python.run(script, { args: [port] })).stdout).toBe(port);
+  });
+
   test('a compressed file left open is whole, and no descriptor leaks', async () => {
     const script = py`
       import gzip, os, socket, sqlite3

@@ -29,6 +29,14 @@ export const LIBRARY_SCRIPTS: Record<string, string> = {
     print(pickle.loads(pickle.dumps(order)), copy.deepcopy(order) == order)
     print(typing.get_type_hints(Order))
   `,
+  'built-ins that the runner wraps': py`
+    import copy, os, pickle, time
+    class Files: opener = open
+    print(open, pickle.loads(pickle.dumps([open, time.sleep])), copy.deepcopy(os.open) is os.open)
+    print(Files().opener(file="main.py", mode="rb").read(6))
+    try: os.remove("")
+    except OSError as error: print(error)
+  `,
   logging: py`
     import logging, sys
     logging.basicConfig(stream=sys.stdout, level="INFO", format="%(filename)s:%(lineno)d %(message)s")

@@ -49,7 +49,7 @@ class Baseline:
         self._setting_steps = settings.capture_settings(
             value for module in library for value in vars(module).values()
         )
-        self._snapshot = Snapshot([] if serves_one_job else library)
+        self._snapshot = None if serves_one_job else Snapshot(library)
         self._restore_settings()
         gc.collect()
         gc.freeze()
@@ -85,6 +85,8 @@ class Baseline:
         gc.collect()
 
     def restore(self) -> None:
+        if self._snapshot is None:
+            return
         self._snapshot.restore()
         self._restore_settings()
         # Waiting for a script's threads marks the main thread as ended, by releasing this lock.

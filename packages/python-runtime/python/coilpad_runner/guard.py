@@ -71,7 +71,7 @@ def check_write(target: Target, folder: int = -1) -> None:
 
 def _check_removal(target: Target, folder: int) -> None:
     """Unlike a write, this is refused for the project's folder itself."""
-    if not _resolve(target, folder).startswith(_writable):
+    if target and not _resolve(target, folder).startswith(_writable):
         _refuse(target)
 
 

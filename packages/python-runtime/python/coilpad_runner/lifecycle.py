@@ -69,6 +69,7 @@ class Runner:
         host.watch_events(
             {
                 **guard.AUDIT_HANDLERS,
+                **open_files.AUDIT_HANDLERS,
                 **process.AUDIT_HANDLERS,
                 **settings.AUDIT_HANDLERS,
                 "exec": lambda code: self._inputs.before_running(code) if self._inputs else None,

@@ -1,9 +1,11 @@
-"""Remembers the files that a job opens, so that none is left unwritten when it ends."""
+"""Closes what a job leaves open, so that no file stays unwritten and no port stays taken."""
 
 import builtins
 import io
+import sys
+from _socket import SHUT_RDWR, socket
 from collections.abc import Callable, Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from typing import Any
 from weakref import WeakSet
 
@@ -11,10 +13,20 @@ from . import console
 from .patching import wraps_builtin
 
 _files: WeakSet[io.IOBase] = WeakSet()
+_sockets: WeakSet[socket] = WeakSet()
+
+
+def _track_socket(created: socket, *_details: int) -> None:
+    # Only the subclass that the `socket` module offers can be referred to weakly.
+    if type(created) is not socket:
+        _sockets.add(created)
+
+
+AUDIT_HANDLERS: dict[str, Callable[..., object]] = {"socket.__new__": _track_socket}
 
 
 def install() -> None:
-    @wraps_builtin("open", builtins, io)
+    @wraps_builtin("open", builtins, io, sys.modules["_io"])
     def _open(
         original: Callable[..., io.IOBase], file: object, mode: str = "r", *args: Any, **named: Any
     ) -> io.IOBase:
@@ -37,4 +49,11 @@ def closed_afterwards() -> Iterator[None]:
             pass  # The script detached it.
         except OSError as error:
             console.note(f"A file that the script left open could not be saved: {error.strerror}")
+    for connection in list(_sockets):
+        # Shutting it down first wakes a daemon thread that is waiting on it.
+        with suppress(OSError):
+            socket.shutdown(connection, SHUT_RDWR)
+        with suppress(OSError):
+            socket.close(connection)
     _files.clear()
+    _sockets.clear()

@@ -35,6 +35,12 @@ def set_up(job: Job, inputs: Inputs) -> None:
             print(f"Exception in thread {name}:", file=sys.stderr)
             report(None, failure.exc_value, None)
 
+    def report_ignored(failure: "sys.UnraisableHookArgs") -> None:
+        if failure.exc_value is not None and not isinstance(failure.exc_value, Halt):
+            heading = failure.err_msg or "Exception ignored in"
+            print(f"{heading}: {failure.object!r}", file=sys.stderr)
+            report(None, failure.exc_value, None)
+
     vars(job.main).update(
         __annotations__={},
         __builtins__=builtins,
@@ -46,6 +52,7 @@ def set_up(job: Job, inputs: Inputs) -> None:
     sys.argv = [job.entry, *job.args]
     sys.path.insert(0, os.path.dirname(job.path) if job.entry else job.folder)
     sys.excepthook = sys.__excepthook__ = report
+    sys.unraisablehook = report_ignored
     threading.excepthook = report_from_thread
 
 

@@ -99,5 +99,4 @@ def adapt(module: Any) -> None:
 
     guarded_connect.__doc__ = connect.__doc__
     module.Connection = Connection
-    module.Cursor = Cursor
     module.connect = guarded_connect
