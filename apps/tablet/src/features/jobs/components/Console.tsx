@@ -26,6 +26,9 @@ export function Console({ job }: { job: Job }): ReactNode {
         <FollowingList
           data={output.blocks}
           keyExtractor={(block) => String(block.id)}
+          // Heights are guessed by type. Guessed from a short last block, dozens would be drawn.
+          getItemType={(block) => (block === output.blocks.at(-1) ? 'last' : 'full')}
+          maxItemsInRecyclePool={0}
           renderItem={({ item }) => <ConsoleBlock block={item} onOpenFrame={openFrame} />}
           contentContainerStyle={styles.blocks}
         />
