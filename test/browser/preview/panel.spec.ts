@@ -50,8 +50,7 @@ test('acceptance 7: a fourth preview shows the Paywall and does not open', async
     await app.button('Close preview').tap();
     await expect.poll(() => app.used('previews')).toBe(used);
   }
-  await app.button('Preview').tap();
-  await expect(app.dialog('Unlock Coilpad')).toBeVisible();
+  await preview.tapPreviewUntil(app.dialog('Unlock Coilpad'));
   await expect(preview.webView).toHaveCount(0);
 });
 

@@ -1,4 +1,5 @@
 import type { PreviewCommand, PreviewEvent } from '@coilpad/contracts';
+import { expect, type Locator } from '@playwright/test';
 import type { AppDriver } from '../app-driver';
 import { EditorDriver } from '../editor/editor-driver';
 
@@ -31,8 +32,16 @@ export class PreviewDriver {
     await this.show();
   }
 
+  /** The button takes a press that soon follows the last for a double tap, and ignores it. */
+  async tapPreviewUntil(outcome: Locator) {
+    await expect(async () => {
+      if (!(await outcome.isVisible())) await this.app.button('Preview').tap({ timeout: 5000 });
+      await outcome.waitFor({ timeout: 1000 });
+    }).toPass();
+  }
+
   async show() {
-    await this.app.button('Preview').tap();
+    await this.tapPreviewUntil(this.webView);
     await this.site.locator('html').waitFor({ state: 'attached' });
   }
 

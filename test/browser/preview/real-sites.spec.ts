@@ -11,7 +11,7 @@ function describePage(body: HTMLElement) {
         `${element.localName} ${name}: ${style.getPropertyValue(name).replace(/url\("[^#].*"\)/, 'url()')}`,
     );
   });
-  return { text: body.innerText, title: document.title, styles };
+  return { text: body.innerText, title: document.title, styles: styles.flat().join('\n') };
 }
 
 test('sites show the same text, styles and console output as from a web server', async ({

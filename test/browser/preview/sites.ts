@@ -77,7 +77,7 @@ export const sites: Record<string, SeedFiles> = {
     'worker.js': 'postMessage("done")',
   },
   gallery: {
-    'index.html': `<!doctype html><img id="plain" src="img/a.bmp"><img srcset="img/a.bmp 1x, img/b.bmp 2x">
+    'index.html': `<!doctype html><img id="plain" src="img/a.bmp"><img srcset="img/a.bmp 1x, img/h.bmp 2x">
       <picture><source media="(min-width: 10px)" srcset="img/b.bmp"><img src="img/a.bmp"></picture>
       <div id="list"></div><p id="styled"></p><p class="ruled"></p><script type="module">${loaded} ${settled}
       console.log([...document.images].map((image) => image.naturalWidth).join(), plain.getAttribute('src'), plain.src.endsWith('/img/a.bmp'));
@@ -92,7 +92,7 @@ export const sites: Record<string, SeedFiles> = {
       while (styled.offsetHeight !== 15 || styled.nextSibling.offsetHeight !== 16) await new Promise(requestAnimationFrame);
       console.log('done')</script>`,
     ...Object.fromEntries(
-      [...'abcdefg'].map((name, index) => [`img/${name}.bmp`, bitmap(10 + index, 10 + index)]),
+      [...'abcdefgh'].map((name, index) => [`img/${name}.bmp`, bitmap(10 + index, 10 + index)]),
     ),
   },
   drawing: {
