@@ -1,10 +1,4 @@
-import {
-  acceptCompletion,
-  closeBracketsKeymap,
-  nextSnippetField,
-  prevSnippetField,
-  startCompletion,
-} from '@codemirror/autocomplete';
+import { closeBracketsKeymap, nextSnippetField, prevSnippetField } from '@codemirror/autocomplete';
 import {
   copyLineDown,
   cursorCharLeft,
@@ -29,6 +23,7 @@ import { foldAll, foldKeymap, indentUnit, unfoldAll } from '@codemirror/language
 import { countColumn } from '@codemirror/state';
 import { type EditorView, keymap } from '@codemirror/view';
 import type { EditorCommand } from '@coilpad/contracts';
+import { acceptSuggestion, suggest } from './completion/support';
 import { isBlank } from './editing/indentation';
 import { goToDefinition } from './languages/navigation';
 import { formatDocument } from './problems/format';
@@ -51,7 +46,7 @@ function indentOrPad(view: EditorView): boolean {
 }
 
 function tab(view: EditorView): boolean {
-  return acceptCompletion(view) || nextSnippetField(view) || indentOrPad(view);
+  return acceptSuggestion(view) || nextSnippetField(view) || indentOrPad(view);
 }
 
 function outdent(view: EditorView): boolean {
@@ -79,7 +74,7 @@ export const COMMANDS: Record<EditorCommand, (view: EditorView) => unknown> = {
   duplicateLine: copyLineDown,
   deleteLine,
   find: openFind,
-  complete: startCompletion,
+  complete: suggest,
   format: formatDocument,
   goToDefinition,
   nextProblem,

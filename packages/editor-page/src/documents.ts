@@ -2,9 +2,9 @@ import { EditorState, type StateEffect, type TransactionSpec } from '@codemirror
 import { EditorView } from '@codemirror/view';
 import type { EditorDocumentId } from '@coilpad/contracts';
 import { send } from './bridge';
+import { closeSuggestions } from './completion/support';
 import { configuration, reconfiguration } from './configuration';
 import { identity } from './document-state';
-import { completion } from './editing/completion';
 import { report } from './report';
 
 interface OpenDocument {
@@ -23,8 +23,6 @@ function blankState(): EditorState {
   return EditorState.create({
     extensions: [
       configuration(),
-      // A suggestion that was on its way when the last file was hidden still looks for this.
-      completion,
       EditorState.readOnly.of(true),
       EditorView.editable.of(false),
       EditorView.editorAttributes.of({ class: 'blank' }),
@@ -64,6 +62,7 @@ export function openDocument(doc: EditorDocumentId, state: EditorState, top: num
 export function showDocument(doc: EditorDocumentId | null): void {
   const next = doc === null ? undefined : documents.get(doc);
   if (next === shown) return;
+  closeSuggestions(view);
   if (shown && view.inView) {
     // Reading the layout carries out a scroll that was still waiting for the next frame.
     view.lineBlockAtHeight(0);

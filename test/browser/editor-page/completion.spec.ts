@@ -9,10 +9,10 @@ test.use({
 });
 
 /** The list ignores keys for a moment after it opens, so that it cannot steal one. */
-async function acceptWith(editor: PageDriver, label: string, key: string) {
+async function pressOn(editor: PageDriver, label: string, key: string) {
   await expect(editor.suggestion(label).first()).toHaveAttribute('aria-selected', 'true');
   const opened = await editor.page.evaluate(() => Date.now());
-  await editor.page.waitForFunction((time) => Date.now() > time + 75, opened);
+  await editor.page.waitForFunction((time) => Date.now() > time + 150, opened);
   await editor.press(key);
 }
 
@@ -24,7 +24,7 @@ test('Python is completed by touch and by keyboard, with the signature of a call
   await editor.type('import rand');
   await editor.suggestion('random').tap();
   await editor.type(' as r\nr.randi');
-  await acceptWith(editor, 'randint', 'Enter');
+  await pressOn(editor, 'randint', 'Enter');
   await editor.type('(1, ');
 
   const signature = page.getByRole('group', { name: 'Signature' });
@@ -38,15 +38,33 @@ test('Python is completed by touch and by keyboard, with the signature of a call
   expect(await editor.last('lookUp')).toMatchObject({ word: 'random.randint' });
 
   await editor.type('n("a".upp');
-  await acceptWith(editor, 'upper', 'Tab');
+  await pressOn(editor, 'upper', 'Tab');
   await editor.type('()))');
   await expect(signature).toBeHidden();
   await editor.type('\npass');
-  await acceptWith(editor, 'pass', 'Enter');
+  await pressOn(editor, 'pass', 'Enter');
   expect(await editor.marked()).toBe('import random as r\nr.randint(1, len("a".upper()))\npass\n¦');
 
   await editor.send({ type: 'goTo', doc, line: 2, column: 5 });
   expect(await editor.request('wordAtCursor', { doc })).toBe('random.randint');
+});
+
+test('a long list scrolls to its end, follows the arrows and closes on Escape', async ({
+  editor,
+  page,
+}) => {
+  await editor.open('main.py', 'import math\n');
+  await editor.type('math.');
+  const list = page.getByRole('listbox', { name: 'Suggestions' });
+  await list.evaluate((scroller) => scroller.scrollTo(0, scroller.scrollHeight));
+  await editor.suggestion('trunc').tap();
+  expect(await editor.marked()).toBe('import math\nmath.trunc¦');
+
+  await editor.press('Control+Backspace', 'Control+Space');
+  await pressOn(editor, 'acos', 'ArrowUp');
+  await expect(editor.suggestion('ulp')).toBeInViewport();
+  await editor.press('Escape');
+  await expect(list).toBeHidden();
 });
 
 test('a snippet is filled in field by field', async ({ editor, page }) => {

@@ -179,9 +179,7 @@ export class PageDriver {
   }
 
   suggestion(label: string) {
-    return this.page
-      .getByRole('option')
-      .filter({ has: this.page.getByText(label, { exact: true }) });
+    return this.page.getByRole('option', { name: new RegExp(`^${label}( |$)`) });
   }
 
   /** The middle of a gutter, level with a line's number. */

@@ -1,5 +1,6 @@
 #editor .cm-scroller {
   overflow: auto;
+  background: var(--background);
   overscroll-behavior: contain;
   touch-action: pan-x pan-y;
   font-family: var(--code-font);
@@ -13,6 +14,8 @@
 }
 
 #editor .cm-line {
+  /* The browser then reuses the painting of every line but the edited one. */
+  isolation: isolate;
   padding: 0 16px 0 4px;
 }
 

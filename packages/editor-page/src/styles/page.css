@@ -38,6 +38,7 @@ body {
   background: var(--background);
   color: var(--text);
   font-variant-ligatures: none;
+  text-rendering: optimizeSpeed;
 }
 
 #editor .blank {

@@ -19,58 +19,58 @@
   color: var(--accent);
 }
 
-#editor .cm-tooltip-autocomplete > ul {
-  --row: 30px;
-  width: min(360px, 100vw - 2px);
-  min-width: 0;
-  max-width: none;
-  max-height: calc(var(--row) * 5.5);
-  font: 13px / var(--row) var(--code-font);
-  font-variant-ligatures: none;
+#suggestions {
+  position: absolute;
+  z-index: 600;
+  contain: strict;
+  overflow: hidden auto;
+  overscroll-behavior: contain;
+  border-radius: 8px;
+  outline: 1px solid var(--border);
+  background: var(--surface);
+  font-family: var(--code-font);
+  font-size: 13px;
+  cursor: pointer;
 }
 
-@media (any-pointer: coarse) {
-  #editor .cm-tooltip-autocomplete > ul {
-    --row: var(--target);
-    max-height: calc(var(--row) * 4.5);
-  }
-}
-
-#editor .cm-tooltip-autocomplete li {
+[role='option'] {
+  position: absolute;
+  right: 0;
+  left: 0;
   padding: 0 12px;
-  line-height: inherit;
-  color: var(--text);
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: pre;
 }
 
-#editor .cm-tooltip-autocomplete li[aria-selected] {
-  background: var(--selection);
+[role='option'] i {
+  color: var(--muted);
+  font-style: normal;
 }
 
-#editor li[aria-selected] > span {
-  color: var(--text);
-}
-
-:is(.is-function, .is-method) > .cm-completionLabel {
+.is-function,
+.is-method {
   color: var(--function);
 }
 
-:is(.is-class, .is-type, .is-module) > .cm-completionLabel {
+.is-class,
+.is-type,
+.is-module {
   color: var(--type);
 }
 
-.is-keyword > .cm-completionLabel {
+.is-keyword {
   color: var(--keyword);
 }
 
-#editor .cm-completionMatchedText {
-  text-decoration: none;
-  font-weight: bold;
+[role='option']:active,
+[role='option'][aria-selected='true'] {
+  background: var(--selection);
+  color: var(--text);
 }
 
-#editor .cm-completionDetail {
-  margin-left: 8px;
-  color: var(--muted);
-  font-style: normal;
+[role='option'][aria-selected='true'] i {
+  color: inherit;
 }
 
 .problem-card > div,
