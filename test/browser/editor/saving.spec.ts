@@ -184,3 +184,34 @@ test('a failed save is shown, and the text is kept until it succeeds', async ({
   await expect(page.getByText(/is not saved/)).toBeHidden();
   expect(await app.readFile('demo', 'a.txt')).toBe('new');
 });
+
+test('text that its file cannot take outlasts the app, unless the user gave it up', async ({
+  app,
+  editor,
+  page,
+  start,
+}) => {
+  const storedDrafts = () =>
+    page.evaluate(async () => {
+      const { files } = window.coilpad.services;
+      const entries = await files.walk(files.documentsFolder);
+      return entries.filter(({ path }) => path.includes('/drafts/')).length;
+    });
+  await start({ 'kept.txt': [0xe9], 'dropped.txt': [0xe9] });
+  for (const name of ['kept.txt', 'dropped.txt']) {
+    await editor.open(name);
+    await app.button('Western (Windows-1252)').tap();
+    await editor.setText('é 🙂');
+  }
+  await expect.poll(storedDrafts).toBe(2);
+  await app.button('Close dropped.txt').tap();
+  await editor.choose('Discard changes');
+  await expect.poll(storedDrafts).toBe(1);
+
+  await app.restart();
+  await editor.expectActive('recovered-kept.txt');
+  await editor.expectText('é 🙂');
+  expect(await app.listFiles('demo')).toEqual(['dropped.txt', 'kept.txt', 'recovered-kept.txt']);
+  expect(await app.readBytes('demo', 'kept.txt')).toEqual(Buffer.from([0xe9]));
+  expect(await storedDrafts()).toBe(0);
+});

@@ -9,6 +9,7 @@ import {
 } from '../projects';
 import { useDebugMarks } from './documents/breakpoints';
 import { followFileChange, prepareForFileChange } from './documents/disk-changes';
+import { keepDrafts } from './documents/drafts';
 import { usePositions } from './documents/positions';
 import { saveAll, saveHeldText } from './documents/saving';
 import { mayClose } from './documents/tabs';
@@ -62,6 +63,7 @@ export async function startEditor(): Promise<void> {
     offerPythonFiles();
     void storeWorkspace();
   });
+  useTabs.subscribe(keepDrafts);
   useDebugMarks.subscribe(storeWorkspace);
   usePositions.subscribe(storeWorkspaceSoon);
   followOpenProject();

@@ -1,10 +1,12 @@
 import * as v from 'valibot';
+import { toast } from '../../components';
 import { defineRecords } from '../../services';
 import { isTextEncoding, type TextEncoding } from '../files';
 import { getBreakpoints, useDebugMarks } from './documents/breakpoints';
 import { checkUnloadedTab } from './documents/disk-changes';
+import { recoverDrafts } from './documents/drafts';
 import { positionOf, updatePosition } from './documents/positions';
-import { activateTab, dropTabs, newTab } from './documents/tabs';
+import { activateTab, bringUp, dropTabs, newTab } from './documents/tabs';
 import { findTab, getActiveTab, useTabs } from './documents/tabs-store';
 import { closeAllPanes } from './panes/panes-store';
 import { expandFolders, refreshTree, useTree } from './tree/tree-store';
@@ -81,6 +83,13 @@ function restore(workspace: Workspace): void {
   void activateTab(active?.id ?? null);
 }
 
+async function showRecovered(projectId: string): Promise<void> {
+  const paths = await recoverDrafts(projectId);
+  if (paths.length === 0 || projectId !== useTabs.getState().projectId) return;
+  toast(`Text that could not be saved last time is now in ${paths.join(', ')}.`, 'warning');
+  await Promise.all(paths.map((path) => bringUp(path)));
+}
+
 /** Drops whatever is open, which must have been saved, and brings back a project as it was left. */
 export async function switchWorkspace(projectId: string | null): Promise<void> {
   if (projectId === useTabs.getState().projectId) return;
@@ -97,6 +106,7 @@ export async function switchWorkspace(projectId: string | null): Promise<void> {
   if (workspace) restore(workspace);
   useTabs.setState({ restored: true });
   await Promise.all(useTabs.getState().tabs.map(({ id }) => checkUnloadedTab(projectId, id)));
+  await showRecovered(projectId);
 }
 
 export async function forgetWorkspace(projectId: string): Promise<void> {
