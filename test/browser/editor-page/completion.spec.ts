@@ -137,6 +137,9 @@ test('HTML, CSS and JavaScript have completion, tag closing and outlines', async
     .poll(() => editor.marked())
     .toContain('const ¦start = () => {};\ndocument.getElementById(start)');
   expect(await outline()).toEqual(['0 Shop', '1 open', '0 start']);
+  await editor.open('list.js');
+  await editor.type('item.addEv');
+  await expect(editor.suggestion('addEventListener')).toBeVisible();
 
   await editor.open('README.md', '# Title\n\n## Use\n');
   expect(await outline()).toEqual(['0 Title', '1 Use']);

@@ -21,6 +21,15 @@ test('minimal changes rebuild the new text, split no character and keep the curs
   );
 });
 
+test('reformatting a large file changes only what differs', () => {
+  const before = Array.from(
+    { length: 10_000 },
+    (_, number) => `def f${number}():\n  return 'a'\n`,
+  ).join('');
+  const changes = minimalChanges(before, before.replaceAll("'", '"'));
+  expect(Math.max(...changes.map(([from, to]) => to - from))).toBeLessThanOrEqual(3);
+});
+
 test('a cursor inside a reformatted stretch stays in its word', () => {
   expect(followCursor('f(a,total)', [[0, 10, 'f(\n  a,\n  total,\n)']], 6)).toBe(
     'f(\n  a,\n  to'.length,

@@ -1,5 +1,6 @@
 import { diff } from '@codemirror/merge';
 import type { EditorChange } from '@coilpad/contracts';
+import { anchorsOf } from './anchors';
 
 /** Past this the diff settles for larger changes, so that a rewrite of a big file stays quick. */
 const DIFF_TIME_LIMIT_MS = 200;
@@ -8,10 +9,23 @@ const DIFF_SCAN_LIMIT = 20_000;
 
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/gu;
 
+/** Small changes leave the cursor, folds and breakpoints where they are. */
 export function minimalChanges(before: string, after: string): EditorChange[] {
-  return diff(before, after, { scanLimit: DIFF_SCAN_LIMIT, timeout: DIFF_TIME_LIMIT_MS }).map(
-    ({ fromA, toA, fromB, toB }) => [fromA, toA, after.slice(fromB, toB)],
-  );
+  const deadline = Date.now() + DIFF_TIME_LIMIT_MS;
+  const changes: EditorChange[] = [];
+  let start = { before: 0, after: 0 };
+  for (const end of [...anchorsOf(before, after), { before: before.length, after: after.length }]) {
+    const [old, fresh] = [
+      before.slice(start.before, end.before),
+      after.slice(start.after, end.after),
+    ];
+    const limits = { scanLimit: DIFF_SCAN_LIMIT, timeout: Math.max(1, deadline - Date.now()) };
+    for (const { fromA, toA, fromB, toB } of old === fresh ? [] : diff(old, fresh, limits)) {
+      changes.push([start.before + fromA, start.before + toA, fresh.slice(fromB, toB)]);
+    }
+    start = end;
+  }
+  return changes;
 }
 
 /**

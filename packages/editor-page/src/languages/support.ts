@@ -1,7 +1,7 @@
 import { completeAnyWord } from '@codemirror/autocomplete';
 import { css } from '@codemirror/lang-css';
 import { html } from '@codemirror/lang-html';
-import { javascript, javascriptLanguage, scopeCompletionSource } from '@codemirror/lang-javascript';
+import { javascript } from '@codemirror/lang-javascript';
 import { json } from '@codemirror/lang-json';
 import { markdown, markdownLanguage } from '@codemirror/lang-markdown';
 import { bracketMatching, indentUnit, StreamLanguage } from '@codemirror/language';
@@ -23,6 +23,7 @@ import { identity } from '../document-state';
 import { detectIndentUnit, INDENT_SAMPLE_LINES } from '../editing/indentation';
 import { foldingByIndentation, foldingBySyntax } from '../gutters/folding';
 import { python } from '../python/support';
+import { browserCompletion } from './browser-completion';
 import { paletteHighlighting } from './highlighter';
 import { type LanguageName, languageOf } from './language-name';
 
@@ -31,16 +32,6 @@ import { type LanguageName, languageOf } from './language-name';
  * uncoloured for seconds after a jump. Those files get a tokenizer that starts where the view is.
  */
 const SYNTAX_TREE_LIMIT = 200_000;
-
-/** What a script in the preview can use. The page's own globals are left out. */
-const BROWSER_GLOBALS = {
-  ...{ Array, Boolean, Date, Error, JSON, Map, Math, Number, Object, Promise, RegExp, Set, String },
-  ...{ console, document, location, navigator, alert, fetch, parseFloat, parseInt, URL },
-  ...{ clearInterval, clearTimeout, requestAnimationFrame, setInterval, setTimeout },
-};
-const browserCompletion = javascriptLanguage.data.of({
-  autocomplete: scopeCompletionSource({ ...BROWSER_GLOBALS, window: BROWSER_GLOBALS }),
-});
 
 const parsed = [paletteHighlighting, bracketMatching(), foldingBySyntax];
 const plain = [bracketMatching(), foldingByIndentation()];

@@ -19,6 +19,17 @@ export const checkpoints = StateField.define<(OpenString | null)[]>({
   },
 });
 
+let lastLongLine: { text: string; carried: OpenString | null; open: OpenString | null } | undefined;
+
+/** Scans a line, but a line of data only once, however often the user types below it. */
+function passOver(text: string, carried: OpenString | null): OpenString | null {
+  if (text.length <= NEARBY_LENGTH_LIMIT) return scanLine(text, carried);
+  if (lastLongLine?.text !== text || lastLongLine.carried !== carried) {
+    lastLongLine = { text, carried, open: scanLine(text, carried) };
+  }
+  return lastLongLine.open;
+}
+
 /** The string that is open where a line begins. */
 export function carriedInto(state: EditorState, lineNumber: number): OpenString | null {
   const known = state.field(checkpoints);
@@ -27,7 +38,7 @@ export function carriedInto(state: EditorState, lineNumber: number): OpenString 
   let scanned = nearest * CHECKPOINT_LINES;
   if (scanned + 1 === lineNumber) return open;
   for (const text of state.doc.iterLines(scanned + 1, lineNumber)) {
-    open = scanLine(text, open);
+    open = passOver(text, open);
     if (++scanned % CHECKPOINT_LINES === 0) known[scanned / CHECKPOINT_LINES] = open;
   }
   return open;

@@ -19,16 +19,16 @@ const NUMBER = String.raw`0[xXoObB][\da-fA-F_]+|(?:\d[\d_]*\.?[\d_]*|\.\d[\d_]*)
 const WORD = new RegExp(`(${NAME})|${NUMBER}`, 'gu');
 const CLASS_NAME = /^_*[A-Z][A-Z\d]*[a-z]/;
 /** `match` and `case` are keywords only where they head a block. */
-const SOFT_KEYWORD_LINE = /^(\s*)(?:match|case)\s[^=.,].*:/;
+const SOFT_KEYWORD_LINE = /^\s*(?:match|case)\s[^=.,].*:/;
 
 function kindOfName(line: string, name: string, at: number): TokenKind | undefined {
   const reserved = RESERVED.get(name);
   if (reserved === 'keyword' || (reserved && line[at - 1] !== '.')) return reserved;
-  if (name === 'match' || name === 'case') {
-    if (SOFT_KEYWORD_LINE.exec(line)?.[1]?.length === at) return 'keyword';
-  }
+  const isFirst = (): boolean => line.search(/[^\s@]/) === at;
+  if ((name === 'match' || name === 'case') && isFirst() && SOFT_KEYWORD_LINE.test(line))
+    return 'keyword';
   if (CLASS_NAME.test(name) || line.endsWith('class ', at)) return 'type';
-  const isDecorator = line[at - 1] === '@' && line.search(/\S/) === at - 1;
+  const isDecorator = line[at - 1] === '@' && isFirst();
   return isDecorator || line[at + name.length] === '(' ? 'function' : undefined;
 }
 

@@ -6,6 +6,7 @@ import {
   ViewPlugin,
   type ViewUpdate,
 } from '@codemirror/view';
+import { firstIndexWhere } from '../binary-search';
 
 /** The matches in one version of a document, in order. There can be millions. */
 export class Matches {
@@ -21,13 +22,7 @@ export class Matches {
 
   /** The index of the first match that starts at or after `offset`; `count` if none does. */
   firstFrom(offset: number): number {
-    let [low, high] = [0, this.count];
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (this.at(middle).from < offset) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+    return firstIndexWhere(this.count, (index) => this.at(index).from >= offset);
   }
 
   /** The index of the match that is exactly this range, or -1. */
