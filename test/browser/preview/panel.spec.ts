@@ -186,6 +186,22 @@ test('case 25: modules, fetch and localStorage work offline, and each project ha
   await expect(text).toHaveText('6 at load 3');
 });
 
+test('an edit can add a module cycle or remove one', async ({ app, editor, preview }) => {
+  const site = {
+    'index.html': '<p></p><script type="module" src="main.js"></script>',
+    'main.js': `import { word } from './word.js'; export const name = 'cycle';
+      document.querySelector('p').textContent = word();`,
+    'word.js': "export const word = () => 'plain';",
+  };
+  await app.launch({ projects: { site } });
+  await preview.open('site');
+  await editor.open('word.js');
+  await editor.setText("import { name } from './main.js'; export const word = () => name;");
+  await expect(preview.site.locator('p')).toHaveText('cycle');
+  await editor.setText(site['word.js']);
+  await expect(preview.site.locator('p')).toHaveText('plain');
+});
+
 test('case 26: a logged object is readable, and an error opens its line', async ({
   app,
   editor,

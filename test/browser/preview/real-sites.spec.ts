@@ -17,11 +17,11 @@ function describePage(body: HTMLElement) {
 test('sites show the same text, styles and console output as from a web server', async ({
   app,
   preview,
-  context,
+  browser,
 }) => {
   await app.launch({ projects: sites, unlocked: true });
   await preview.watchBridge();
-  const plain = await context.newPage();
+  const plain = await browser.newPage();
   let logged: string[] = [];
   plain.on('console', (message) => message.type() === 'log' && logged.push(message.text()));
 
@@ -48,4 +48,5 @@ test('sites show the same text, styles and console output as from a web server',
       await app.button('Close project').tap();
     });
   }
+  await plain.close();
 });

@@ -74,6 +74,10 @@ export function textOf(text: LinkedText): string {
   return text.map((part) => (typeof part === 'string' ? part : urlOf(part))).join('');
 }
 
+export function hasCycles(): boolean {
+  return cyclic.size > 0;
+}
+
 /** The import map for the cycles found since the last call, or null if there were none. */
 export function takeImportMap(): string | null {
   if (cyclic.size === 0) return null;

@@ -1,10 +1,12 @@
 import type { PageSetup } from '../frame-messages';
 import { escapeAttribute } from '../resolver/attributes';
-import { keepAssets, linkAssets, takeImportMap, textOf } from './assets';
+import { keepAssets, takeImportMap, textOf } from './assets';
 import { bePatient, halt } from './guard';
 import { startAt } from './location';
 import { watchDocument } from './markup';
 import { attachListeners } from './patch';
+import { pause } from './pause';
+import { finishPreparing } from './prepare';
 import { applyScroll, readScroll, restoreScroll } from './scroll';
 import { tellShell } from './shell-port';
 import { installStorage } from './storage';
@@ -13,28 +15,8 @@ import { installStorage } from './storage';
 const LOAD_WAIT = 1500;
 /** Milliseconds more for scripts to add the content that the scroll position needs. */
 const SCROLL_WAIT = 200;
-/** Milliseconds of preparing between pauses, so that typing in the editor goes first. */
-const PREPARE_SLICE = 6;
 
 const { write } = Document.prototype;
-/** Held so that the browser keeps the images loaded. */
-const preloaded: HTMLImageElement[] = [];
-let rendered = false;
-
-const pause = (time: number): Promise<void> => new Promise((resume) => setTimeout(resume, time));
-
-/** Makes the URLs and loads the images of the page in sight, which the next will mostly share. */
-export async function prepare(images: string[]): Promise<void> {
-  const wanted = new Set(images);
-  let sliceEnd = performance.now() + PREPARE_SLICE;
-  for (const [key, src] of linkAssets()) {
-    if (wanted.has(key)) preloaded.push(Object.assign(new Image(), { src }));
-    if (performance.now() < sliceEnd) continue;
-    await pause(0);
-    if (rendered) return;
-    sliceEnd = performance.now() + PREPARE_SLICE;
-  }
-}
 
 function markupOf({ html, headIndex, base, address }: PageSetup): string {
   const before = textOf(html.slice(0, headIndex));
@@ -45,9 +27,9 @@ function markupOf({ html, headIndex, base, address }: PageSetup): string {
 }
 
 export async function render(setup: PageSetup): Promise<void> {
-  rendered = true;
   if (setup.patient) bePatient();
   keepAssets(setup.keys);
+  if (!finishPreparing()) return tellShell({ type: 'go', steps: 0 });
   installStorage(setup.storage);
   startAt(setup.address, setup.state, setup.base !== null);
 

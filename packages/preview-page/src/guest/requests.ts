@@ -4,6 +4,7 @@ import { compileCss } from '../resolver/css';
 import type { Reference } from '../resolver/template';
 import { assetOf, resolve, resolveNow, urlOf } from './assets';
 import { patchConstructor, patchMethod, patchProperty } from './patch';
+import { pause } from './pause';
 
 interface Answer {
   status: number;
@@ -50,7 +51,7 @@ function patchFetch(): void {
     if (!needsResolving(url)) return fetch(request);
     const link = await resolve(fileAt(url));
     // A response never arrives within the task that asked for it.
-    await new Promise((resume) => setTimeout(resume));
+    await pause(0);
     signal.throwIfAborted();
     if (isOutside(url)) throw new TypeError('Failed to fetch');
     const { body, ...status } = answerFor(method, link);

@@ -1,5 +1,6 @@
 import type { ScrollOffset } from '../frame-messages';
 import { listen } from './patch';
+import { pause } from './pause';
 
 /** Milliseconds between tries, and in all, for a page that is still growing towards its position. */
 const RETRY_INTERVAL = 16;
@@ -51,7 +52,7 @@ export async function restoreScroll(offsets: ScrollOffset[]): Promise<void> {
   wanted = offsets.filter(({ left, top }) => left !== 0 || top !== 0);
   while (wanted && performance.now() < deadline) {
     if (applyScroll(wanted)) wanted = null;
-    else await new Promise((resume) => setTimeout(resume, RETRY_INTERVAL));
+    else await pause(RETRY_INTERVAL);
   }
 }
 
