@@ -13,6 +13,8 @@ const TICK_MS = 2000;
 interface CodeBlockProps {
   code: string;
   language: string;
+  /** Shown in place of the language, such as a file's name. */
+  title?: string;
   /** Buttons below the code. */
   actions?: ReactNode;
   /** Drawn in place of the highlighted code, for a caller that draws it in parts. */
@@ -20,7 +22,7 @@ interface CodeBlockProps {
 }
 
 /** Code on a card, with its language and a Copy button. */
-export function CodeBlock({ code, language, actions, children }: CodeBlockProps): ReactNode {
+export function CodeBlock({ code, language, title, actions, children }: CodeBlockProps): ReactNode {
   const styles = useStyles();
   const [copied, setCopied] = useState(false);
 
@@ -38,8 +40,13 @@ export function CodeBlock({ code, language, actions, children }: CodeBlockProps)
   return (
     <View style={styles.block}>
       <View style={styles.header}>
-        <Text variant="label" tone="detail" numberOfLines={1} style={styles.language}>
-          {language || 'text'}
+        <Text
+          variant={title ? 'mono' : 'label'}
+          tone="detail"
+          numberOfLines={1}
+          style={styles.language}
+        >
+          {title || language || 'text'}
         </Text>
         <IconButton
           label="Copy"

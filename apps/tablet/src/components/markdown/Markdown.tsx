@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Text as Span } from 'react-native';
+import type { ComponentType, ReactNode } from 'react';
+import { Text as Span, View, type ViewStyle } from 'react-native';
 import MarkdownDisplay, {
   MarkdownIt,
   type ASTNode,
@@ -14,20 +14,47 @@ import { CodeBlock } from './CodeBlock';
 /** The typographer would turn the quotes and dashes of command lines into ones that don't run. */
 const parser = MarkdownIt({ typographer: false });
 
+export interface FenceProps {
+  code: string;
+  language: string;
+  /** What follows the language on the fence's first line. */
+  title: string;
+}
+
 interface MarkdownProps {
   children: string;
   /** Takes links that are not `https`. Those open in the system's browser. */
   onLocalLink?(target: string): void;
+  /** Draws fenced code in place of `CodeBlock`. */
+  Fence?: ComponentType<FenceProps>;
 }
 
-function renderCode(node: ASTNode & { sourceInfo?: string }): ReactNode {
-  const [language = ''] = (node.sourceInfo ?? '').trim().split(/\s/);
-  return <CodeBlock key={node.key} code={node.content.replace(/\n$/, '')} language={language} />;
+function fenceOf({ content, sourceInfo }: ASTNode & { sourceInfo?: string }): FenceProps {
+  const [language = '', ...rest] = (sourceInfo ?? '').trim().split(/\s/);
+  return { code: content.replace(/\n$/, ''), language, title: rest.join(' ') };
 }
 
-const rules: RenderRules = {
-  fence: renderCode,
-  code_block: renderCode,
+function renderHeading(
+  node: ASTNode,
+  children: ReactNode[],
+  _parents: ASTNode[],
+  styles: Record<string, ViewStyle>,
+): ReactNode {
+  return (
+    <View
+      key={node.key}
+      accessible
+      role="heading"
+      aria-level={Number(node.type.at(-1))}
+      style={styles[`_VIEW_SAFE_${node.type}`]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const COMMON_RULES: RenderRules = {
+  ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, renderHeading])),
   softbreak: (node) => <Span key={node.key}> </Span>,
   image: (node) => (
     <Text key={node.key} tone="detail">
@@ -37,16 +64,30 @@ const rules: RenderRules = {
 };
 
 /** Formatted text. It shows HTML as text and loads no image, so it is safe for any source. */
-export function Markdown({ children, onLocalLink }: MarkdownProps): ReactNode {
+export function Markdown({ children, onLocalLink, Fence = CodeBlock }: MarkdownProps): ReactNode {
   const styles = useStyles();
-  const followLink = (target: string): false => {
+  const followLink = (target: string): void =>
     reportingErrors(() =>
       /^https:\/\//i.test(target) ? getServices().device.openLink(target) : onLocalLink?.(target),
     );
-    return false;
+  const renderCode = (node: ASTNode): ReactNode => <Fence key={node.key} {...fenceOf(node)} />;
+  const rules: RenderRules = {
+    ...COMMON_RULES,
+    fence: renderCode,
+    code_block: renderCode,
+    link: (node, words) => (
+      <Span
+        key={node.key}
+        role="link"
+        style={styles.link}
+        onPress={() => followLink(String(node.attributes.href))}
+      >
+        {words}
+      </Span>
+    ),
   };
   return (
-    <MarkdownDisplay markdownit={parser} rules={rules} style={styles} onLinkPress={followLink}>
+    <MarkdownDisplay markdownit={parser} rules={rules} style={styles}>
       {children}
     </MarkdownDisplay>
   );

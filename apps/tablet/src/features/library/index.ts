@@ -1,8 +1,2 @@
-export function LibraryScreen(): null {
-  return null;
-}
-export function openArticle(_id: string): void {}
-export function lookUp(_word: string): void {}
-export function articleForException(_name: string): string | null {
-  return null;
-}
+export { articleForException, lookUp, openArticle } from './entrances';
+export { LibraryScreen } from './LibraryScreen';
