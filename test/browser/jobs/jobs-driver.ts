@@ -33,7 +33,11 @@ export function driveJobs(app: AppDriver) {
     /** Runs the named script, or the active one, with its last settings. */
     async run(name?: string) {
       if (name) await jobs.editor.open(name);
-      await jobs.editor.tool('Run').tap();
+      // A test can come back to Run so soon that the app takes it for a double tap.
+      await expect(async () => {
+        if (await jobs.sheet.isHidden()) await editor.tool('Run').tap({ timeout: 5000 });
+        await expect(jobs.sheet).toBeVisible({ timeout: 500 });
+      }).toPass(PATIENCE);
       await jobs.start();
     },
 

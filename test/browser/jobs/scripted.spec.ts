@@ -69,8 +69,13 @@ test('case 8: arguments stay as typed, bad ones are named, and the fourth job me
   await app.button('Done').tap();
   await jobs.start();
   await jobs.expectStatus('Succeeded');
+  // With the clock held, these two are a double tap on any machine, and count once.
+  await page.evaluate((now) => void (Date.now = () => now), Date.now());
   await app.button('Re-run').tap();
   await expect(app.button('Re-run')).toContainText('1 left');
+  await app.button('Re-run').tap();
+  await app.tab('Jobs').tap();
+  await expect(jobs.cards).toHaveText([/Succeeded/, /Succeeded/]);
 
   await app.restart();
   await jobs.editor.tool('Run').tap();

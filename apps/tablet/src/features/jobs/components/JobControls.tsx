@@ -18,6 +18,13 @@ import { STATUS_LOOKS, StatusChip } from './StatusChip';
 
 const TIMER_TICK_MS = 200;
 
+/** Milliseconds in which the second half of a double tap on Re-run lands on the new job's button. */
+const RERUN_SETTLE_MS = 400;
+
+function wasJustRerun(job: Job): boolean {
+  return job.rerunOf !== null && Math.abs(Date.now() - job.createdAt) < RERUN_SETTLE_MS;
+}
+
 function Duration({ job }: { job: Job }): ReactNode {
   const now = useNow(job.status === 'running' ? TIMER_TICK_MS : null);
   if (job.startedAt === null) return null;
@@ -79,7 +86,7 @@ export function JobControls({ job, onShowJob }: JobControlsProps): ReactNode {
           label="Re-run"
           variant="secondary"
           icon={RotateCw}
-          onPress={() => startJob(requestToRerun(job), onShowJob)}
+          onPress={() => wasJustRerun(job) || startJob(requestToRerun(job), onShowJob)}
         />
       </View>
       {job.args.length > 0 && (
