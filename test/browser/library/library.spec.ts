@@ -30,6 +30,8 @@ test('acceptance 12: with every quota used up, an article is readable and no pay
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toMatch(/^fruit = \["apple", "pear", "plum"\]\n.*print\(fruit\)$/s);
+  await library.article('Lists').getByRole('button', { name: 'Slicing' }).tap();
+  await expect(library.heading('Slicing')).toBeInViewport();
   await expect(app.dialog()).toHaveCount(0);
   await app.expectAccessible();
 });

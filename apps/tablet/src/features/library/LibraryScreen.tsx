@@ -18,7 +18,8 @@ function Columns({ articles }: { articles: Article[] }): ReactNode {
   const { wide } = useWindowLayout();
   const visit = useLibrary((state) => state.visit ?? (wide ? FIRST_VISIT : null));
   const canGoBack = useLibrary((state) => (wide ? state.earlier.length > 0 : !!state.visit));
-  const article = articles.find(({ id }) => id === visit?.articleId);
+  const position = articles.findIndex(({ id }) => id === visit?.articleId);
+  const article = articles[position];
   useBackButton(useTab() === 'Library' && canGoBack, stepBack);
 
   return (
@@ -33,7 +34,12 @@ function Columns({ articles }: { articles: Article[] }): ReactNode {
             onBack={canGoBack ? stepBack : undefined}
           />
           {article ? (
-            <ArticlePage key={visit.key} article={article} visit={visit} />
+            <ArticlePage
+              key={visit.key}
+              article={article}
+              next={articles[position + 1]}
+              visit={visit}
+            />
           ) : (
             <ErrorState title="No such article" error="Choose a topic, or search the Library." />
           )}

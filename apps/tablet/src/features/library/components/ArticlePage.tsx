@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { column, Markdown, Text } from '../../../components';
+import { column, Group, Markdown, Row, Text } from '../../../components';
 import { useWindowLayout } from '../../../hooks';
 import { space } from '../../../theme';
 import { linkTarget, partsOf, type Article } from '../article';
@@ -9,10 +9,12 @@ import { ExampleBlock } from './ExampleBlock';
 
 interface ArticlePageProps {
   article: Article;
+  /** The one after it in the tree. */
+  next?: Article;
   visit: Visit;
 }
 
-export function ArticlePage({ article, visit }: ArticlePageProps): ReactNode {
+export function ArticlePage({ article, next, visit }: ArticlePageProps): ReactNode {
   const { wide } = useWindowLayout();
   const page = useRef<ScrollView>(null);
   const offset = useRef(0);
@@ -24,8 +26,8 @@ export function ArticlePage({ article, visit }: ArticlePageProps): ReactNode {
     const y = visit.offset ?? (visit.part > 0 ? nativeEvent.layout.y : 0);
     page.current?.scrollTo({ y, animated: false });
   };
-  const openLink = (link: string): void =>
-    followLink({ ...visit, offset: offset.current }, linkTarget(article, link));
+  const leaveFor = (id: string): void => followLink({ ...visit, offset: offset.current }, id);
+  const openLink = (link: string): void => leaveFor(linkTarget(article, link));
 
   return (
     <ScrollView
@@ -52,6 +54,13 @@ export function ArticlePage({ article, visit }: ArticlePageProps): ReactNode {
           </Markdown>
         </View>
       ))}
+      {next?.section === article.section && (
+        <View style={styles.next}>
+          <Group title="Read next">
+            <Row chevron label={next.title} onPress={() => leaveFor(next.id)} />
+          </Group>
+        </View>
+      )}
     </ScrollView>
   );
 }
@@ -59,5 +68,6 @@ export function ArticlePage({ article, visit }: ArticlePageProps): ReactNode {
 const styles = StyleSheet.create({
   page: { paddingTop: space.xl, paddingBottom: space.huge },
   roomy: { paddingTop: space.xxl, paddingHorizontal: space.xl },
+  next: { marginTop: space.xxl },
   summary: { marginTop: space.sm, marginBottom: space.md, fontSize: 17, lineHeight: 24 },
 });
