@@ -16,7 +16,7 @@ const expected = new Map<string, { folder: string; stdout: string; exitCode: num
 beforeAll(() => {
   for (const [name, files] of SCRIPTS) {
     const folder = python.project(files);
-    const { stdout, status } = spawnSync(PLAIN_PYTHON, ['-X', 'utf8', 'main.py', ...ARGS], {
+    const { stdout, status } = spawnSync(PLAIN_PYTHON, ['-E', '-X', 'utf8', 'main.py', ...ARGS], {
       cwd: folder,
       input: INPUT,
       encoding: 'utf8',
@@ -39,5 +39,10 @@ describe.each([0, 1])('as under python3.12, in one process, in shuffled order %d
     python.runtime.endInput(job.id);
     const { exitCode } = await job.ended;
     expect({ stdout: job.stdout, exitCode }).toEqual(result);
+  });
+
+  test('and they leave next to nothing in memory', async () => {
+    const job = await python.run('import gc; gc.collect(); print(len(gc.get_objects()))');
+    expect(parseInt(job.stdout)).toBeLessThan(3000);
   });
 });

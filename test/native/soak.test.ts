@@ -14,6 +14,7 @@ const FINITE = [
   'import dataclasses\n@dataclasses.dataclass\nclass A: n: int\nprint(A(42).n)',
   'import threading; threading.Thread(target=print, args=[42]).start()',
   'import logging, helper; logging.basicConfig(); print(helper.ANSWER)',
+  'import asyncio; print(asyncio.run(asyncio.sleep(0.001, 42)))',
   'import csv, pickle, zoneinfo; zoneinfo.ZoneInfo("UTC"); print(42)',
 ];
 const ENDLESS = [

@@ -177,6 +177,12 @@ PyObject *raiseInThread(PyObject *, PyObject *arguments) {
   Py_RETURN_NONE;
 }
 
+PyObject *clearModule(PyObject *, PyObject *module) {
+  if (!PyModule_Check(module)) return PyErr_Format(PyExc_TypeError, "not a module");
+  PyModule_Type.tp_clear(module);
+  Py_RETURN_NONE;
+}
+
 PyObject *watchEvents(PyObject *, PyObject *handlers) {
   PyObject *name, *callback;
   for (Py_ssize_t position = 0; PyDict_Next(handlers, &position, &name, &callback);) {
@@ -216,6 +222,7 @@ PyObject *createModule() {
       {"force", forceJob, METH_NOARGS, nullptr},
       {"adopt_signal", adoptSignal, METH_VARARGS, nullptr},
       {"raise_in_thread", raiseInThread, METH_VARARGS, nullptr},
+      {"clear_module", clearModule, METH_O, nullptr},
       {"watch_events", watchEvents, METH_O, nullptr},
       {"call_unseen", reinterpret_cast<PyCFunction>(reinterpret_cast<void (*)()>(callUnseen)),
        METH_FASTCALL | METH_KEYWORDS, nullptr},

@@ -1,6 +1,7 @@
 """What the runner needs from the program that embeds it. `cpp/host-module.cpp` implements it."""
 
 from collections.abc import Buffer, Callable, Mapping
+from types import ModuleType
 
 def write(stream: int, data: Buffer, /) -> int:
     """Queues bytes on stdout (1), stderr (2) or system (3). Waits while the queue is full."""
@@ -21,6 +22,9 @@ def adopt_signal(number: int, /) -> None:
     """Sees that a signal reaches the Python thread, whichever of the app's threads receives it."""
 
 def raise_in_thread(thread: int, error: type[BaseException], /) -> None: ...
+def clear_module(module: ModuleType, /) -> None:
+    """Empties a module, C state and all, as the collector would. Nothing may use it afterwards."""
+
 def watch_events(handlers: Mapping[str, Callable[..., object]], /) -> None:
     """Calls each handler with the arguments of its audit event. Others cost next to nothing."""
 

@@ -11,6 +11,13 @@ export const LIBRARY_SCRIPTS: Record<string, string> = {
         except TimeoutError: print(task.result(), task.get_name())
     asyncio.run(main())
   `,
+  'an event loop left open': py`
+    import asyncio
+    loop = asyncio.new_event_loop()
+    asyncio.set_event_loop(loop)
+    loop.create_task(asyncio.sleep(600))
+    print(loop.run_until_complete(asyncio.sleep(0.01, "done")))
+  `,
   'an executor left open': py`
     import threading, time
     from concurrent.futures import ThreadPoolExecutor

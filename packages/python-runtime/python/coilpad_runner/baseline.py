@@ -14,6 +14,8 @@ from itertools import count
 from types import ModuleType
 from typing import Any
 
+import _coilpad_host as host
+
 from . import settings
 from .library import is_library_file
 from .snapshot import Snapshot, restore_dict
@@ -25,6 +27,13 @@ _OUR_MODULES = (__package__, "_coilpad_host")
 
 def _source_of(module: object) -> str:
     return str(vars(module).get("__file__", "")) if type(module) is ModuleType else ""
+
+
+def _free_asyncio(module: ModuleType) -> None:
+    """Its free list hides a cycle from the collector, which would keep 3 MB of modules a job."""
+    has_futures = any(issubclass(type(value), module.Future) for value in gc.get_objects())
+    if not has_futures and len(sys._current_frames()) == 1:
+        host.clear_module(module)
 
 
 class Baseline:
@@ -78,6 +87,9 @@ class Baseline:
         """Runs the script's finalizers while its streams and imports still work."""
         if asyncio := self._modules.get("_asyncio"):
             asyncio._set_running_loop(None)
+            asyncio._current_tasks.clear()
+        if events := self._modules.get("asyncio.events"):
+            vars(events)["_event_loop_policy"] = None
         for name in list(self._modules):
             source = _source_of(self._modules.get(name))
             if name == "__main__" or (source and not is_library_file(source)):
@@ -87,6 +99,7 @@ class Baseline:
     def restore(self) -> None:
         if self._snapshot is None:
             return
+        asyncio = self._modules.get("_asyncio")
         self._snapshot.restore()
         self._restore_settings()
         # Waiting for a script's threads marks the main thread as ended, by releasing this lock.
@@ -94,6 +107,10 @@ class Baseline:
         main_thread._tstate_lock.acquire(blocking=False)
         vars(threading)["_counter"] = count(1).__next__  # It numbers the names of threads.
         gc.collect()
+        if asyncio and "_asyncio" not in self._modules:
+            _free_asyncio(asyncio)
+            del asyncio
+            gc.collect()
 
     def _restore_settings(self) -> None:
         for step in self._setting_steps:
