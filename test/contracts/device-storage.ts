@@ -69,6 +69,13 @@ export function describeFileSystem(name: string, create: () => FileSystem | Prom
       ]).toEqual(['one', 'two', null]);
     });
 
+    test('makes a folder twice, but not where a file is in the way', async () => {
+      await files.makeFolder(`${root}/a/b`);
+      for (const path of ['a/données #1.txt', 'a/données #1.txt/c/d']) {
+        await expect(files.makeFolder(`${root}/${path}`)).rejects.toMatchObject({ code: 'exists' });
+      }
+    });
+
     test('names what is missing, and removes whole folders', async () => {
       await files.remove(`${root}/a`);
       await files.remove(`${root}/a`);

@@ -44,6 +44,28 @@ test('a pending purchase is reported when it is approved', async () => {
   expect(heard).toEqual(['pending', 'owned']);
 });
 
+test.each([
+  ['purchased', 'owned'],
+  ['pending', 'pending'],
+])(
+  'a purchase that ends as %s is not revoked while the store has yet to list it',
+  async (outcome, ownership) => {
+    const { billing, store, state, heard } = setUp({});
+    store.purchase = async () => outcome;
+    await billing.buy();
+    state.notify();
+    await settle();
+    expect(heard.at(-1)).toBe(ownership);
+
+    for (const standing of ['owned', 'none']) {
+      state.standing = standing;
+      state.notify();
+      await settle();
+    }
+    expect(heard.at(-1)).toBe('revoked');
+  },
+);
+
 test('Restore signs in only if it must, and fails rather than deny an unconfirmed purchase', async () => {
   const owner = setUp({ standing: 'owned' });
   expect(await owner.billing.restore()).toBe('owned');

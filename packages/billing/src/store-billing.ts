@@ -3,8 +3,18 @@ import { AppState } from 'react-native';
 import type { Spec } from './NativeStoreBilling';
 
 export function createStoreBilling(store: Spec, productId: string, network: NetworkState): Billing {
-  const standing = (): Promise<Ownership | 'none'> =>
-    store.standing(productId) as Promise<Ownership | 'none'>;
+  /**
+   * What a purchase came to, until the store lists it. The list can lag behind a payment, and the
+   * App Store never lists a purchase that waits for approval.
+   */
+  let unlisted: Ownership | 'none' = 'none';
+
+  async function standing(): Promise<Ownership | 'none'> {
+    const listed = (await store.standing(productId)) as Ownership | 'none';
+    if (listed === 'none') return unlisted;
+    unlisted = 'none';
+    return listed;
+  }
 
   /** An empty answer may be an empty cache. It counts only right after the store has answered online. */
   async function confirmedOwnership(online: boolean): Promise<Ownership | null> {
@@ -18,7 +28,11 @@ export function createStoreBilling(store: Spec, productId: string, network: Netw
 
   return {
     getPrice: () => store.price(productId),
-    buy: () => store.purchase(productId) as Promise<PurchaseOutcome>,
+    async buy() {
+      const outcome = (await store.purchase(productId)) as PurchaseOutcome;
+      if (outcome !== 'cancelled') unlisted = outcome === 'pending' ? 'pending' : 'owned';
+      return outcome;
+    },
     async restore() {
       if ((await standing()) === 'owned') return 'owned';
       await store.refresh();

@@ -8,6 +8,9 @@ import { fileUrl } from './file-url';
 const PAGES =
   Platform.OS === 'android' ? 'file:///android_asset/pages' : fileUrl(`${MainBundlePath}/pages`);
 
+/** A list, since only the library's iOS half turns a lone name into the list that native code needs. */
+const NO_DETECTORS: ['none'] = ['none'];
+
 /** The page itself, and the frames that it fills. iOS may report its path under `/private`. */
 function isOwnAddress(url: string, page: string): boolean {
   const [address = ''] = url.split('#');
@@ -39,6 +42,12 @@ export function WebPage({
     [],
   );
 
+  // Android cannot use a view whose process has ended, and iOS may reload it without file access.
+  function replaceView(): void {
+    onTerminated();
+    setGeneration((last) => last + 1);
+  }
+
   return (
     <WebView
       key={generation}
@@ -47,15 +56,8 @@ export function WebPage({
       source={{ uri: `${PAGES}/${page}/index.html` }}
       style={{ backgroundColor }}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
-      onContentProcessDidTerminate={() => {
-        onTerminated();
-        view.current?.reload();
-      }}
-      onRenderProcessGone={() => {
-        onTerminated();
-        // Android cannot use a web view again once its renderer has gone.
-        setGeneration((last) => last + 1);
-      }}
+      onContentProcessDidTerminate={replaceView}
+      onRenderProcessGone={replaceView}
       // An address outside this list would be opened in the system's browser, not refused.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => isOwnAddress(url, page)}
@@ -67,6 +69,9 @@ export function WebPage({
       mixedContentMode="never"
       mediaCapturePermissionGrantType="deny"
       fraudulentWebsiteWarningEnabled={false}
+      // By default iOS turns runs of digits into phone links, and an iPad overrides the viewport.
+      dataDetectorTypes={NO_DETECTORS}
+      contentMode="mobile"
       allowsLinkPreview={false}
       allowsInlineMediaPlayback
       mediaPlaybackRequiresUserAction={false}

@@ -25,6 +25,15 @@ async function requireFree(path: string): Promise<void> {
   if (await stat(path)) throw fileError('exists', path);
 }
 
+/** One level at a time, since on Android the library takes a file that is in the way for success. */
+async function makeFolder(target: string): Promise<void> {
+  const present = await stat(target);
+  if (present?.kind === 'file') throw fileError('exists', target);
+  if (present) return;
+  await makeFolder(target.slice(0, target.lastIndexOf('/')) || '/');
+  await explained({ target }, fs.mkdir(target));
+}
+
 export const files: FileSystem = {
   documentsFolder: fs.DocumentDirectoryPath,
   cacheFolder: fs.CachesDirectoryPath,
@@ -49,8 +58,10 @@ export const files: FileSystem = {
     await requireFree(target);
     await explained({ source, target }, fs.copyFile(source, target));
   },
-  makeFolder: (target) => explained({ target }, fs.mkdir(target)),
+  makeFolder,
   async remove(source) {
-    if (await stat(source)) await explained({ source }, fs.unlink(source));
+    // The library rejects for a missing path, and on Android resolves when it could not delete.
+    const failure = await fs.unlink(source).catch((error: unknown) => error);
+    if (await stat(source)) throw fileError('failed', source, failure);
   },
 };

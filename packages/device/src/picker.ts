@@ -17,6 +17,18 @@ const ZIP_TYPES =
     ? [types.zip, 'application/x-zip-compressed', 'application/octet-stream']
     : [types.zip];
 
+/** Files of earlier picks that stay readable. iOS allows a process only so many open grants. */
+const EARLIER_FILES_KEPT = 200;
+
+let heldOpen: string[] = [];
+
+async function holdOpen(uris: string[]): Promise<void> {
+  const earlier = heldOpen.filter((uri) => !uris.includes(uri));
+  heldOpen = [...earlier.slice(-EARLIER_FILES_KEPT), ...uris];
+  if (earlier.length > EARLIER_FILES_KEPT)
+    await releaseSecureAccess(earlier.slice(0, -EARLIER_FILES_KEPT));
+}
+
 function nullIfCancelled(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
   throw error;
@@ -29,8 +41,13 @@ function copierOf(uri: string): (target: string) => Promise<void> {
 export const picker: FilePicker = {
   async pickFiles({ kind, multiple }) {
     const type = kind === 'zip' ? ZIP_TYPES : types.allFiles;
-    const picked = await pick({ type, allowMultiSelection: multiple }).catch(nullIfCancelled);
-    return (picked ?? []).map(({ name, size, uri }) => ({
+    // Not `import`: iOS deletes the copies that it makes for that mode after about a minute.
+    const picked = await pick({ type, mode: 'open', allowMultiSelection: multiple }).catch(
+      nullIfCancelled,
+    );
+    if (!picked) return [];
+    await holdOpen(picked.map(({ uri }) => uri));
+    return picked.map(({ name, size, uri }) => ({
       name: name ?? 'file',
       size,
       copyTo: copierOf(uri),
