@@ -11,6 +11,17 @@ type ProjectObjects = Record<
 
 const PROJECT_FILE = 'ios/Coilpad.xcodeproj/project.pbxproj';
 
+const RELEASE_FAULTS: [file: string, pattern: RegExp, fault: string][] = [
+  [PROJECT_FILE, /DEVELOPMENT_TEAM/, 'names a team, which belongs in Signing.xcconfig'],
+  ['ios/Coilpad/Info.plist', /NSAllows\w+<\/key>\s*<true/, 'allows cleartext traffic'],
+  ['android/app/build.gradle', /signingConfigs\.debug/, 'signs with the debug key'],
+  [
+    'android/app/src/main/AndroidManifest.xml',
+    /CleartextTraffic="true"/,
+    'allows cleartext traffic',
+  ],
+];
+
 function read(file: string): string {
   return readFileSync(path.join(app, file), 'utf8');
 }
@@ -47,6 +58,9 @@ export async function checkProjects(): Promise<void> {
 
   failOn([
     ...filesOutsideXcodeBuild(),
+    ...RELEASE_FAULTS.filter(([file, pattern]) => pattern.test(read(file))).map(
+      ([file, , fault]) => `${file} ${fault}.`,
+    ),
     ...inBothBuilds('assets/fonts'),
     ...Object.values(fonts).flatMap((font) => [
       ...mustExist(`apps/tablet/assets/fonts/${font}.ttf`),
@@ -55,7 +69,7 @@ export async function checkProjects(): Promise<void> {
     ...['editor', 'preview']
       .map((page) => `packages/${page}-page/generated/${page}`)
       .flatMap((folder) => [...mustExist(`${folder}/index.html`), ...inBothBuilds(folder)]),
-    ...mustHold(PROJECT_FILE, `MARKETING_VERSION = ${version};`),
+    ...mustHold('ios/Coilpad.xcconfig', `MARKETING_VERSION = ${version}\n`),
     ...mustHold('android/app/build.gradle', `versionName = "${version}"`),
     ...mustHold('ios/Coilpad/SceneDelegate.swift', `withModuleName: "${name}"`),
     ...mustHold('android/app/src/main/java/app/coilpad/MainActivity.kt', `= "${name}"`),
