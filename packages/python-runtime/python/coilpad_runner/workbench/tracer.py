@@ -1,0 +1,122 @@
+"""Finds the moments to stop, on `sys.monitoring`.
+
+Only code that holds a breakpoint or is being stepped through reports its lines, and a line that
+does not matter is switched off when first seen. Everything else runs at full speed.
+"""
+
+from collections.abc import Callable, Sequence
+from sys import _current_frames, _getframe, monitoring
+from threading import get_ident
+from traceback import walk_stack
+from types import CodeType, FrameType
+
+from ..job import Job
+from .breakpoints import Breakpoints
+from .stack import is_debuggable
+from .statements import names_in
+from .summaries import summarize
+
+_TOOL = monitoring.DEBUGGER_ID
+_EVENTS = monitoring.events
+
+
+class Tracer:
+    def __init__(self, job: Job, stop: Callable[[FrameType, str, str | None], None]) -> None:
+        """`stop` takes the frame, the reason and a detail, and returns when the code may go on."""
+        self._job = job
+        self._stop = stop
+        self._breakpoints: Breakpoints = {}
+        self._conditions: dict[str, CodeType] = {}
+        # By identity, since equal code objects may come from different files.
+        self._seen: dict[int, CodeType] = {}
+        #: The next line that this thread runs ends the step.
+        self._entering_thread: int | None = None
+        #: The next line in any of these frames ends the step.
+        self._targets: set[FrameType] = set()
+        self._target_code: set[int] = set()
+        #: This frame's return ends the step.
+        self._stepping_frame: FrameType | None = None
+
+    def start(self) -> None:
+        monitoring.use_tool_id(_TOOL, "coilpad debugger")
+        monitoring.register_callback(_TOOL, _EVENTS.PY_START, self._on_entry)
+        monitoring.register_callback(_TOOL, _EVENTS.PY_RESUME, self._on_entry)
+        monitoring.register_callback(_TOOL, _EVENTS.LINE, self._on_line)
+        monitoring.register_callback(_TOOL, _EVENTS.PY_RETURN, self._on_return)
+        for innermost in _current_frames().values():
+            for frame, _ in walk_stack(innermost):
+                self._on_entry(frame.f_code, 0)
+        monitoring.set_events(_TOOL, _EVENTS.PY_START | _EVENTS.PY_RESUME)
+
+    def end(self) -> None:
+        self._breakpoints = {}
+        self.step("continue", [])
+        monitoring.set_events(_TOOL, 0)
+        monitoring.free_tool_id(_TOOL)
+        self._seen.clear()
+
+    def set_breakpoints(self, breakpoints: Breakpoints) -> None:
+        self._breakpoints = breakpoints
+        self._watch_afresh()
+
+    def step(self, how: str, frames: Sequence[FrameType]) -> None:
+        """`frames` is the stack to step from, innermost first."""
+        self._entering_thread = get_ident() if how == "into" else None
+        self._targets = set({"over": frames, "out": frames[1:]}.get(how, ()))
+        self._target_code = {id(frame.f_code) for frame in self._targets}
+        self._stepping_frame = frames[0] if frames and how != "continue" else None
+        self._watch_afresh()
+
+    def _watch_afresh(self) -> None:
+        for code in list(self._seen.values()):
+            self._watch(code)
+        monitoring.restart_events()
+
+    def _is_stepping_in(self, code: CodeType) -> bool:
+        return self._entering_thread is not None or id(code) in self._target_code
+
+    def _watch(self, code: CodeType) -> None:
+        lines = self._breakpoints.get(code.co_filename)
+        has_breakpoint = lines and any(line in lines for _, _, line in code.co_lines())
+        events = _EVENTS.LINE if has_breakpoint or self._is_stepping_in(code) else 0
+        if self._stepping_frame and self._stepping_frame.f_code is code:
+            events |= _EVENTS.PY_RETURN
+        monitoring.set_local_events(_TOOL, code, events)
+
+    def _on_entry(self, code: CodeType, _offset: int) -> object:
+        if is_debuggable(self._job, code.co_filename) and id(code) not in self._seen:
+            self._seen[id(code)] = code
+            self._watch(code)
+        return monitoring.DISABLE
+
+    def _on_line(self, code: CodeType, line: int) -> object:
+        frame = _getframe(1)
+        condition = self._breakpoints.get(code.co_filename, {}).get(line)
+        if frame in self._targets or self._entering_thread == get_ident():
+            self._stop(frame, "step", None)
+        elif condition is not None:
+            self._stop_if(condition or "True", frame)
+        elif not self._is_stepping_in(code):
+            return monitoring.DISABLE
+        return None
+
+    def _stop_if(self, condition: str, frame: FrameType) -> None:
+        problem = None
+        try:
+            if condition not in self._conditions:
+                self._conditions[condition] = compile(condition, "<condition>", "eval")
+            if not eval(self._conditions[condition], names_in(frame)):
+                return
+        except Exception as error:
+            problem = f"The condition {condition} raised {summarize(error)}"
+        self._stop(frame, "breakpoint", problem)
+
+    def _on_return(self, code: CodeType, _offset: int, value: object) -> None:
+        frame = _getframe(1)
+        if frame is not self._stepping_frame:
+            return
+        caller = frame.f_back
+        if caller and is_debuggable(self._job, caller.f_code.co_filename):
+            self._stop(caller, "step", f"{code.co_name} returned {summarize(value)}")
+        else:
+            self.step("into", [])
