@@ -37,5 +37,6 @@ export { RecentlyDeletedScreen } from './keeping/RecentlyDeletedScreen';
 export { shareableLocation, shareText } from './sharing';
 export { pickProjectFiles } from './sheets/pick-project-files';
 export { startFiles } from './start';
+export { useFileQuery } from './use-file-query';
 export { FileViewer } from './viewers/FileViewer';
 export { viewKindOf } from './viewers/view-kind';

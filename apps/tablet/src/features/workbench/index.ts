@@ -1,3 +1,2 @@
-import type { EditorTool } from '../editor';
-export async function startWorkbench(): Promise<void> {}
-export const workbenchTool: EditorTool = { commands: [] };
+export { startWorkbench } from './start-workbench';
+export { workbenchTool } from './workbench-tool';

@@ -1,0 +1,141 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
+import Hand from 'lucide-react-native/icons/hand';
+import Pilcrow from 'lucide-react-native/icons/pilcrow';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View, type TextInputKeyPressEvent } from 'react-native';
+import { IconButton, Text, TextField, textVariants } from '../../../components';
+import { size, space, themedStyles } from '../../../theme';
+import { KeyRow, symbolKeys, type RowKey } from '../../editor';
+import { interruptJob, sendJobCommand } from '../../jobs';
+import { takesStatements, type Session } from '../session';
+import { Completions } from './Completions';
+import { afterTyping, INDENT, insert, outdent, withCompletion, wordAtCursor } from './draft';
+import { useDraft } from './use-draft';
+
+/** Lines that the field grows to before it scrolls. */
+const MOST_LINES = 7;
+
+interface StatementFieldProps {
+  session: Session;
+  projectId: string;
+}
+
+function placeholderFor({ debugging, phase }: Session): string {
+  if (debugging) return 'Evaluate in this frame';
+  return phase === 'starting' ? 'Python is starting…' : 'Type Python';
+}
+
+function heightOf(lines: number): number {
+  return size.target + (Math.min(lines, MOST_LINES) - 1) * textVariants.mono.lineHeight;
+}
+
+/** Where Python is typed, at the prompt and in a paused frame. */
+export function StatementField({ session, projectId }: StatementFieldProps): ReactNode {
+  const styles = useStyles();
+  const { draft, placesCursor, follow, edit, recall, take } = useDraft(projectId);
+  // The debugger needs the room, so there the keys come out only once the field is used.
+  const [showsKeys, setShowsKeys] = useState(session.isPrompt);
+  const { jobId, frame, phase, revision, completions } = session;
+  const accepting = takesStatements(session);
+  const word = accepting && phase === 'ready' ? wordAtCursor(draft) : '';
+  const names = word && completions?.word === word ? completions.names : [];
+
+  useEffect(() => {
+    if (word) sendJobCommand(jobId, { type: 'complete', word, frame });
+  }, [jobId, word, frame, revision]);
+
+  function submit(): void {
+    const source = accepting ? take() : '';
+    if (source) sendJobCommand(jobId, { type: 'execute', source, frame });
+  }
+
+  function interrupt(): void {
+    sendJobCommand(jobId, { type: 'interrupt' });
+    interruptJob(jobId);
+  }
+
+  function onChangeText(text: string): void {
+    const next = afterTyping(draft, text);
+    if (!next) submit();
+    else if (next.text === text) follow(next);
+    else edit(next);
+  }
+
+  function onKeyPress(event: TextInputKeyPressEvent): void {
+    const { key } = event.nativeEvent;
+    if (key === 'Tab' && names[0]) edit(withCompletion(draft, names[0]));
+    else if (key === 'ArrowUp' && !draft.text.slice(0, draft.start).includes('\n')) recall(1);
+    else if (key === 'ArrowDown' && !draft.text.slice(draft.end).includes('\n')) recall(-1);
+    else return;
+    event.preventDefault();
+  }
+
+  const keys: RowKey[] = [
+    { label: 'Earlier statement', icon: ArrowUp, onPress: () => recall(1) },
+    { label: 'Later statement', icon: ArrowDown, onPress: () => recall(-1) },
+    { label: 'Indent', icon: ArrowRightToLine, onPress: () => edit(insert(draft, INDENT)) },
+    { label: 'Outdent', icon: ArrowLeftToLine, onPress: () => edit(outdent(draft)) },
+    ...symbolKeys('py', (symbol) => edit(insert(draft, symbol))),
+    { label: 'New line', icon: Pilcrow, onPress: () => edit(insert(draft, '\n')) },
+  ];
+
+  return (
+    <View role="group" aria-label="Prompt">
+      {showsKeys && (
+        <Completions names={names} onChoose={(name) => edit(withCompletion(draft, name))} />
+      )}
+      <View style={styles.row}>
+        <Text variant="mono" tone="accent" aria-hidden style={styles.sign}>
+          {'>>>'}
+        </Text>
+        <View style={styles.field}>
+          <TextField
+            label="Python statement"
+            hideLabel
+            code
+            multiline
+            autoFocus={session.isPrompt}
+            placeholder={placeholderFor(session)}
+            value={draft.text}
+            selection={placesCursor ? { start: draft.start, end: draft.end } : undefined}
+            style={{ height: heightOf(draft.text.split('\n').length) }}
+            onChangeText={onChangeText}
+            onSelectionChange={({ nativeEvent }) => follow(nativeEvent.selection)}
+            onKeyPress={onKeyPress}
+            onFocus={() => setShowsKeys(true)}
+          />
+        </View>
+        {accepting && phase === 'busy' ? (
+          <IconButton label="Interrupt" icon={Hand} tone="error" onPress={interrupt} />
+        ) : (
+          <IconButton
+            label="Run statement"
+            icon={CornerDownLeft}
+            tone="accent"
+            disabled={!accepting}
+            onPress={submit}
+          />
+        )}
+      </View>
+      {showsKeys && <KeyRow keys={keys} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: space.xs,
+    padding: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  sign: { alignSelf: 'flex-start', paddingHorizontal: space.sm, paddingTop: space.md },
+  field: { flex: 1 },
+}));

@@ -1,0 +1,73 @@
+import type { DrawingStep } from '@coilpad/contracts';
+import * as v from 'valibot';
+import { defineJobDocument } from '../job-documents';
+import { Drawing } from './drawing';
+
+/** Milliseconds between frames, and between those of a flood, which nobody could follow anyway. */
+const FRAME_MS = 25;
+const FLOOD_FRAME_MS = 150;
+/** Steps in one frame that make a flood. */
+const FLOOD_STEPS = 500;
+
+/** Milliseconds of stillness after which a running job's picture is saved, as at a prompt. */
+const IDLE_MS = 3000;
+
+const pictures = defineJobDocument(
+  'drawing.json',
+  v.object({ steps: v.custom<DrawingStep[]>(Array.isArray), overflowed: v.boolean() }),
+  ({ steps, overflowed }) => new Drawing(overflowed).apply(steps).picture(),
+);
+export const usePicture = pictures.useDocument;
+
+class LiveDrawing {
+  private readonly drawing = new Drawing();
+  private frameTimer?: ReturnType<typeof setTimeout>;
+  private idleTimer?: ReturnType<typeof setTimeout>;
+  private frameMs = FRAME_MS;
+  private stepsInFrame = 0;
+
+  constructor(readonly jobId: string) {}
+
+  receive(steps: DrawingStep[]): void {
+    this.drawing.apply(steps);
+    this.stepsInFrame += steps.length;
+    this.frameTimer ??= setTimeout(() => this.showFrame(), this.frameMs);
+  }
+
+  async finish(): Promise<void> {
+    clearTimeout(this.frameTimer);
+    clearTimeout(this.idleTimer);
+    pictures.publish(this.jobId, this.drawing.picture());
+    await this.save();
+    pictures.release(this.jobId);
+  }
+
+  private showFrame(): void {
+    this.frameTimer = undefined;
+    this.frameMs = this.stepsInFrame > FLOOD_STEPS ? FLOOD_FRAME_MS : FRAME_MS;
+    this.stepsInFrame = 0;
+    pictures.publish(this.jobId, this.drawing.picture());
+    clearTimeout(this.idleTimer);
+    // The save at the job's end tries again, and reports a failure.
+    this.idleTimer = setTimeout(() => this.save().catch(() => undefined), IDLE_MS);
+  }
+
+  private save(): Promise<void> {
+    const { overflowed } = this.drawing.picture();
+    return pictures.save(this.jobId, { steps: this.drawing.toSteps(), overflowed });
+  }
+}
+
+let live: LiveDrawing | null = null;
+
+export function receiveDrawing(jobId: string, steps: DrawingStep[]): void {
+  if (live?.jobId !== jobId) live = new LiveDrawing(jobId);
+  live.receive(steps);
+}
+
+export async function finishDrawing(jobId: string): Promise<void> {
+  if (live?.jobId !== jobId) return;
+  const ended = live;
+  live = null;
+  await ended.finish();
+}
