@@ -58,6 +58,10 @@ test('acceptance 4: an exception fails the job, under the Failed filter', async 
   await app.page.getByRole('radio', { name: 'Failed' }).tap();
   await expect(jobs.cards).toHaveText([/main\.py.*Failed.*demo.*ValueError/]);
   await app.expectAccessible();
+
+  await jobs.cards.tap();
+  await app.button('How to fix it').tap();
+  await expect(app.page.getByRole('heading', { name: /ValueError/ }).first()).toBeVisible();
 });
 
 test('acceptance 5: Stop ends an infinite loop within 3 s', async ({ app }) => {

@@ -7,6 +7,7 @@ import {
   type ScriptedRuntime,
 } from '../../../../../test/fakes/scripted-runtime';
 import { installTestServices } from '../../../../../test/fakes/services';
+import { confirm, reportError } from '../../components';
 import { projectDataFolder, projectFolder } from '../../services';
 import { saveAll } from '../editor';
 import { fileChanges, writeFile } from '../files';
@@ -16,11 +17,17 @@ import { extendJobs, useJobExtensions } from './extensions';
 import { deleteJob, startJobs } from './housekeeping';
 import { attach, type Attachment } from './inputs';
 import { isFinished, type Job } from './job';
+import { startJob } from './job-actions';
 import { readOutputText } from './job-output';
-import { stopJob } from './job-queue';
+import { setHoldsRuntime, stopJob } from './job-queue';
 import { getJob, loadHistory, useJobStore } from './job-store';
 
 const mockCount = jest.fn();
+jest.mock('../../components', () => ({
+  confirm: jest.fn(),
+  reportError: jest.fn(),
+  textVariants: {},
+}));
 jest.mock('../editor', () => ({ saveAll: jest.fn() }));
 jest.mock('../unlock', () => ({
   runCounted: (_counter: string, action: (count: unknown) => unknown) => action(mockCount),
@@ -75,6 +82,7 @@ async function stopEverything() {
   const stopping = Promise.all([...useJobStore.getState().jobs.keys()].map(stopJob));
   await wait(4000);
   await stopping;
+  expect(reportError).not.toHaveBeenCalled();
 }
 
 jest.useFakeTimers();
@@ -131,6 +139,21 @@ test('once Python needs a restart, queued jobs stop and new ones are refused', a
   expect([stuck, next].map(statusOf)).toEqual(['stopped', 'stopped']);
   expect(await readOutputText(next)).toMatch(/needed a restart/);
   await expect(start('ok.py')).rejects.toThrow(/needs a restart/);
+  expect(mockCount).toHaveBeenCalledTimes(2);
+});
+
+test('a job that holds the runtime is stopped for a new one only if the user agrees', async () => {
+  const holder = await start('loop.py');
+  const show = jest.fn();
+  setHoldsRuntime(holder.id, true);
+  jest.mocked(confirm).mockResolvedValueOnce(false).mockResolvedValueOnce(true);
+  expect(await startJob({ projectId: 'p', entry: 'ok.py' }, show)).toBeUndefined();
+  expect(statusOf(holder)).toBe('running');
+
+  const next = (await startJob({ projectId: 'p', entry: 'ok.py' }, show))!;
+  await wait();
+  expect([holder, next].map(statusOf)).toEqual(['stopped', 'succeeded']);
+  expect(show.mock.calls).toEqual([[next.id]]);
   expect(mockCount).toHaveBeenCalledTimes(2);
 });
 
