@@ -41,6 +41,18 @@ export const sites: Record<string, SeedFiles> = {
       console.log(String(function same(a) { while (a) { a--; } }), (() => 1).constructor === Function)`,
     'defer.js': `console.log('deferred', document.querySelector('b').textContent)`,
   },
+  loader: {
+    'index.html': `<!doctype html><p>Loaded by script</p>
+      <script>window.library || document.write('<script src="fallback.js"><\\/script>')</script>
+      <script type="module">${settled}
+      const add = (name, fields) => settled(document.head.appendChild(Object.assign(document.createElement(name), fields)));
+      console.log(library, await add('script', { src: 'plain.js' }), await add('script', { src: 'module.js', type: 'module' }));
+      console.log(await add('link', { href: 'late.css', rel: 'stylesheet' })); console.log('done')</script>`,
+    'fallback.js': 'var library = "local copy"',
+    'plain.js': 'console.log(typeof this)',
+    'module.js': 'import "./plain.js"',
+    'late.css': 'p { color: olive }',
+  },
   modules: {
     'index.html': `<!doctype html><script type="importmap">{"imports": {"tools/": "./lib/"}}</script>
       <output></output><script type="module" src="js/main.js"></script>`,

@@ -1,4 +1,5 @@
 import { compileCss } from '../resolver/css';
+import { compileWritten } from '../resolver/script';
 import { asWritten, fill } from './assets';
 import { attachListeners, patchMethod, patchProperty } from './patch';
 import { reviewAttribute } from './sources';
@@ -108,7 +109,9 @@ export function installMarkup(): void {
   });
   for (const name of ['write', 'writeln']) {
     patchMethod(Document.prototype, name, (page, write, ...pieces) => {
-      addMarkup(page, pieces.join(''), write);
+      const markup = pieces.join('');
+      const filled = fill(compileWritten(markup));
+      addMarkup(page, typeof filled === 'string' ? filled : markup, write);
       // Writing to a page that has loaded opens a new document.
       attachListeners();
     });

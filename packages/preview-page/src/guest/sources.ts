@@ -55,6 +55,16 @@ function writeLater(element: Element, name: string, written: string, value: Prom
   }
 }
 
+function fillScript(script: Element, written: string): Promise<string> {
+  // The running code may yet set the type that makes this a module.
+  const own = Promise.resolve().then(() =>
+    fill(compileAttribute(script, 'src', written) ?? [written]),
+  );
+  const inOrder = lastScript.then(() => own);
+  lastScript = inOrder;
+  return inOrder;
+}
+
 /** Sets an attribute that needs the resolver. False, with nothing done, for any other. */
 function assign(element: Element, name: string, value: string): boolean {
   waiting.get(element)?.delete(name);
@@ -65,11 +75,8 @@ function assign(element: Element, name: string, value: string): boolean {
   }
   const parts = compileAttribute(element, name, value);
   if (!parts) return false;
-  let text = fill(parts);
-  if (element instanceof HTMLScriptElement && name === 'src') {
-    const own = text;
-    lastScript = text = lastScript.then(() => own);
-  }
+  const isScript = element instanceof HTMLScriptElement && name === 'src';
+  const text = isScript ? fillScript(element, value) : fill(parts);
   if (typeof text === 'string') write(element, name, text);
   else writeLater(element, name, value, text);
   return true;

@@ -2,7 +2,14 @@ import { parse, type AnyNode, type Function as FunctionNode, type Program } from
 import { fullAncestor } from 'acorn-walk';
 import { needsResolving } from './address';
 import { compileCss } from './css';
-import { applyEdits, lineCounter, type Edit, type Reference, type Template } from './template';
+import {
+  applyEdits,
+  lineCounter,
+  type Edit,
+  type Parts,
+  type Reference,
+  type Template,
+} from './template';
 
 /** The global through which compiled scripts reach the frame's runtime. */
 export const RUNTIME = '__coilpad';
@@ -10,7 +17,9 @@ export const RUNTIME = '__coilpad';
 /** Runs in every loop and function, and lets the runtime stop a script that never yields. */
 export const GUARD = `--${RUNTIME}.fuel<0&&${RUNTIME}.refuel()`;
 
-export interface ScriptOptions {
+const SCRIPT_ADDRESS = /<script\b[^<>]*?\ssrc=["']?([^"'\s<>]+)/gi;
+
+interface ScriptOptions {
   module?: boolean;
   firstLine?: number;
   /** What the script's imports are relative to, if not the page. */
@@ -32,7 +41,18 @@ function isPlainChain(node: AnyNode): boolean {
   return node.type === 'Identifier' || node.type === 'ThisExpression';
 }
 
-/** The files behind a lazy import, a worker, a font or a synchronous request. */
+/** Finds the scripts in markup for `document.write`, which start to load as they are written. */
+export function compileWritten(markup: string): Parts {
+  const edits: Edit[] = [];
+  for (const { 0: tag, 1: written = '', index } of markup.matchAll(SCRIPT_ADDRESS)) {
+    if (!needsResolving(written)) continue;
+    const end = index + tag.length;
+    edits.push({ start: end - written.length, end, parts: [{ kind: 'script', written, line: 0 }] });
+  }
+  return applyEdits(markup, edits);
+}
+
+/** The files behind a lazy import, a worker, a font, a written script or a synchronous request. */
 function hintsIn(node: AnyNode): Reference[] {
   const hint = (kind: Reference['kind'], source: AnyNode | undefined): Reference[] => {
     const written = stringIn(source);
@@ -46,7 +66,10 @@ function hintsIn(node: AnyNode): Reference[] {
     return compileCss(stringIn(node.arguments[1]) ?? '').filter((part) => typeof part !== 'string');
   }
   if (node.type === 'CallExpression' && node.callee.type === 'MemberExpression') {
-    const [, address, waits] = node.arguments;
+    const [first, address, waits] = node.arguments;
+    if (isName(node.callee.property, 'write')) {
+      return compileWritten(stringIn(first) ?? '').filter((part) => typeof part !== 'string');
+    }
     const synchronous = waits?.type === 'Literal' && waits.value === false;
     if (synchronous && isName(node.callee.property, 'open')) return hint('file', address);
   }
