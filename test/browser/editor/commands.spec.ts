@@ -78,6 +78,11 @@ for (const by of ['touch', 'keyboard']) {
     }
     await run('Keyboard shortcuts', 'Mod+k');
     await expect(app.dialog('Keyboard shortcuts')).toContainText('Search projectCtrl+Shift+F');
+    await editor.choose('Done');
+
+    await editor.press('ControlOrMeta+Home');
+    await run('Look up in Library', 'Mod+Shift+L');
+    await expect(app.tab('Library')).toHaveAttribute('aria-selected', 'true');
   });
 }
 

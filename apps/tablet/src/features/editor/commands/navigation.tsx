@@ -74,8 +74,8 @@ export async function goToLine({ id, path }: Tab): Promise<void> {
   if (answer !== undefined) await editAt(path, parse(answer));
 }
 
-export async function lookUpAtCursor({ id }: Tab): Promise<void> {
+export async function lookUpAtCursor({ id, path }: Tab): Promise<void> {
   const word = await askPage('wordAtCursor', { doc: id });
-  if (word) await lookUp(word);
+  if (word) await lookUp(word, path);
   else toast('Put the cursor on a word to look it up.', 'info');
 }
