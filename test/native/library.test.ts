@@ -1,4 +1,4 @@
-import { split } from 'shlex';
+import { parseArguments } from '../../apps/tablet/src/features/jobs/arguments';
 import { examplesIn, type Example } from '../library/examples';
 import { py, useCore } from './support';
 
@@ -9,7 +9,7 @@ async function run({ code, files, input, arguments: typedArguments }: Example) {
   const inputFiles = Object.keys(files).filter((path) => path.startsWith('inputs/'));
   const job = await python.start(
     { ...files, 'main.py': code },
-    { args: split(typedArguments), options: { inputFiles } },
+    { ...parseArguments(typedArguments), options: { inputFiles } },
   );
   const answers = input.match(/.*\n/g) ?? [];
   for (const [index, answer] of answers.entries()) {
