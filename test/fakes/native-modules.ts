@@ -71,3 +71,5 @@ export const native = {
 };
 
 Object.assign(NativeModules, native);
+// Without this, the random-number library takes Jest for a remote debugger.
+Object.assign(globalThis, { nativeCallSyncHook: () => undefined });
