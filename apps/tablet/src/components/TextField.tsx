@@ -1,19 +1,15 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, radius, size, space, themedStyles, useTheme } from '../theme';
 import { MAX_FONT_SCALE, Text, textVariants } from './Text';
 
-/**
- * Keeps the keyboard from rewriting code. React Native has no prop for iOS's smart quotes and
- * dashes, but its ASCII keyboard does not use them.
- */
+/** Keeps the keyboard from rewriting code. PlainPunctuation.swift sees to iOS's quotes and dashes. */
 export const codeInputProps = {
   autoCapitalize: 'none',
   autoComplete: 'off',
   autoCorrect: false,
   spellCheck: false,
   smartInsertDelete: false,
-  keyboardType: Platform.OS === 'ios' ? 'ascii-capable' : 'default',
 } satisfies TextInputProps;
 
 interface TextFieldProps extends TextInputProps {

@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DeployScreen } from '../features/deploy';
 import { FileHistoryScreen, RecentlyDeletedScreen } from '../features/files';
@@ -12,6 +13,9 @@ import { navigationRef, type Routes } from './navigate';
 import { ScreenFrame } from './ScreenFrame';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+/** Android detaches what lies under a card, and a detached web view's messages wait for its return. */
+const presentation = Platform.OS === 'android' ? 'transparentModal' : 'card';
 
 export function AppNavigator(): ReactNode {
   const { colors, mode } = useTheme();
@@ -25,7 +29,10 @@ export function AppNavigator(): ReactNode {
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Group screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}>
+        <Stack.Group
+          screenOptions={{ presentation, contentStyle: { backgroundColor: colors.page } }}
+          screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+        >
           <Stack.Screen name="JobDetail">
             {({ route }) => <JobDetailScreen {...route.params} />}
           </Stack.Screen>

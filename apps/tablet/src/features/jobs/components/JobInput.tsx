@@ -41,8 +41,6 @@ function AnswerRow({ jobId, secret, ready }: AnswerRowProps): ReactNode {
           label="Input"
           hideLabel
           code
-          // An answer may be in any alphabet, which the code keyboard does not offer.
-          keyboardType="default"
           placeholder={secret ? 'Hidden answer' : 'Type an answer'}
           secureTextEntry={secret}
           returnKeyType="send"
