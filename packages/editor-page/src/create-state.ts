@@ -8,7 +8,9 @@ import { editingKeys } from './commands';
 import { completion } from './completion/support';
 import { configuration } from './configuration';
 import { clamp, exactText, version } from './document-state';
+import { focusTracking } from './editing/focus';
 import { plainPunctuation, VERBATIM_INPUT } from './editing/keyboard';
+import { pinchToResize } from './editing/pinch';
 import { breakpoints } from './gutters/breakpoints';
 import { executionPoint } from './gutters/execution-line';
 import { selectingLineNumbers } from './gutters/line-numbers';
@@ -30,6 +32,8 @@ const common = [
   indentOnInput(),
   closeBrackets(),
   plainPunctuation,
+  focusTracking,
+  pinchToResize,
   breakpoints,
   executionPoint,
   completion,

@@ -30,27 +30,44 @@ function blankState(): EditorState {
   });
 }
 
-/** The one view. Each document is a state of its own, so undo never crosses files. */
-export const view: EditorView = new EditorView({
-  state: blankState(),
-  parent: document.getElementById('editor') ?? document.body,
-  dispatchTransactions(transactions): void {
-    view.update(transactions);
-    if (!shown) return;
-    shown.state = view.state;
-    transactions.forEach(report);
-  },
-});
-
 let scrollTimer: number | undefined;
-view.scrollDOM.addEventListener('scroll', () => {
+
+function reportScrollAtRest(): void {
   clearTimeout(scrollTimer);
   scrollTimer = window.setTimeout(() => {
     if (!shown || !view.inView) return;
     const top = view.lineBlockAtHeight(view.scrollDOM.scrollTop).from;
     send({ type: 'scroll', doc: view.state.facet(identity).doc, top });
   }, SCROLL_REST_MS);
-});
+}
+
+/**
+ * Each document is a state of its own, so undo never crosses files. Each showing gets a new view,
+ * because `setState` would leave Android's keyboard with the last file's text in its EditContext.
+ */
+function createView(open?: OpenDocument): EditorView {
+  const created = new EditorView({
+    state: open?.state ?? blankState(),
+    parent: document.getElementById('editor') ?? document.body,
+    scrollTo: open?.scroll,
+    dispatchTransactions(transactions, target): void {
+      // A worker's late answer may still reach a view that has been replaced.
+      const isCurrent = open?.state === target.state;
+      target.update(transactions);
+      if (!isCurrent) return;
+      open.state = target.state;
+      transactions.forEach(report);
+    },
+  });
+  created.scrollDOM.addEventListener('scroll', reportScrollAtRest);
+  return created;
+}
+
+let view = createView();
+
+export function currentView(): EditorView {
+  return view;
+}
 
 export function openDocument(doc: EditorDocumentId, state: EditorState, top: number): void {
   const wasShown = isShown(doc);
@@ -69,8 +86,13 @@ export function showDocument(doc: EditorDocumentId | null): void {
     shown.scroll = view.scrollSnapshot();
   }
   shown = next;
-  view.setState(next ? next.state.update({ effects: reconfiguration() }).state : blankState());
-  view.dispatch({ effects: next?.scroll });
+  const previous = view;
+  if (next) next.state = next.state.update({ effects: reconfiguration() }).state;
+  view = createView(next);
+  // Handing the focus over before the old view goes keeps the on-screen keyboard up.
+  if (next && document.activeElement === previous.contentDOM) view.focus();
+  else previous.contentDOM.blur();
+  previous.destroy();
 }
 
 export function closeDocument(doc: EditorDocumentId): void {

@@ -7,6 +7,7 @@ import { createState } from './create-state';
 import { clamp, identity, offsetOf } from './document-state';
 import {
   closeDocument,
+  currentView,
   isOpen,
   openDocument,
   openStates,
@@ -14,10 +15,8 @@ import {
   showDocument,
   stateOf,
   updateDocument,
-  view,
 } from './documents';
-import { interceptKeys, typeText } from './editing/keyboard';
-import { watchPinch } from './editing/pinch';
+import { interceptKey, typeText } from './editing/keyboard';
 import { setBreakpoints } from './gutters/breakpoints';
 import { setExecutionPoint } from './gutters/execution-line';
 import { renaming } from './languages/support';
@@ -25,6 +24,7 @@ import { forgetFileTexts, receiveFileText, setProjectFiles } from './python/proj
 import { answer, cancelSearch } from './requests';
 
 function receive(message: MessageToEditorPage): void {
+  const view = currentView();
   const showsDocument = isOpen(view.state.facet(identity).doc);
   switch (message.type) {
     case 'request':
@@ -74,22 +74,10 @@ function receive(message: MessageToEditorPage): void {
   }
 }
 
-view.contentDOM.addEventListener('focus', () => {
-  // A script or a sync may have changed files while the user was elsewhere.
-  forgetFileTexts();
-  send({ type: 'focus', focused: true });
-});
-view.contentDOM.addEventListener('blur', () => send({ type: 'focus', focused: false }));
-
-// Soon after gaining focus CodeMirror writes its selection to the page. On a busy tablet that comes
-// before `selectionchange`, and would undo the tap that gave the focus.
-view.contentDOM.addEventListener('mouseup', () =>
-  document.dispatchEvent(new Event('selectionchange')),
-);
-
 // The app shrinks the page to make room for the on-screen keyboard, which may hide the cursor.
 let lastHeight = window.innerHeight;
 window.addEventListener('resize', () => {
+  const view = currentView();
   if (view.hasFocus && window.innerHeight < lastHeight) {
     const yMargin = view.defaultLineHeight;
     view.dispatch({
@@ -99,7 +87,8 @@ window.addEventListener('resize', () => {
   lastHeight = window.innerHeight;
 });
 
-interceptKeys(view);
-watchPinch(view);
+window.addEventListener('keydown', (event) => interceptKey(currentView(), event), {
+  capture: true,
+});
 listen(receive);
 send({ type: 'ready' });

@@ -1,7 +1,7 @@
 import type { EditorRequest, EditorRequestName, EditorRequests } from '@coilpad/contracts';
 import { send } from './bridge';
 import { version } from './document-state';
-import { stateOf, updateDocument, view } from './documents';
+import { currentView, stateOf, updateDocument } from './documents';
 import { outsideComposition } from './editing/composition';
 import { insertion, replacement } from './editing/whole-edits';
 import { errorMessage } from './error-message';
@@ -22,12 +22,12 @@ const projectSearch = createSearchLink();
 const HANDLERS: Handlers = {
   flush: () => null,
   insert: ({ doc, text }, id) =>
-    outsideComposition(view, () => {
+    outsideComposition(currentView(), () => {
       updateDocument(doc, insertion(stateOf(doc), text, id));
       return null;
     }),
   replace: ({ doc, text, ifVersion }, id) =>
-    outsideComposition(view, () => {
+    outsideComposition(currentView(), () => {
       const state = stateOf(doc);
       if (ifVersion !== undefined && ifVersion !== state.field(version)) return false;
       updateDocument(doc, replacement(state, text, id));
@@ -38,7 +38,7 @@ const HANDLERS: Handlers = {
   outline: ({ doc }) => outlineOf(stateOf(doc)),
   problems: ({ doc }) => listProblems(stateOf(doc)),
   applyFix: ({ doc, problem }) =>
-    outsideComposition(view, () => {
+    outsideComposition(currentView(), () => {
       const spec = fixing(stateOf(doc), problem);
       if (spec) updateDocument(doc, spec);
       return spec !== null;

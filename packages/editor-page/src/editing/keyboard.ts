@@ -48,17 +48,11 @@ function typesWithAltGraph(event: KeyboardEvent): boolean {
 }
 
 /** Sees each key before the editor and the find panel do. */
-export function interceptKeys(view: EditorView): void {
-  window.addEventListener(
-    'keydown',
-    (event) => {
-      if (typesWithAltGraph(event)) {
-        event.stopPropagation();
-      } else if (!event.isComposing && runScopeHandlers(view, event, APP_SCOPE)) {
-        event.stopPropagation();
-        event.preventDefault();
-      }
-    },
-    { capture: true },
-  );
+export function interceptKey(view: EditorView, event: KeyboardEvent): void {
+  if (typesWithAltGraph(event)) {
+    event.stopPropagation();
+  } else if (!event.isComposing && runScopeHandlers(view, event, APP_SCOPE)) {
+    event.stopPropagation();
+    event.preventDefault();
+  }
 }
