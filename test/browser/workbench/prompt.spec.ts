@@ -30,7 +30,12 @@ test('the prompt takes blocks, completes, recalls, and gives way to a run', asyn
   await buttonIn('Prompt', 'Later statement').tap();
   await expect(field).toHaveValue('unsent');
 
+  const height = async () => (await field.boundingBox())!.height;
+  await field.fill('wraps '.repeat(20));
+  await expect.poll(height).toBeGreaterThan(60);
+
   await workbench.evaluate('while True: pass');
+  await expect.poll(height).toBe(44);
   await app.button('Interrupt').tap();
   await jobs.expectOutput('KeyboardInterrupt');
   await workbench.evaluate('twice(input())');

@@ -61,6 +61,8 @@ test('case 20: turtle draws live and its picture stays; tkinter is explained', a
   await expect(panel('Images').locator('img')).toHaveAttribute('src', /^data:image\/png/);
   await app.page.getByRole('radio', { name: 'ring.svg' }).tap();
   await expect(app.page.getByRole('img', { name: 'ring.svg' }).locator('circle')).toBeVisible();
+  await jobs.expectStatus('Failed');
+  await expect(app.button('Packages')).toBeHidden();
 
   await app.restart();
   await app.tab('Jobs').tap();
@@ -104,10 +106,7 @@ test('case 21: wheels are added or refused by cause, and tests use them', async 
   await app.expectAccessible();
   await app.button('Add from project').tap();
   await app.dialog('Choose wheels').getByRole('checkbox', { name: 'words-2.1.whl' }).tap();
-  await app
-    .dialog('Choose wheels')
-    .getByRole('button', { name: 'Done' })
-    .tap();
+  await app.dialog('Choose wheels').getByRole('button', { name: 'Done' }).tap();
   await expect(app.button('Remove words')).toBeVisible();
   await expect(packages).not.toContainText('also needs');
   await app.button('Done').tap();

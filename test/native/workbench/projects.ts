@@ -1,6 +1,6 @@
 import { py, type TestPython } from '../support';
 import type { Files } from '../support/driver';
-import { messagesOf } from './session';
+import { messagesOf, openSession } from './session';
 
 export function packagesContract(python: TestPython) {
   test('a project’s packages show in its jobs and in no other’s', async () => {
@@ -64,6 +64,14 @@ export function unitTestsContract(python: TestPython) {
     expect(messagesOf(job, 'tests-found')).toMatchObject([{ count: 7 }]);
     expect([job.stdout, job.exit?.exitCode]).toEqual(['3 passed, 3 failed, 1 skipped\n', 1]);
     expect(job.stderr).toContain('File "tests/test_maths.py", line 9');
+  });
+
+  test('Stop at a breakpoint() in a test runs no other test', async () => {
+    const files = { 'test_a.py': oneTest('A', 'breakpoint()'), 'test_b.py': oneTest('B', 'pass') };
+    const session = await openSession(python, files, { mode: 'tests' }, '');
+    expect(await session.nextPlace()).toBe('A.test_it:3');
+    expect(await session.stop()).toMatchObject({ stopped: true, exitCode: 130 });
+    expect(messagesOf(session.job, 'test-result')).toEqual([]);
   });
 
   test('succeeds only if there are tests and all pass', async () => {

@@ -5,7 +5,7 @@ export { isFinished } from './job';
 export type { Job } from './job';
 export { openJobFile, startJob, startWithSettings } from './job-actions';
 export { readTraceback } from './job-output';
-export { interruptJob, sendJobCommand, setHoldsRuntime, stopJob } from './job-queue';
+export { interruptJob, sendJobCommand, setHoldsRuntime } from './job-queue';
 export { getJob, jobDataFolder } from './job-store';
 export { JobDetailScreen } from './JobDetailScreen';
 export { jobsTool } from './jobs-tool';

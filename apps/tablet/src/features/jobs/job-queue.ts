@@ -50,7 +50,7 @@ export async function stopJob(jobId: string): Promise<void> {
 }
 
 /** Adds text of the app's own to a running job's output. */
-export function echoToConsole(jobId: string, text: string, stream: OutputStream = 'stdout'): void {
+function echoToConsole(jobId: string, text: string, stream: OutputStream = 'stdout'): void {
   if (active?.run.job.id === jobId) active.run.echo(stream, text);
 }
 

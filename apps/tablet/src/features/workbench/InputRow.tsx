@@ -8,9 +8,8 @@ export function InputRow({ job }: JobPartProps): ReactNode {
   const session = useSession(job.id);
   if (!session || !(session.isPrompt || session.debugging)) return null;
   return (
-    <>
+    <StatementField session={session} projectId={job.projectId}>
       {session.debugging && <DebuggerBar session={session} />}
-      <StatementField session={session} projectId={job.projectId} />
-    </>
+    </StatementField>
   );
 }

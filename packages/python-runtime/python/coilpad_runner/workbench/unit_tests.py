@@ -78,6 +78,8 @@ class _Reporter(unittest.TestResult):
         channel.send({"type": "test-result", "result": result})
 
     def report_error(self, name: str, error: BaseException, place: tuple[str, int]) -> None:
+        if channel.stop_requested():
+            raise error  # `unittest` took the end of the job for a test's error.
         failed = isinstance(error, AssertionError)
         print("FAIL:" if failed else "ERROR:", name, file=sys.__stderr__)
         print(format_exception(self._job, error), file=sys.__stderr__)

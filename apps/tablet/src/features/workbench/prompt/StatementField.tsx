@@ -16,12 +16,14 @@ import { Completions } from './Completions';
 import { afterTyping, INDENT, insert, outdent, withCompletion, wordAtCursor } from './draft';
 import { useDraft } from './use-draft';
 
-/** Lines that the field grows to before it scrolls. */
-const MOST_LINES = 7;
+/** Points that the field grows to before it scrolls, which is about seven lines. */
+const GREATEST_HEIGHT = 164;
 
 interface StatementFieldProps {
   session: Session;
   projectId: string;
+  /** A bar that sits right above the field, where completions do not move it. */
+  children: ReactNode;
 }
 
 function placeholderFor({ debugging, phase }: Session): string {
@@ -29,16 +31,19 @@ function placeholderFor({ debugging, phase }: Session): string {
   return phase === 'starting' ? 'Python is starting…' : 'Type Python';
 }
 
-function heightOf(lines: number): number {
-  return size.target + (Math.min(lines, MOST_LINES) - 1) * textVariants.mono.lineHeight;
+/** `measured` allows for wrapped lines and large text, but lags behind text that the app sets. */
+function heightOf(text: string, measured: number): number {
+  const unwrapped = size.target + (text.split('\n').length - 1) * textVariants.mono.lineHeight;
+  return Math.min(Math.max(unwrapped, text ? measured : 0), GREATEST_HEIGHT);
 }
 
 /** Where Python is typed, at the prompt and in a paused frame. */
-export function StatementField({ session, projectId }: StatementFieldProps): ReactNode {
+export function StatementField({ session, projectId, children }: StatementFieldProps): ReactNode {
   const styles = useStyles();
   const { draft, placesCursor, follow, edit, recall, take } = useDraft(projectId);
   // The debugger needs the room, so there the keys come out only once the field is used.
   const [showsKeys, setShowsKeys] = useState(session.isPrompt);
+  const [contentHeight, setContentHeight] = useState(0);
   const { jobId, frame, phase, revision, completions } = session;
   const accepting = takesStatements(session);
   const word = accepting && phase === 'ready' ? wordAtCursor(draft) : '';
@@ -85,9 +90,10 @@ export function StatementField({ session, projectId }: StatementFieldProps): Rea
 
   return (
     <View role="group" aria-label="Prompt">
-      {showsKeys && (
+      {(!session.debugging || names.length > 0) && (
         <Completions names={names} onChoose={(name) => edit(withCompletion(draft, name))} />
       )}
+      {children}
       <View style={styles.row}>
         <Text variant="mono" tone="accent" aria-hidden style={styles.sign}>
           {'>>>'}
@@ -102,7 +108,10 @@ export function StatementField({ session, projectId }: StatementFieldProps): Rea
             placeholder={placeholderFor(session)}
             value={draft.text}
             selection={placesCursor ? { start: draft.start, end: draft.end } : undefined}
-            style={{ height: heightOf(draft.text.split('\n').length) }}
+            style={{ height: heightOf(draft.text, contentHeight) }}
+            onContentSizeChange={({ nativeEvent }) =>
+              setContentHeight(nativeEvent.contentSize.height)
+            }
             onChangeText={onChangeText}
             onSelectionChange={({ nativeEvent }) => follow(nativeEvent.selection)}
             onKeyPress={onKeyPress}
