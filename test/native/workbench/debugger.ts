@@ -40,6 +40,27 @@ export function debuggerContract(python: TestPython) {
     expect(session.job.stdout).toBe('55\n');
   });
 
+  test('a breakpoint stops once on each pass, in loops, generators and handlers', async () => {
+    const source = py`
+      def numbers():
+          yield 1
+          return
+      for _ in "ab":
+          try: 1 / [n for n in numbers()][1]
+          except IndexError: pass
+    `;
+    const session = await debug(source, at(2), at(3), at(4), at(6));
+    const lines = [(await session.next('paused')).frames[0]?.line];
+    while (lines.length < 9) lines.push(Number(/\d+/.exec(await session.step('continue'))));
+    expect(lines).toEqual([4, 2, 3, 6, 4, 2, 3, 6, 4]);
+    expect(await session.finish()).toMatchObject({ exitCode: 0 });
+
+    const brief = await debug('def f():\n  return 7\nx = f()', at(2));
+    await brief.next('paused');
+    expect(await brief.step('over')).toBe('<module>:3');
+    await brief.finish();
+  });
+
   test('steps over a recursive call as one step', async () => {
     const source = 'def fact(n):\n  r = n * fact(n - 1) if n else 1\n  return r\nfact(9)';
     const session = await debug(source, at(2, 'n == 8'));
@@ -96,9 +117,9 @@ export function debuggerContract(python: TestPython) {
 
   test('Stop forces a debugged script that catches everything', async () => {
     const source =
-      'while True:\n  try:\n    while True:\n      x = 1\n  except BaseException: pass';
-    const session = await debug(source, at(4));
-    await session.next('paused');
+      'while True:\n  try:\n    print(1)\n    while True: x = 1\n  except BaseException: x = 2\n  if x == 3:\n    x = 4';
+    const session = await debug(source, at(7));
+    await session.job.until(() => session.job.stdout);
     expect(await session.stop()).toEqual({ jobId: session.job.id, stopped: true, exitCode: 137 });
   });
 

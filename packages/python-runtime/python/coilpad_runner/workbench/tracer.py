@@ -2,6 +2,9 @@
 
 Only code that holds a breakpoint or is being stepped through reports its lines, and a line that
 does not matter is switched off when first seen. Everything else runs at full speed.
+
+Python 3.12 cannot switch off a jump within a line, as in a comprehension, but it can any single
+instruction. So a function reports instructions instead, until it first reaches a breakpoint.
 """
 
 from collections.abc import Callable, Sequence
@@ -18,6 +21,8 @@ from .summaries import summarize
 
 _TOOL = monitoring.DEBUGGER_ID
 _EVENTS = monitoring.events
+_INSTRUCTION_BYTES = 2
+_RETURN_CONSTANT = (lambda: None).__code__.co_code[-_INSTRUCTION_BYTES]
 
 
 class Tracer:
@@ -29,6 +34,8 @@ class Tracer:
         self._conditions: dict[str, CodeType] = {}
         # By identity, since equal code objects may come from different files.
         self._seen: dict[int, CodeType] = {}
+        #: For code that has yet to reach a breakpoint, the line of each instruction that has one.
+        self._tripwires: dict[int, dict[int, int]] = {}
         #: The next line that this thread runs ends the step.
         self._entering_thread: int | None = None
         #: The next line in any of these frames ends the step.
@@ -39,8 +46,9 @@ class Tracer:
 
     def start(self) -> None:
         monitoring.use_tool_id(_TOOL, "coilpad debugger")
-        monitoring.register_callback(_TOOL, _EVENTS.PY_START, self._on_entry)
+        monitoring.register_callback(_TOOL, _EVENTS.PY_START, self._on_start)
         monitoring.register_callback(_TOOL, _EVENTS.PY_RESUME, self._on_entry)
+        monitoring.register_callback(_TOOL, _EVENTS.INSTRUCTION, self._on_instruction)
         monitoring.register_callback(_TOOL, _EVENTS.LINE, self._on_line)
         monitoring.register_callback(_TOOL, _EVENTS.PY_RETURN, self._on_return)
         for innermost in _current_frames().values():
@@ -75,13 +83,34 @@ class Tracer:
     def _is_stepping_in(self, code: CodeType) -> bool:
         return self._entering_thread is not None or id(code) in self._target_code
 
+    def _breakpoint_offsets(self, code: CodeType) -> dict[int, int]:
+        lines = self._breakpoints.get(code.co_filename, {})
+        return {
+            offset: line
+            for start, end, line in (code.co_lines() if lines else ())
+            if line in lines
+            for offset in range(start, end, _INSTRUCTION_BYTES)
+        }
+
     def _watch(self, code: CodeType) -> None:
-        lines = self._breakpoints.get(code.co_filename)
-        has_breakpoint = lines and any(line in lines for _, _, line in code.co_lines())
-        events = _EVENTS.LINE if has_breakpoint or self._is_stepping_in(code) else 0
+        offsets = self._breakpoint_offsets(code)
+        if self._tripwires.get(id(code)) == offsets and not self._is_stepping_in(code):
+            events = _EVENTS.INSTRUCTION
+        else:
+            self._tripwires.pop(id(code), None)
+            events = _EVENTS.LINE if offsets or self._is_stepping_in(code) else 0
         if self._stepping_frame and self._stepping_frame.f_code is code:
             events |= _EVENTS.PY_RETURN
         monitoring.set_local_events(_TOOL, code, events)
+
+    def _on_start(self, code: CodeType, offset: int) -> object:
+        # Only here is it certain that no frame is already part of the way through such a line.
+        if id(code) not in self._seen and (offsets := self._breakpoint_offsets(code)):
+            firsts = [at for at in offsets if offsets.get(at - _INSTRUCTION_BYTES) != offsets[at]]
+            # Paused on the very instruction that returns, it is too late to ask for that event.
+            if all(code.co_code[at] != _RETURN_CONSTANT for at in firsts):
+                self._tripwires[id(code)] = offsets
+        return self._on_entry(code, offset)
 
     def _on_entry(self, code: CodeType, _offset: int) -> object:
         if is_debuggable(self._job, code.co_filename) and id(code) not in self._seen:
@@ -89,8 +118,20 @@ class Tracer:
             self._watch(code)
         return monitoring.DISABLE
 
-    def _on_line(self, code: CodeType, line: int) -> object:
-        frame = _getframe(1)
+    def _on_instruction(self, code: CodeType, offset: int) -> object:
+        line = self._tripwires.get(id(code), {}).get(offset)
+        if line is None:
+            return monitoring.DISABLE
+        self._tripwires.pop(id(code), None)
+        self._watch(code)
+        self._reach_line(_getframe(1), line)
+        return None
+
+    def _on_line(self, _code: CodeType, line: int) -> object:
+        return self._reach_line(_getframe(1), line)
+
+    def _reach_line(self, frame: FrameType, line: int) -> object:
+        code = frame.f_code
         condition = self._breakpoints.get(code.co_filename, {}).get(line)
         if frame in self._targets or self._entering_thread == get_ident():
             self._stop(frame, "step", None)

@@ -122,6 +122,11 @@ export function PictureView({ picture, height }: { picture: Picture; height: num
 
 const styles = StyleSheet.create({
   picture: { overflow: 'hidden' },
-  // Without pointer events, a touch is not tested against every path.
-  sheet: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  sheet: {
+    ...StyleSheet.absoluteFill,
+    // Or a touch is tested against every path.
+    pointerEvents: 'none',
+    // Makes a browser keep each sheet's pixels apart, as a tablet does.
+    backfaceVisibility: 'hidden',
+  },
 });

@@ -5,9 +5,9 @@ import { Drawing } from './drawing';
 
 /** Milliseconds between frames, and between those of a flood, which nobody could follow anyway. */
 const FRAME_MS = 25;
-const FLOOD_FRAME_MS = 150;
-/** Steps in one frame that make a flood. */
-const FLOOD_STEPS = 500;
+const FLOOD_FRAME_MS = 250;
+/** Marks added in a second that make a flood. An animation that erases as it draws adds none. */
+const FLOOD_RATE = 1000;
 
 /** Milliseconds of stillness after which a running job's picture is saved, as at a prompt. */
 const IDLE_MS = 3000;
@@ -24,13 +24,12 @@ class LiveDrawing {
   private frameTimer?: ReturnType<typeof setTimeout>;
   private idleTimer?: ReturnType<typeof setTimeout>;
   private frameMs = FRAME_MS;
-  private stepsInFrame = 0;
+  private shownMarks = 0;
 
   constructor(readonly jobId: string) {}
 
   receive(steps: DrawingStep[]): void {
     this.drawing.apply(steps);
-    this.stepsInFrame += steps.length;
     this.frameTimer ??= setTimeout(() => this.showFrame(), this.frameMs);
   }
 
@@ -44,9 +43,11 @@ class LiveDrawing {
 
   private showFrame(): void {
     this.frameTimer = undefined;
-    this.frameMs = this.stepsInFrame > FLOOD_STEPS ? FLOOD_FRAME_MS : FRAME_MS;
-    this.stepsInFrame = 0;
-    pictures.publish(this.jobId, this.drawing.picture());
+    const picture = this.drawing.picture();
+    const rate = ((picture.markCount - this.shownMarks) / this.frameMs) * 1000;
+    this.frameMs = rate > FLOOD_RATE ? FLOOD_FRAME_MS : FRAME_MS;
+    this.shownMarks = picture.markCount;
+    pictures.publish(this.jobId, picture);
     clearTimeout(this.idleTimer);
     // The save at the job's end tries again, and reports a failure.
     this.idleTimer = setTimeout(() => this.save().catch(() => undefined), IDLE_MS);

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from itertools import count
+from operator import itemgetter
 from typing import Any
 
 from . import canvas, colors
@@ -12,12 +13,14 @@ from .pen import PenHolder
 # However far a turtle goes or turns in one call, its animation ends after this many frames.
 _MOST_FRAMES = 300
 _new_number = count().__next__
+_form_of = itemgetter("resizemode", "pensize", "stretchfactor", "shearfactor", "tilt")
 
 
 class Sprite(PenHolder):
     _shape_name = "classic"
     #: What the app knows it by. None while it is not on the screen.
     _sprite_number: int | None = None
+    _last_form: tuple[object, list[list[complex]]] = (None, [])
 
     def _join_screen(self: Any) -> None:
         self._sprite_number = _new_number()
@@ -51,16 +54,26 @@ class Sprite(PenHolder):
         factor = max(1, self._settings["pensize"] / 5) if mode == "auto" else 1
         return Vec2D(corner[0] * factor, corner[1] * factor)
 
+    def _outlines(self) -> list[list[complex]]:
+        """Each part's corners at their present size. Programs change colour far more than form."""
+        shape = self.screen._shapes[self._shape_name]
+        form = (shape, len(shape.parts), _form_of(self._settings))
+        if self._last_form[0] != form:
+            outlines = [[complex(*self._resized(at)) for at in part[0]] for part in shape.parts]
+            self._last_form = (form, outlines)
+        return self._last_form[1]
+
     def _polygons(self, place: Sequence[float], bearing: float) -> Iterator[canvas.Step]:
         """The edge colour, edge width, points and fill of each part of the shape."""
         settings, scale = self._settings, self.screen._color_scale
         widths = {"noresize": 1, "auto": settings["pensize"], "user": settings["outline"]}
         turn = complex(*Vec2D(0, -1).rotate(bearing))
-        for outline, fill, edge in self.screen._shapes[self._shape_name].parts:
+        parts = self.screen._shapes[self._shape_name].parts
+        for outline, (_, fill, edge) in zip(self._outlines(), parts, strict=True):
             points: list[float] = []
             for corner in outline:
-                offset = complex(*self._resized(corner)) * turn
-                points += round(place[0] + offset.real, 2), round(place[1] - offset.imag, 2)
+                at = (complex(*place) + (corner * turn).conjugate()) * 100
+                points += round(at.real) / 100, round(at.imag) / 100
             edge = colors.paint(settings["pencolor"] if edge is None else colors.parse(edge, scale))
             fill = settings["fillcolor"] if fill is None else colors.parse(fill, scale)
             yield edge, float(widths[settings["resizemode"]]), points, colors.paint(fill)
