@@ -19,6 +19,7 @@ const root = join(import.meta.dirname, '..');
 const manifest = join(root, 'package.json');
 const pageFolder = join(root, 'generated/editor');
 const indexFile = join(root, 'generated/library-index.json');
+const turtleFolder = join(root, '../python-runtime/python/coilpad_runner/workbench/turtle');
 const fonts = ['FiraCode-Regular.ttf', 'Inter-Regular.ttf'].map((name) =>
   join(root, '../../apps/tablet/assets/fonts', name),
 );
@@ -55,6 +56,7 @@ async function buildLibraryIndex(): Promise<void> {
   const typeshed = join(dirname(resolve('basedpyright/package.json')), 'dist/typeshed-fallback');
   python.mountNodeFS('/typeshed', join(typeshed, 'stdlib'));
   python.mountNodeFS('/scripts', import.meta.dirname);
+  python.mountNodeFS('/turtle', turtleFolder);
   python.runPython('import sys; sys.dont_write_bytecode = True; sys.path.append("/scripts")');
   try {
     writeFileSync(indexFile, python.pyimport('library_index').build_index());
@@ -106,17 +108,21 @@ async function buildPage(): Promise<void> {
   ]);
 }
 
-const indexScripts = ['library_index.py', 'stubs.py'].map((name) =>
-  join(import.meta.dirname, name),
+function filesIn(folder: string, pattern: RegExp): string[] {
+  return readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((name) => pattern.test(name))
+    .map((name) => join(folder, name));
+}
+
+const indexSources = [import.meta.dirname, turtleFolder].flatMap((folder) =>
+  filesIn(folder, /\.py$/),
 );
-const sources = readdirSync(join(root, 'src'), { recursive: true, encoding: 'utf8' })
-  .filter((name) => /(?<!\.test)\.(ts|css|html)$/.test(name))
-  .map((name) => join(root, 'src', name));
+const sources = filesIn(join(root, 'src'), /(?<!\.test)\.(ts|css|html)$/);
 
 mkdirSync(pageFolder, { recursive: true });
 await whenStale(
   indexFile,
-  [...indexScripts, resolve('basedpyright/package.json'), resolve('pyodide/package.json')],
+  [...indexSources, resolve('basedpyright/package.json'), resolve('pyodide/package.json')],
   buildLibraryIndex,
 );
 await whenStale(

@@ -15,6 +15,7 @@ import sys
 import warnings
 from functools import cache
 from itertools import dropwhile
+from pathlib import Path
 
 from stubs import Definition, class_members, exported_names, module_names, resolve, resolve_node
 
@@ -30,7 +31,10 @@ SUMMARY_LIMIT = 140
 CALL_LINE = re.compile(r"(\w+ = )?[\w.]+\((.*\)\s*(-+>.*)?|[^)]*)$")
 # Others go on to say something, as in `dict() -> new empty dictionary`.
 CALL_WITH_PROSE = re.compile(r"^[\w.]+\(.*\)(.*? -- | -+> (?=\w+ \w+ \w+))")
+# Where the build mounts the runner's `turtle` package.
+TURTLE = Path("/turtle")
 
+Documented = ast.FunctionDef | ast.AsyncFunctionDef | ast.ClassDef
 Entry = tuple[str, str, str, str]
 
 classes: dict[str, dict[str, object]] = {}
@@ -71,7 +75,22 @@ def first_sentence(docstring: object) -> str:
     return sentence if len(sentence) <= SUMMARY_LIMIT else sentence[: SUMMARY_LIMIT - 1] + "…"
 
 
-def summary_of(node: ast.FunctionDef | ast.AsyncFunctionDef | ast.ClassDef, live: object) -> str:
+@cache
+def turtle_docstrings() -> dict[str, str]:
+    """Pyodide has no `turtle`. Ours is read by name, as its classes are arranged differently."""
+    return {
+        node.name: docstring
+        for path in sorted(TURTLE.glob("*.py"))
+        for node in ast.walk(ast.parse(path.read_text()))
+        if isinstance(node, Documented) and (docstring := ast.get_docstring(node))
+    }
+
+
+def summary_of(module: str, node: Documented, live: object) -> str:
+    if module == "turtle":
+        # These two mean one thing on a turtle and another on the screen.
+        is_ambiguous = node.name in ("clear", "reset")
+        return "" if is_ambiguous else first_sentence(turtle_docstrings().get(node.name))
     return first_sentence(None if live is None else live.__doc__) or first_sentence(
         ast.get_docstring(node)
     )
@@ -176,14 +195,19 @@ def entry_of(target: Definition | str, live: object, in_class: bool = False) -> 
     match node:
         case ast.ClassDef():
             signature = constructor_signature(module, node, live)
-            return ("class", signature, summary_of(node, live), describe_class(module, node))
+            return (
+                "class",
+                signature,
+                summary_of(module, node, live),
+                describe_class(module, node),
+            )
         case ast.FunctionDef() | ast.AsyncFunctionDef():
             decorators = [item.id for item in node.decorator_list if isinstance(item, ast.Name)]
             result = type_of(module, node.returns)
             if "property" in decorators:
                 return ("variable", "", "", result)
             signature = signature_of(target, live, in_class and "staticmethod" not in decorators)
-            return ("function", signature, summary_of(node, live), result)
+            return ("function", signature, summary_of(module, node, live), result)
         case ast.AnnAssign(value=ast.Constant(value=str() | int() | float() as value)):
             return ("variable", "", "", f"builtins.{type(value).__name__}")
         case ast.AnnAssign():
