@@ -3,7 +3,7 @@ import type { EditorView } from '@codemirror/view';
 import type { EditorSymbol } from '@coilpad/contracts';
 import { notify, send } from '../bridge';
 import { identity, offsetOf, placeOf } from '../document-state';
-import { reveal } from '../documents';
+import { isShown, reveal } from '../documents';
 import { errorMessage } from '../error-message';
 import { askAnalysis } from '../python/analysis-link';
 import { languageOf } from './language-name';
@@ -45,7 +45,7 @@ export function goToDefinition(view: EditorView): boolean {
   const { doc, path } = state.facet(identity);
   definitionOf(state).then(
     (place) => {
-      if (view.state.doc !== state.doc) return;
+      if (!isShown(doc) || view.state.doc !== state.doc) return;
       if (!place) notify('info', 'No definition found in this project.');
       else if (place.path === path) reveal(doc, offsetOf(state, place.line, place.column));
       else send({ type: 'openLocation', ...place });
