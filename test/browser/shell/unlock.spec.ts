@@ -10,7 +10,10 @@ async function outsideTheApp(app: AppDriver, event: string) {
   await answerStore(app, event);
 }
 
-test('acceptance 1: a fresh install shows the empty state and 3/3 for all six counters', async ({ app, page }) => {
+test('acceptance 1: a fresh install shows the empty state and 3/3 for all six counters', async ({
+  app,
+  page,
+}) => {
   await app.launch();
   await expect(page.getByText('No projects yet')).toBeVisible();
   await expect(app.button('New')).toBeVisible();
@@ -19,7 +22,10 @@ test('acceptance 1: a fresh install shows the empty state and 3/3 for all six co
   await app.expectAccessible();
 });
 
-test('acceptance 11: Buy removes every limit, and Restore does after a reinstall', async ({ app, page }) => {
+test('acceptance 11: Buy removes every limit, and Restore does after a reinstall', async ({
+  app,
+  page,
+}) => {
   await app.launch();
   await app.tab('Settings').tap();
   await app.button('Restore').tap();
@@ -35,7 +41,9 @@ test('acceptance 11: Buy removes every limit, and Restore does after a reinstall
   await expect(page.getByText('Unlimited')).toHaveCount(6);
 });
 
-test('the fourth project open meets the Paywall, and goes ahead after a purchase', async ({ app }) => {
+test('the fourth project open meets the Paywall, and goes ahead after a purchase', async ({
+  app,
+}) => {
   await app.launch({ projects: { demo: {} } });
   for (let open = 1; open <= 3; open++) {
     await app.openProject('demo');
@@ -63,7 +71,10 @@ test('the fourth project open meets the Paywall, and goes ahead after a purchase
   await expect(app.button('Close project')).toBeVisible();
 });
 
-test('a pending purchase waits for approval, and a refund brings the old counts back', async ({ app, page }) => {
+test('a pending purchase waits for approval, and a refund brings the old counts back', async ({
+  app,
+  page,
+}) => {
   await app.launch({ used: { jobs: 2 } });
   await app.tab('Settings').tap();
   await app.button('Buy').tap();

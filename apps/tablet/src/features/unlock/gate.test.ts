@@ -9,10 +9,20 @@ jest.mock('./components/Paywall', () => ({ showPaywall: jest.fn() }));
 
 const attempt = fc.record({
   counter: fc.constantFrom(...COUNTERS.slice(0, 2)),
-  fate: fc.constantFrom('starts', 'starts', 'counts twice', 'gives up', 'fails before', 'fails after'),
+  fate: fc.constantFrom(
+    'starts',
+    'starts',
+    'counts twice',
+    'gives up',
+    'fails before',
+    'fails after',
+  ),
   ticks: fc.nat(12),
 });
-const step = fc.oneof({ arbitrary: fc.array(attempt, { minLength: 1, maxLength: 4 }), weight: 4 }, fc.constantFrom('restart', 'fill disk', 'free disk'));
+const step = fc.oneof(
+  { arbitrary: fc.array(attempt, { minLength: 1, maxLength: 4 }), weight: 4 },
+  fc.constantFrom('restart', 'fill disk', 'free disk'),
+);
 
 async function pause(ticks: number) {
   for (let tick = 0; tick < ticks; tick++) await Promise.resolve();
@@ -23,7 +33,13 @@ test('no order of actions, failures and restarts passes the limit, lowers a coun
     fc.asyncProperty(fc.array(step, { maxLength: 25, size: 'max' }), async (steps) => {
       const records = createMemoryRecords();
       let diskFull = false;
-      installTestServices({ records: { ...records, set: (key, value) => (diskFull ? Promise.reject(new Error('full')) : records.set(key, value)) } });
+      installTestServices({
+        records: {
+          ...records,
+          set: (key, value) =>
+            diskFull ? Promise.reject(new Error('full')) : records.set(key, value),
+        },
+      });
       await loadUsage();
       const started = Object.fromEntries(COUNTERS.map((counter) => [counter, 0]));
 

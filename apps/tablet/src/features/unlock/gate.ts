@@ -11,7 +11,10 @@ const starting = new Set<Counter>();
  * calling it costs nothing. Resolves to undefined if it was blocked, or if another action of its
  * kind is still starting.
  */
-export async function runCounted<Result>(counter: Counter, action: (count: () => Promise<void>) => Promise<Result>): Promise<Result | undefined> {
+export async function runCounted<Result>(
+  counter: Counter,
+  action: (count: () => Promise<void>) => Promise<Result>,
+): Promise<Result | undefined> {
   if (starting.has(counter)) return undefined;
   starting.add(counter);
   const isSpent = (): boolean => remaining(useUsage.getState(), counter) === 0;
@@ -19,7 +22,9 @@ export async function runCounted<Result>(counter: Counter, action: (count: () =>
   try {
     if (isSpent()) await showPaywall(counter);
     if (isSpent()) return undefined;
-    return await action(() => (counted ??= recordUse(counter).finally(() => starting.delete(counter))));
+    return await action(
+      () => (counted ??= recordUse(counter).finally(() => starting.delete(counter))),
+    );
   } finally {
     if (!counted) starting.delete(counter);
   }

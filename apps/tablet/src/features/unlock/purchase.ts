@@ -11,7 +11,11 @@ interface PurchaseState {
   problem: string | null;
 }
 
-export const usePurchase = create<PurchaseState>(() => ({ busy: null, pending: false, problem: null }));
+export const usePurchase = create<PurchaseState>(() => ({
+  busy: null,
+  pending: false,
+  problem: null,
+}));
 
 async function grant(): Promise<void> {
   const isNews = !useUsage.getState().unlocked;
@@ -30,14 +34,20 @@ export async function startUnlock(): Promise<void> {
   });
 }
 
-async function askStore(busy: 'buy' | 'restore', ask: () => Promise<PurchaseOutcome | 'none'>): Promise<void> {
+async function askStore(
+  busy: 'buy' | 'restore',
+  ask: () => Promise<PurchaseOutcome | 'none'>,
+): Promise<void> {
   if (usePurchase.getState().busy) return;
   usePurchase.setState({ busy, problem: null });
   try {
     const outcome = await ask();
     if (outcome === 'purchased' || outcome === 'owned') await grant();
     if (outcome === 'pending') usePurchase.setState({ pending: true });
-    if (outcome === 'none') usePurchase.setState({ problem: 'No purchase was found for the store account on this tablet.' });
+    if (outcome === 'none')
+      usePurchase.setState({
+        problem: 'No purchase was found for the store account on this tablet.',
+      });
   } catch (error) {
     usePurchase.setState({ problem: describeError(error) });
   } finally {

@@ -1,7 +1,14 @@
 /** Free uses of each counted action, for the life of the installation. */
 export const FREE_USES = 3;
 
-export const COUNTERS = ['imports', 'codingSessions', 'aiSessions', 'previews', 'jobs', 'deployments'] as const;
+export const COUNTERS = [
+  'imports',
+  'codingSessions',
+  'aiSessions',
+  'previews',
+  'jobs',
+  'deployments',
+] as const;
 
 export type Counter = (typeof COUNTERS)[number];
 
@@ -19,7 +26,16 @@ export interface Usage extends Record<Counter, number> {
   unlockVerifiedAt: number | null;
 }
 
-export const FRESH_USAGE: Usage = { imports: 0, codingSessions: 0, aiSessions: 0, previews: 0, jobs: 0, deployments: 0, unlocked: false, unlockVerifiedAt: null };
+export const FRESH_USAGE: Usage = {
+  imports: 0,
+  codingSessions: 0,
+  aiSessions: 0,
+  previews: 0,
+  jobs: 0,
+  deployments: 0,
+  unlocked: false,
+  unlockVerifiedAt: null,
+};
 
 /** Null when there is no limit. */
 export function remaining(usage: Usage, counter: Counter): number | null {

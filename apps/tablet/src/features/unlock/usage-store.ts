@@ -1,14 +1,25 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
 import { createSerialQueue, defineRecords } from '../../services';
-import { afterUse, COUNTERS, FREE_USES, FRESH_USAGE, remaining, type Counter, type Usage } from './quota';
+import {
+  afterUse,
+  COUNTERS,
+  FREE_USES,
+  FRESH_USAGE,
+  remaining,
+  type Counter,
+  type Usage,
+} from './quota';
 
 const records = defineRecords<Usage>({
   kind: 'usage',
   noun: 'free-tier record',
   version: 1,
   schema: v.object({
-    ...v.entriesFromList(COUNTERS, v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(FREE_USES))),
+    ...v.entriesFromList(
+      COUNTERS,
+      v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(FREE_USES)),
+    ),
     unlocked: v.boolean(),
     unlockVerifiedAt: v.nullable(v.number()),
   }),

@@ -17,7 +17,10 @@ export function Counters({ line }: { line?: boolean }): ReactNode {
         const left = remaining(usage, counter);
         return (
           <View key={counter} style={[styles.cell, line && wide && styles.narrowCell]}>
-            <Text variant="control" tone={left === null ? 'success' : left === 0 ? 'error' : 'text'}>
+            <Text
+              variant="control"
+              tone={left === null ? 'success' : left === 0 ? 'error' : 'text'}
+            >
               {left === null ? 'Unlimited' : `${left}/${FREE_USES}`}
             </Text>
             <Text variant="badge" tone="detail" style={styles.name}>

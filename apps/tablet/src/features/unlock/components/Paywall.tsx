@@ -15,7 +15,9 @@ function Paywall({ spent, close }: { spent?: Counter; close(): void }): ReactNod
     if (unlocked) close();
   }, [unlocked, close]);
 
-  const cause = spent ? `You have used your ${FREE_USES} free ${COUNTER_NAMES[spent].plural}. ` : '';
+  const cause = spent
+    ? `You have used your ${FREE_USES} free ${COUNTER_NAMES[spent].plural}. `
+    : '';
   return (
     <SheetBody
       title={TITLE}

@@ -25,6 +25,19 @@ export function QuotaBadge(): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  badge: { marginBottom: space.md, borderWidth: 1, borderColor: colors.divider, borderRadius: radius.group },
-  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingLeft: space.gutter, paddingRight: space.xs, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  badge: {
+    marginBottom: space.md,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radius.group,
+  },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: space.gutter,
+    paddingRight: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
 }));

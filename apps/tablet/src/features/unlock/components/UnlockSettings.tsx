@@ -10,7 +10,14 @@ import { PurchaseButtons } from './PurchaseButtons';
 export function UnlockSettings(): ReactNode {
   const unlocked = useUsage((usage) => usage.unlocked);
   return (
-    <Group title="Unlock" footer={unlocked ? undefined : 'The counts are the free uses that you have left. One purchase removes every limit.'}>
+    <Group
+      title="Unlock"
+      footer={
+        unlocked
+          ? undefined
+          : 'The counts are the free uses that you have left. One purchase removes every limit.'
+      }
+    >
       <Counters line />
       {unlocked ? (
         <Row icon={BadgeCheck} label="Unlocked for life" detail="Thank you for buying Coilpad." />
