@@ -78,6 +78,76 @@ export function turtleContract(python: TestPython) {
     );
   });
 
+  test('each function has the parameter names of the standard one', async () => {
+    const source = py`
+      import inspect, json, turtle
+      functions = {name: getattr(turtle, name) for name in turtle.__all__ if name.islower()}
+      functions.pop("write_docstringdict", None)
+      print(json.dumps({
+          name: [key for key in inspect.signature(function).parameters if key != "self"]
+          for name, function in functions.items()
+      }))
+    `;
+    expect(JSON.parse((await python.run(source)).stdout)).toEqual(withStandardTurtle(source));
+  });
+
+  test('a turtle keeps its position and pen when the screen is cleared', async () => {
+    const job = await python.run(py`
+      import turtle
+      pen = turtle.Turtle()
+      pen.speed(0); pen.color("red"); pen.forward(50)
+      turtle.clearscreen()
+      pen.forward(10)
+    `);
+    expect(marksOf(job)).toEqual(['line #ff0000 1 50,0,60,0']);
+  });
+
+  test('clearing the screen erases text written since it was last cleared', async () => {
+    const job = await python.run(py`
+      import turtle
+      pen = turtle.Turtle()
+      for score in range(3):
+          turtle.clearscreen(); pen.write(score)
+    `);
+    expect(marksOf(job)).toHaveLength(1);
+  });
+
+  test('clearing the screen replaces the default turtle', async () => {
+    const source = 'from turtle import *\nspeed(0); forward(50); clearscreen(); print(pos())';
+    expect((await python.run(source)).stdout).toBe('(0.00,0.00)\n');
+  });
+
+  test('a clone does not share mutable attributes with the original', async () => {
+    const job = await python.run(py`
+      import turtle
+      original = turtle.Turtle(); original.visited = [1]
+      clone = original.clone(); clone.visited.append(2)
+      print(original.visited, clone.visited)
+    `);
+    expect(job.stdout).toBe('[1] [1, 2]\n');
+  });
+
+  test('a move along an axis leaves the other coordinate exact', async () => {
+    const source = 'from turtle import *\nspeed(0); right(90); forward(100); print(pos())';
+    expect((await python.run(source)).stdout).toBe('(0.00,-100.00)\n');
+  });
+
+  test.each([
+    ['("Source Sans 3", 24, "bold")', 32],
+    ['"Arial 12 italic"', 16],
+    ['("Arial", -20)', 20],
+    ['20', 10.7],
+  ])('the font %s is %d pixels high', async (font, expectedSize) => {
+    const job = await python.run(`import turtle\nturtle.write("a", font=${font})`);
+    expect(marksOf(job)).toEqual([expect.stringContaining(`text #000000 ${expectedSize} `)]);
+  });
+
+  test('a script named turtle.py is told that it hides the module', async () => {
+    const files = { 'turtle.py': 'import turtle\nturtle.forward(1)' };
+    const job = await python.run(files, { entry: 'turtle.py' });
+    expect(job.system).toContain('turtle.py hides the turtle module');
+  });
+
   test('several turtles write, stamp, undo and clear, each for itself', async () => {
     const job = await python.run(py`
       import turtle

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from importlib.machinery import ModuleSpec, PathFinder
 from types import ModuleType
 
+from .. import console
 from ..job import Job
 from ..library import is_library_file
 
@@ -20,6 +21,9 @@ class TurtleFinder:
             return None
         found = PathFinder.find_spec(name)
         if found and found.origin and not is_library_file(found.origin):
+            if self._job.is_user_file(found.origin):
+                path = self._job.relative(found.origin)
+                console.note(f"Your file {path} hides the turtle module. To draw, rename the file.")
             return found
         return ModuleSpec(name, self)  # type: ignore[arg-type]
 

@@ -19,6 +19,5 @@ def note_unsupported(what: str) -> None:
     console.note(f"turtle draws pictures here, without {what}.")
 
 
-def ignore_event(*_args: object, **_named: object) -> None:
-    """Accepts a handler that is never called: the picture takes no keys, taps or timers."""
+def note_events_unsupported() -> None:
     note_unsupported("keys, clicks or timers")

@@ -4,6 +4,9 @@ import math
 from collections.abc import Iterator
 from typing import Any, Self
 
+#: Exact unit vectors by bearing. `cos` and `sin` would leave a residue that prints as -0.00.
+_AXIS_DIRECTIONS = {0.0: (1.0, 0.0), 90.0: (0.0, 1.0), 180.0: (-1.0, 0.0), 270.0: (0.0, -1.0)}
+
 
 class Vec2D(tuple[float, float]):
     """A point or a displacement. `a * b` is the inner product."""
@@ -68,9 +71,10 @@ class Navigator:
     def _turn(self, degrees: float) -> None:
         self._bearing = (self._bearing + degrees) % 360
 
-    def _ahead(self, distance: float) -> Vec2D:
+    def _get_point_ahead(self, distance: float) -> Vec2D:
         (x, y), radians = self._position, math.radians(self._bearing)
-        return Vec2D(x + distance * math.cos(radians), y + distance * math.sin(radians))
+        dx, dy = _AXIS_DIRECTIONS.get(self._bearing) or (math.cos(radians), math.sin(radians))
+        return Vec2D(x + distance * dx, y + distance * dy)
 
     def _in_degrees(self, angle: float) -> float:
         return angle * (360 / self._full_circle)
@@ -108,11 +112,11 @@ class Navigator:
 
     def forward(self, distance: float) -> None:
         """Moves the way that the turtle faces."""
-        self._travel(self._ahead(distance))
+        self._travel(self._get_point_ahead(distance))
 
     def back(self, distance: float) -> None:
         """Moves backwards without turning."""
-        self._travel(self._ahead(-distance))
+        self._travel(self._get_point_ahead(-distance))
 
     def left(self, angle: float) -> None:
         """Turns anticlockwise."""

@@ -60,15 +60,19 @@ class PenHolder(Navigator):
     def pen(self, pen: Mapping[str, Any] | None = None, **pendict: Any) -> Any:
         """All the settings as a dictionary."""
         changes = {**(pen or {}), **pendict}
+        if isinstance(factor := changes.get("stretchfactor"), int | float):
+            changes["stretchfactor"] = (factor, factor)
         return self._set(**changes) if changes else dict(self._settings)
 
     def pendown(self) -> None:
         """Draws when the turtle moves."""
-        self._set(pendown=True)
+        if not self._settings["pendown"]:
+            self._set(pendown=True)
 
     def penup(self) -> None:
         """Moves without drawing."""
-        self._set(pendown=False)
+        if self._settings["pendown"]:
+            self._set(pendown=False)
 
     def isdown(self) -> bool:
         return bool(self._settings["pendown"])

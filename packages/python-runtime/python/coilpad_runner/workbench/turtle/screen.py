@@ -7,7 +7,7 @@ from functools import cache
 from typing import TYPE_CHECKING, Any
 
 from . import canvas, colors
-from .errors import TurtleGraphicsError, ignore_event, note_unsupported
+from .errors import TurtleGraphicsError, note_events_unsupported, note_unsupported
 from .shapes import Shape, built_in_shapes
 
 if TYPE_CHECKING:
@@ -22,6 +22,8 @@ _WORLD_MARGIN = 10
 class TurtleScreen:
     def __init__(self) -> None:
         self._turtles: list[RawTurtle] = []
+        #: The turtle that the module-level functions use. It is created on first use.
+        self._default_turtle: RawTurtle | None = None
         self._shapes = built_in_shapes()
         self._mode = "standard"
         self._color_scale: float = 1.0
@@ -153,8 +155,9 @@ class TurtleScreen:
             turtle._start_afresh()
 
     def clear(self) -> None:
-        """Returns to an empty white picture. A turtle comes back when it is next used."""
+        """Erases the picture. Each turtle keeps its state, and is hidden until it is next used."""
         self._color_scale, self._tracing, self._delay_ms = 1.0, 1, 10
+        self._default_turtle = None
         while self._turtles:
             self._turtles.pop()._leave_screen()
         self.bgcolor("white")
@@ -200,11 +203,32 @@ class TurtleScreen:
             print(f"The least is {least}." if number < least else f"The most is {most}.")
         return None
 
+    def listen(self, xdummy: object = None, ydummy: object = None) -> None:
+        """Does nothing: the picture has no key events."""
+        note_events_unsupported()
+
+    def onkey(self, fun: object, key: str) -> None:
+        """Accepts `fun` and never calls it: the picture has no key events."""
+        note_events_unsupported()
+
+    def onkeypress(self, fun: object, key: str | None = None) -> None:
+        """Accepts `fun` and never calls it: the picture has no key events."""
+        note_events_unsupported()
+
+    def onclick(self, fun: object, btn: int = 1, add: object = None) -> None:
+        """Accepts `fun` and never calls it: the picture has no click events."""
+        note_events_unsupported()
+
+    def ontimer(self, fun: object, t: int = 0) -> None:
+        """Accepts `fun` and never calls it: there is no event loop."""
+        note_events_unsupported()
+
     done = exitonclick = bye = mainloop
     addshape = register_shape
     clearscreen = clear
     resetscreen = reset
-    listen = onclick = onscreenclick = onkey = onkeypress = onkeyrelease = ontimer = ignore_event
+    onscreenclick = onclick
+    onkeyrelease = onkey
 
 
 @cache

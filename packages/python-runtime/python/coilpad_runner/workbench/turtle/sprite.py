@@ -6,7 +6,7 @@ from operator import itemgetter
 from typing import Any
 
 from . import canvas, colors
-from .errors import TurtleGraphicsError, ignore_event
+from .errors import TurtleGraphicsError, note_events_unsupported
 from .navigator import Vec2D
 from .pen import PenHolder
 
@@ -25,6 +25,12 @@ class Sprite(PenHolder):
     def _join_screen(self: Any) -> None:
         self._sprite_number = _new_number()
         self.screen._turtles.append(self)
+
+    def _remove_sprite(self) -> None:
+        """Hides the turtle until its next change, without changing its `shown` setting."""
+        canvas.show()  # Pending steps read `_sprite_number`.
+        canvas.add("shape", self._sprite_number, [])
+        self._sprite_number = None
 
     def _restyle(self) -> None:
         if self._sprite_number is None:
@@ -114,4 +120,8 @@ class Sprite(PenHolder):
             return None
         return tuple(tuple(self._resized(corner)) for corner in shape.parts[0][0])
 
-    onclick = ondrag = onrelease = ignore_event
+    def onclick(self, fun: object, btn: int = 1, add: object = None) -> None:
+        """Accepts `fun` and never calls it: the picture has no click events."""
+        note_events_unsupported()
+
+    ondrag = onrelease = onclick

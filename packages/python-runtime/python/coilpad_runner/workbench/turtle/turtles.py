@@ -2,9 +2,11 @@
 
 import math
 from collections import deque
+from copy import deepcopy
 from typing import Any, Self
 
 from . import canvas, colors
+from .fonts import parse_font
 from .navigator import Vec2D
 from .pen import DEFAULT_SETTINGS
 from .screen import Screen, TurtleScreen
@@ -13,7 +15,6 @@ from .sprite import Sprite
 _ANCHORS = {"left": ("start", 1.0), "center": ("middle", 0.5), "right": ("end", 0.0)}
 # Fonts are measured by the app, so these proportions of a font's size stand in for its metrics.
 _LETTER_WIDTH, _LINE_HEIGHT, _DESCENT = 0.55, 1.2, 0.25
-_PIXELS_PER_POINT = 4 / 3
 
 
 class RawTurtle(Sprite):
@@ -47,8 +48,8 @@ class RawTurtle(Sprite):
         self._restyle()
 
     def _leave_screen(self) -> None:
-        self._start_afresh(shown=False)
-        self._settings, self._sprite_number = DEFAULT_SETTINGS, None
+        RawTurtle.clear(self)
+        self._remove_sprite()
 
     def _begin_action(self) -> None:
         path = self._fill_path
@@ -56,6 +57,8 @@ class RawTurtle(Sprite):
         self._undo_buffer.append((self._position, self._bearing, self._settings, *marks))
 
     def _new_mark(self) -> int:
+        if self._sprite_number is None:
+            self._restyle()  # Rejoins the screen, whose next `clear` must erase this mark.
         self._mark_ids.append(mark := canvas.new_id())
         return mark
 
@@ -155,17 +158,9 @@ class RawTurtle(Sprite):
         font: Any = ("Arial", 8, "normal"),
     ) -> None:
         """Writes text above the turtle's position. `font` is a name, a size and a style."""
-        words = (font if isinstance(font, str) else " ".join(map(str, font))).lower().split()
-        numbers = (float(word) for word in words if word.lstrip("-").replace(".", "").isdecimal())
-        given = next(numbers, 0) or 8
-        size = round(given * _PIXELS_PER_POINT if given > 0 else -given, 1)
+        size, font_style = parse_font(font)
         anchor, share_ahead = _ANCHORS[align.lower()]
-        style = {
-            "anchor": anchor,
-            "monospace": any(word.startswith(("courier", "consol", "mono")) for word in words),
-            "bold": "bold" in words,
-            "italic": "italic" in words,
-        }
+        style = {"anchor": anchor, **font_style}
         self._begin_action()
         lines = str(arg).split("\n")
         ink = colors.paint(self._settings["pencolor"])
@@ -229,12 +224,15 @@ class RawTurtle(Sprite):
         return tuple(self._poly_path) if self._poly_path else None
 
     def clone(self) -> Self:
-        """Another turtle in the same place, with the same settings."""
-        twin = object.__new__(type(self))
-        vars(twin).update(vars(self), _sprite_number=None)
-        twin._forget_marks()
-        twin._restyle()
-        return twin
+        """A new turtle with a copy of this one's position, heading, settings and attributes."""
+        clone = object.__new__(type(self))
+        clone.screen, clone._sprite_number, clone._last_form = self.screen, None, self._last_form
+        clone._undo_buffer = self._undo_buffer
+        clone._forget_marks()
+        attributes = {name: value for name, value in vars(self).items() if name not in vars(clone)}
+        vars(clone).update(deepcopy(attributes, {id(self): clone, id(self.screen): self.screen}))
+        clone._restyle()
+        return clone
 
     def getscreen(self) -> TurtleScreen:
         return self.screen
