@@ -15,6 +15,7 @@ import { extensionOf, viewKindOf } from '../../files';
 /** By the kind of viewer that a file has, or else by its extension. */
 const LOOKS = new Map<string, [LucideIcon, SyntaxRole]>([
   ['image', [Image, 'type']],
+  ['svg', [Image, 'type']],
   ['table', [Table, 'string']],
   ['markdown', [FileText, 'type']],
   ['py', [FileCode, 'function']],

@@ -10,7 +10,7 @@ import { activateTab, closeTab, setRendered } from '../documents/tabs';
 import { selectActiveTab, useTabs, type Tab } from '../documents/tabs-store';
 import { ProblemCount } from '../problems/ProblemCount';
 
-const VIEW_LABELS = { table: 'Table', markdown: 'Formatted' };
+const VIEW_LABELS = { table: 'Table', markdown: 'Formatted', svg: 'Image' };
 
 interface TabItemProps {
   tab: Tab;
