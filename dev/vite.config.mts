@@ -1,7 +1,7 @@
 import react from '@vitejs/plugin-react';
 import path from 'node:path';
 import { defineConfig } from 'vite';
-import { tabletBabel } from './vite/babel-plugin.mts';
+import { createBabelPlugin } from './vite/babel-plugin.mts';
 import { bundledFiles } from './vite/bundled-files-plugin.mts';
 
 const repository = path.resolve(import.meta.dirname, '..');
@@ -19,11 +19,15 @@ const moduleTypes = { '.js': 'jsx' } as const;
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   cacheDir: path.join(repository, 'build/vite-cache'),
-  plugins: [tabletBabel(repository), react(), bundledFiles(repository)],
+  plugins: [createBabelPlugin(repository), react(), bundledFiles(repository)],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: {
-    rolldownOptions: { resolve: { extensions }, moduleTypes, plugins: [tabletBabel(repository)] },
+    rolldownOptions: {
+      resolve: { extensions },
+      moduleTypes,
+      plugins: [createBabelPlugin(repository)],
+    },
   },
   build: { rolldownOptions: { moduleTypes } },
   worker: { format: 'es' },
