@@ -4,8 +4,8 @@
 #include <limits.h>
 #include <unistd.h>
 
+#include <algorithm>
 #include <cerrno>
-#include <cstdlib>
 
 namespace coilpad {
 namespace {
@@ -20,39 +20,43 @@ std::optional<std::string> linkTarget(const std::string &path) {
   return std::string(target, length);
 }
 
-std::optional<std::string> existingPath(const std::string &path) {
-  char resolved[PATH_MAX];
-  if (realpath(path.c_str(), resolved) == nullptr) return std::nullopt;
-  return resolved;
-}
+/** Appends each component of `path` to `resolved`, which has no symlinks and is "" for the root. */
+bool appendComponents(std::string &resolved, std::string_view path, int &remainingLinks) {
+  if (path.starts_with('/')) resolved.clear();
+  while (!path.empty()) {
+    const std::string_view component = path.substr(0, path.find('/'));
+    path.remove_prefix(std::min(component.size() + 1, path.size()));
+    if (component == ".." && !resolved.empty()) resolved.resize(resolved.rfind('/'));
+    if (component.empty() || component == "." || component == "..") continue;
 
-std::string parentOf(const std::string &path) {
-  const size_t slash = path.rfind('/');
-  return slash == path.npos ? "." : slash == 0 ? "/" : path.substr(0, slash);
-}
-
-std::optional<std::string> resolve(const std::string &path, int &linksLeft) {
-  if (path.size() >= PATH_MAX || linksLeft < 0) {
-    errno = linksLeft < 0 ? ELOOP : ENAMETOOLONG;
-    return std::nullopt;
+    const size_t parentLength = resolved.size();
+    resolved.append("/").append(component);
+    if (resolved.size() >= PATH_MAX || remainingLinks < 0) {
+      errno = remainingLinks < 0 ? ELOOP : ENAMETOOLONG;
+      return false;
+    }
+    if (const auto target = linkTarget(resolved)) {
+      resolved.resize(parentLength);
+      if (!appendComponents(resolved, *target, --remainingLinks)) return false;
+    }
   }
-  if (auto existing = existingPath(path); existing || path == "." || path == "/") return existing;
-
-  const auto parent = resolve(parentOf(path), linksLeft);
-  const std::string name = path.substr(path.rfind('/') + 1);
-  if (!parent || name.empty() || name == ".") return parent;
-  if (name == "..") return parentOf(*parent);
-  const std::string folder = *parent == "/" ? "/" : *parent + "/";
-  const auto target = linkTarget(folder + name);
-  if (!target) return folder + name;
-  return resolve(target->starts_with('/') ? *target : folder + *target, --linksLeft);
+  return true;
 }
 
 } // namespace
 
-std::optional<std::string> realPath(const std::string &path) {
-  int linksLeft = kMaxLinks;
-  return resolve(path, linksLeft);
+std::optional<std::string> realPath(std::string_view path) {
+  // `getcwd` returns no symlinks, so only the components below it need a `readlink` call.
+  char cwd[PATH_MAX];
+  const bool hasCwd = getcwd(cwd, sizeof cwd) != nullptr;
+  if (!hasCwd && !path.starts_with('/')) return std::nullopt;
+  std::string resolved = hasCwd && std::string_view(cwd) != "/" ? cwd : "";
+  if (path.starts_with(resolved + "/")) {
+    path.remove_prefix(std::min(path.find_first_not_of('/', resolved.size()), path.size()));
+  }
+  int remainingLinks = kMaxLinks;
+  if (!appendComponents(resolved, path, remainingLinks)) return std::nullopt;
+  return resolved.empty() ? "/" : resolved;
 }
 
 std::optional<std::string> descriptorPath(int descriptor) {
