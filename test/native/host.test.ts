@@ -34,6 +34,13 @@ test('python:host speaks a JSON object a line, survives bad ones, and exits with
   expect(host.status).toBe(0);
 });
 
+test("the process's stdin is the null device, so input() never treats it as a terminal", async () => {
+  const job = await python.run(
+    'import os; print(os.path.samestat(os.fstat(0), os.stat(os.devnull)))',
+  );
+  expect(job.stdout).toBe('True\n');
+});
+
 test('any text comes back as it went in', async () => {
   const texts = fc.sample(fc.string({ unit: 'binary' }), { seed: 312, numRuns: 300 });
   texts.push(...fc.sample(fc.string({ unit: 'binary-ascii' }), { seed: 312, numRuns: 300 }));

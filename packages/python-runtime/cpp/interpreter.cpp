@@ -38,8 +38,8 @@ Interpreter::Interpreter(const Platform &platform, Runtime &runtime) {
   PyGILState_Ensure();
   signals::claimThread();
   const Owned module = required(PyImport_ImportModule("coilpad_runner.lifecycle"));
-  const char *tempFolder = platform.tempFolder.c_str();
-  const Owned runner = required(PyObject_CallMethod(module.get(), "Runner", "s", tempFolder));
+  const char *tempDirectory = platform.tempDirectory.c_str();
+  const Owned runner = required(PyObject_CallMethod(module.get(), "Runner", "s", tempDirectory));
   run_ = required(PyObject_GetAttrString(runner.get(), "run"));
   finish_ = required(PyObject_GetAttrString(runner.get(), "finish"));
 }

@@ -27,7 +27,7 @@ void writeFully(int output, std::string_view bytes) {
 
 } // namespace
 
-void serveLines(Platform platform, int input, int output, Clock::duration patience) {
+void serveLines(Platform platform, int input, int output, Clock::duration timeout) {
   signal(SIGPIPE, SIG_IGN);
   const auto sink = [output](const std::string &lines) { writeFully(output, lines); };
   InProcessConnection connection(std::move(platform), sink);
@@ -47,7 +47,7 @@ void serveLines(Platform platform, int input, int output, Clock::duration patien
     }
   }
   if (!line.empty()) runtime.handle(line);
-  runtime.finishJobs(patience);
+  runtime.finishJobs(timeout);
 }
 
 } // namespace coilpad

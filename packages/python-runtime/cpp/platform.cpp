@@ -7,6 +7,7 @@
 #include <unistd.h>
 
 #include <algorithm>
+#include <cstdio>
 #include <stdexcept>
 
 namespace coilpad {
@@ -17,7 +18,9 @@ size_t Platform::defaultMemoryCeilingMegabytes() {
 }
 
 static void startIsolated(const PythonLocations &locations) {
-  const auto &[executable, home, runnerFolder] = locations;
+  const auto &[executable, home, runnerDirectory] = locations;
+  // If stdin is a terminal, as it is under Xcode, `input()` reads it in place of `sys.stdin`.
+  if (!std::freopen("/dev/null", "r", stdin)) throw std::runtime_error("freopen(stdin) failed");
   PyConfig config;
   PyConfig_InitIsolatedConfig(&config);
   config.site_import = 0;
@@ -31,7 +34,7 @@ static void startIsolated(const PythonLocations &locations) {
   if (PyStatus_Exception(status)) throw std::runtime_error(status.err_msg ? status.err_msg : "");
 
   PyObject *path = PySys_GetObject("path");
-  PyList_Append(path, Owned(PyUnicode_DecodeFSDefault(runnerFolder.c_str())).get());
+  PyList_Append(path, Owned(PyUnicode_DecodeFSDefault(runnerDirectory.c_str())).get());
   signals::containCrashes();
   PyEval_SaveThread();
 }

@@ -14,7 +14,7 @@ struct Platform {
    */
   std::function<void()> startPython;
   /** This process's own. The runner creates and empties it. */
-  std::string tempFolder;
+  std::string tempDirectory;
   /**
    * True for the app: each batch is one line holding an array, and is answered with `ack`, so that
    * output cannot pile up behind a busy JavaScript thread. Otherwise each event is a line.
@@ -30,7 +30,7 @@ struct PythonLocations {
   std::string executable;
   /** If empty, Python works it out from `executable`. */
   std::string home;
-  std::string runnerFolder;
+  std::string runnerDirectory;
 };
 
 /** A `startPython` for the app's own process. It ignores the environment and contains crashes. */

@@ -14,8 +14,8 @@
 namespace coilpad {
 namespace {
 
-/** Twice the 8 MB that Python's recursion limits assume. A tablet's default is 1 MB or less. */
-constexpr size_t kPythonStackBytes = 16 * 1024 * 1024;
+/** Recursion through `sorted` uses over 16 MB before `RecursionError`. Pages are mapped lazily. */
+constexpr size_t kPythonStackBytes = 64 * 1024 * 1024;
 /** A signal does not end a wait on a condition, so a script's own timers are looked for. */
 constexpr std::chrono::milliseconds kSignalPollInterval{50};
 
@@ -89,13 +89,13 @@ void Runtime::stop(Job &job) {
   else if (!running_ || !running_->exitCode) job.exitCode = kInterruptedExitCode;
 }
 
-void Runtime::finishJobs(Clock::duration patience) {
+void Runtime::finishJobs(Clock::duration timeout) {
   Lock lock(mutex_);
   const auto isDone = [&] { return jobs_.empty() && notices_.empty() && !isSending_; };
   unansweredBatches_ = 0;
   for (const auto &job : jobs_) job->inputHasEnded = true;
   tellPython();
-  if (pythonNews_.wait_for(lock, patience, isDone)) return;
+  if (pythonNews_.wait_for(lock, timeout, isDone)) return;
   for (const auto &job : jobs_) stop(*job);
   senderNews_.notify_one();
   pythonNews_.wait(lock, isDone);

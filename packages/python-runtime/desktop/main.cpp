@@ -4,7 +4,6 @@
 
 #include "line-server.h"
 
-#include <fcntl.h>
 #include <unistd.h>
 
 #include <cstdio>
@@ -12,7 +11,7 @@
 #include <filesystem>
 
 /** How long jobs may go on after the input has ended, so that a request can be piped in. */
-constexpr std::chrono::seconds kPatience{5};
+constexpr std::chrono::seconds kShutdownTimeout{5};
 
 int main(int count, char **arguments) {
   // Plain Python on the same libpython, so that the benchmark can tell the core's cost from its.
@@ -33,24 +32,23 @@ int main(int count, char **arguments) {
     }
   }
 
-  std::string tempFolder = std::filesystem::temp_directory_path() / "coilpad-python-XXXXXX";
-  if (mkdtemp(tempFolder.data()) == nullptr) {
-    std::perror("python-host could not make its temporary folder");
+  std::string tempDirectory = std::filesystem::temp_directory_path() / "coilpad-python-XXXXXX";
+  if (mkdtemp(tempDirectory.data()) == nullptr) {
+    std::perror("python-host: mkdtemp failed");
     return 1;
   }
-  platform.tempFolder = tempFolder + "/runner";
-  platform.startPython = coilpad::isolatedPython({PYTHON_EXECUTABLE, "", RUNNER_FOLDER});
+  platform.tempDirectory = tempDirectory + "/runner";
+  platform.startPython = coilpad::isolatedPython({PYTHON_EXECUTABLE, "", RUNNER_DIRECTORY});
 
   // C code that a script calls must not read the requests or write among the events.
   const int requests = dup(STDIN_FILENO);
   const int events = dup(STDOUT_FILENO);
-  dup2(open("/dev/null", O_RDONLY), STDIN_FILENO);
   dup2(STDERR_FILENO, STDOUT_FILENO);
 
-  coilpad::serveLines(platform, requests, events, kPatience);
+  coilpad::serveLines(platform, requests, events, kShutdownTimeout);
 
   std::error_code ignored;
-  std::filesystem::remove_all(tempFolder, ignored);
+  std::filesystem::remove_all(tempDirectory, ignored);
   // Python's threads are still alive, so no destructor may run.
   _exit(0);
 }
