@@ -6,6 +6,11 @@ set -e
 package="$PROJECT_DIR/$1"
 framework="$1/build/ios/Python.xcframework"
 
+# `install_python` copies one architecture's extensions, and a Release simulator build lists two.
+if [[ "$ARCHS" == *" "* ]]; then
+  ARCHS="$(uname -m)"
+fi
+
 # shellcheck source=/dev/null
 source "$PROJECT_DIR/$framework/build/utils.sh"
 install_python "$framework"
