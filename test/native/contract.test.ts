@@ -1,21 +1,8 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { ENDLESS_SCRIPTS } from './scripts/endless';
 import { describeRuntimes, py } from './support';
-
-const CATCHES_EVERYTHING = py`
-  import time
-  while True:
-      try:
-          print("ready")
-          while True:
-              try:
-                  time.sleep(600)
-              except BaseException:
-                  pass
-      except BaseException:
-          pass
-`;
 
 describeRuntimes((python) => {
   async function stopWhenReady(files: Parameters<typeof python.start>[0]) {
@@ -202,12 +189,9 @@ describeRuntimes((python) => {
   });
 
   test.each([
-    ['a busy loop', 'print("ready")\nwhile True: pass', 130],
-    ['a sleep', 'import time\nprint("ready")\ntime.sleep(600)', 130],
-    ['a waiting input()', 'input("ready")', 130],
+    ...ENDLESS_SCRIPTS,
     ['a flood of output', 'while True: print("ready")', 130],
     ['asyncio', 'import asyncio\nprint("ready")\nasyncio.run(asyncio.sleep(600))', 130],
-    ['a loop that catches everything', CATCHES_EVERYTHING, 137],
   ])('case 11: Stop ends %s, and the next job runs', async (_name, script, exitCode) => {
     const job = await stopWhenReady(script);
     expect(job.exit).toEqual({ jobId: job.id, exitCode, stopped: true });
