@@ -10,6 +10,7 @@ import signal
 import sys
 import time
 from collections.abc import Buffer, Callable, Iterator, Mapping
+from os import fsdecode
 from os.path import realpath
 from sys import addaudithook
 from typing import Any
@@ -21,7 +22,7 @@ _write_text = page.write
 _decoders = {stream: codecs.getincrementaldecoder("utf-8")("replace") for stream in (1, 2, 3)}
 
 stop_requested = page.stopRequested
-call_unseen = operator.call
+call_unseen = call_outermost = operator.call
 
 
 def _pause(seconds: float = float("inf")) -> None:
@@ -82,8 +83,8 @@ def watch_events(handlers: Mapping[str, Callable[..., object]], /) -> None:
     addaudithook(dispatch)
 
 
-def real_path(path: str, /) -> str:
-    return realpath(path)
+def real_path(path: str | bytes | os.PathLike[str], /) -> str:
+    return realpath(fsdecode(path))
 
 
 def descriptor_path(descriptor: int, /) -> str:

@@ -7,6 +7,7 @@
 #include "thread-signals.h"
 
 #include <cstring>
+#include <utility>
 
 namespace coilpad {
 namespace {
@@ -44,6 +45,22 @@ PyObject *withoutRunnerFrames(PyObject *result) {
 PyObject *callUnseen(PyObject *, PyObject *const *arguments, Py_ssize_t count, PyObject *names) {
   if (count == 0) return PyErr_Format(PyExc_TypeError, "nothing to call");
   return withoutRunnerFrames(PyObject_Vectorcall(arguments[0], arguments + 1, count - 1, names));
+}
+
+PyObject *callOutermost(PyObject *, PyObject *const *arguments, Py_ssize_t count, PyObject *names) {
+  if (count == 0) return PyErr_Format(PyExc_TypeError, "missing argument 'function'");
+  const signals::AlternateStack alternateStack;
+  PyThreadState *thread = PyThreadState_Get();
+  const int recursionLimit = Py_GetRecursionLimit();
+  const int depth = thread->py_recursion_limit - thread->py_recursion_remaining;
+  auto *callerFrame = std::exchange(thread->cframe->current_frame, nullptr);
+  thread->py_recursion_remaining += depth;
+  PyObject *result = PyObject_Vectorcall(arguments[0], arguments + 1, count - 1, names);
+  // A limit that `function` lowered may leave no depth for the caller's frames.
+  if (depth > 0 && Py_GetRecursionLimit() < recursionLimit) Py_SetRecursionLimit(recursionLimit);
+  thread->py_recursion_remaining -= depth;
+  thread->cframe->current_frame = callerFrame;
+  return result;
 }
 
 int onAuditEvent(const char *event, PyObject *arguments, void *) {
@@ -224,8 +241,8 @@ PyObject *createModule() {
       {"raise_in_thread", raiseInThread, METH_VARARGS, nullptr},
       {"clear_module", clearModule, METH_O, nullptr},
       {"watch_events", watchEvents, METH_O, nullptr},
-      {"call_unseen", reinterpret_cast<PyCFunction>(reinterpret_cast<void (*)()>(callUnseen)),
-       METH_FASTCALL | METH_KEYWORDS, nullptr},
+      {"call_unseen", _PyCFunction_CAST(callUnseen), METH_FASTCALL | METH_KEYWORDS, nullptr},
+      {"call_outermost", _PyCFunction_CAST(callOutermost), METH_FASTCALL | METH_KEYWORDS, nullptr},
       {"real_path", findRealPath, METH_O, nullptr},
       {"descriptor_path", findDescriptorPath, METH_VARARGS, nullptr},
       {},

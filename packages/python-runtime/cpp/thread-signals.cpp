@@ -19,6 +19,8 @@ namespace {
 /** Also the runner's `FORCE_SIGNAL`. */
 constexpr int kCarrier = SIGURG;
 constexpr uintptr_t kPageBytes = 4096;
+/** `SIGSTKSZ` on iOS, which is larger than on Linux. */
+constexpr size_t kAlternateStackBytes = 128 * 1024;
 
 pthread_t pythonThread;
 std::atomic<bool> hasThread = false;
@@ -140,12 +142,26 @@ bool tryToPark() {
   return false;
 }
 
-void containCrashes() {
-  static char handlerStack[128 * 1024];
+AlternateStack::AlternateStack() {
   stack_t stack = {};
-  stack.ss_sp = handlerStack;
-  stack.ss_size = sizeof handlerStack;
+  if (sigaltstack(nullptr, &stack) != 0 || !(stack.ss_flags & SS_DISABLE)) return;
+  bytes_.reset(new char[kAlternateStackBytes]);
+  stack.ss_sp = bytes_.get();
+  stack.ss_size = kAlternateStackBytes;
+  stack.ss_flags = 0;
   sigaltstack(&stack, nullptr);
+}
+
+AlternateStack::~AlternateStack() {
+  if (!bytes_) return;
+  stack_t disabled = {};
+  disabled.ss_size = kAlternateStackBytes; // iOS validates `ss_size` even with `SS_DISABLE`.
+  disabled.ss_flags = SS_DISABLE;
+  sigaltstack(&disabled, nullptr);
+}
+
+void containCrashes() {
+  [[maybe_unused]] static const auto *const stack = new AlternateStack;
 
   struct sigaction action = {};
   action.sa_handler = onCrash;

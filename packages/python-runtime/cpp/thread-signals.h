@@ -1,5 +1,7 @@
 #pragma once
 
+#include <memory>
+
 /**
  * Reaches the Python thread from others. Python notices a signal only if it is tripped on that
  * thread, and only a real signal ends a blocking system call, so everything goes through one.
@@ -32,6 +34,16 @@ bool tryToPark();
  * that thread and not the process. It is not for a process with a JVM, which uses these signals.
  */
 void containCrashes();
+
+/** Gives this thread a signal stack, if it has none, so that a stack overflow can be handled. */
+class AlternateStack {
+public:
+  AlternateStack();
+  ~AlternateStack();
+
+private:
+  std::unique_ptr<char[]> bytes_;
+};
 
 bool hasCrashed();
 

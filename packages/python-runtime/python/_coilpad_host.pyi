@@ -1,6 +1,7 @@
 """What the runner needs from the program that embeds it. `cpp/host-module.cpp` implements it."""
 
 from collections.abc import Buffer, Callable, Mapping
+from os import PathLike
 from types import ModuleType
 
 def write(stream: int, data: Buffer, /) -> int:
@@ -31,7 +32,10 @@ def watch_events(handlers: Mapping[str, Callable[..., object]], /) -> None:
 def call_unseen[T](function: Callable[..., T], /, *args: object, **named: object) -> T:
     """Calls the function, and leaves the runner's frames out of the traceback if it raises."""
 
-def real_path(path: str | bytes, /) -> str:
+def call_outermost[T](function: Callable[..., T], /, *args: object, **kwargs: object) -> T:
+    """Calls `function` with the caller's frames hidden and the recursion depth at zero."""
+
+def real_path(path: str | bytes | PathLike[str], /) -> str:
     """The absolute path with links resolved. The file need not exist."""
 
 def descriptor_path(descriptor: int, /) -> str: ...

@@ -39,7 +39,7 @@ class Job:
         return compile(source, self.path, "exec", dont_inherit=True)
 
     def run_script(self) -> None:
-        exec(self.compile_script(), vars(self.main))
+        host.call_outermost(exec, self.compile_script(), vars(self.main))
 
     def add_package_folder(self, folder: str) -> None:
         """Lets this job import from a folder, whose frames tracebacks then leave out."""

@@ -68,6 +68,8 @@ def _exit_code(request: SystemExit) -> int:
 def _show(error: BaseException) -> None:
     while (entry := error.__traceback__) and is_library_file(entry.tb_frame.f_code.co_filename):
         BaseException.with_traceback(error, entry.tb_next)
+    sys.last_exc = sys.last_value = error
+    sys.last_type, sys.last_traceback = type(error), error.__traceback__
     try:
         sys.excepthook(type(error), error, error.__traceback__)
     except Exception:
@@ -111,4 +113,6 @@ def run_to_end(job: Job) -> int:
         _flush_streams()
     while job.on_end:
         _attempt(job.on_end.pop(), _show)
+    # These reference the script's globals, and would delay their finalizers.
+    vars(sys).update(last_exc=None, last_value=None, last_type=None, last_traceback=None)
     return exit_code

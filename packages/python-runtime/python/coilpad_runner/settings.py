@@ -19,12 +19,10 @@ from functools import partial
 from typing import Any
 
 from .patching import wraps_builtin
-from .stopping import FORCE_SIGNAL, MONITORING_TOOL
+from .stopping import MONITORING_TOOL
 
 type Step = Callable[[], object]
 
-# Android gives a thread 1 MB, in which recursion through C crashes before Python notices.
-_THREAD_STACK_BYTES = 8 * 1024 * 1024
 _MONITORING_TOOLS = 6
 _DECIMAL_FIELDS = ("prec", "rounding", "Emin", "Emax", "capitals", "clamp", "flags", "traps")
 _ERROR_HANDLERS = (
@@ -153,9 +151,9 @@ def capture_callbacks() -> list[Step]:
 
 def capture_settings(members: Iterable[object]) -> list[Step]:
     """Steps that bring back the settings as they are now. `members` are the loaded modules'."""
-    _thread.stack_size(_THREAD_STACK_BYTES)
     umask = os.umask(0o077)
     os.umask(umask)
+    blocked_signals = signal.pthread_sigmask(signal.SIG_BLOCK, [])
     contexts = (decimal.DefaultContext, decimal.BasicContext, decimal.ExtendedContext)
     return [
         _environment(),
@@ -170,13 +168,14 @@ def capture_settings(members: Iterable[object]) -> list[Step]:
         partial(locale.setlocale, locale.LC_ALL, locale.setlocale(locale.LC_ALL)),
         partial(_socket.setdefaulttimeout, None),
         partial(os.umask, umask),
-        partial(signal.pthread_sigmask, signal.SIG_UNBLOCK, [signal.SIGINT, FORCE_SIGNAL]),
+        partial(signal.pthread_sigmask, signal.SIG_SETMASK, blocked_signals),
         partial(signal.set_wakeup_fd, -1),
         partial(sys.set_asyncgen_hooks, None, None),
         partial(sys.set_coroutine_origin_tracking_depth, 0),
         partial(sys.set_int_max_str_digits, sys.get_int_max_str_digits()),
+        partial(sys.setdlopenflags, sys.getdlopenflags()),
         partial(sys.setswitchinterval, sys.getswitchinterval()),
-        partial(_thread.stack_size, _THREAD_STACK_BYTES),
+        partial(_thread.stack_size, 0),
         sys.modules["_warnings"]._filters_mutated,
         _tracemalloc.stop,
         *(partial(_copy_context, context.copy(), context) for context in contexts),

@@ -2,6 +2,7 @@
 
 import _thread
 import signal
+import sys
 import threading
 import time
 from collections.abc import Callable, Iterator
@@ -114,8 +115,21 @@ def end_threads() -> None:
         host.raise_in_thread(current, Halt)
 
 
+def clear_blocked_thread_globals() -> None:
+    """A thread that is blocked in C would keep the script's globals allocated indefinitely."""
+    frame: FrameType | None
+    for thread_id, frame in _current_frames().items():
+        while frame is not None and thread_id != _MAIN_THREAD:
+            if frame.f_globals.get("__name__") == "__main__":
+                # Finalizers that use the cleared globals raise `NameError`.
+                sys.unraisablehook = lambda _failure: None
+                frame.f_globals.clear()
+            frame = frame.f_back
+
+
 def install() -> None:
     monitoring.use_tool_id(MONITORING_TOOL, "coilpad")
     monitoring.register_callback(MONITORING_TOOL, monitoring.events.INSTRUCTION, _raise_halt)
     signal.signal(FORCE_SIGNAL, _on_force)
+    host.adopt_signal(FORCE_SIGNAL)
     wraps_builtin("sleep", time)(_wakeable_sleep)
