@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import { describeRuntimes, py, useCore } from './support';
 
 /** What a job can change, beside an expression that would show it to the next job. */
@@ -116,6 +118,60 @@ describe('in one process', () => {
     const { stdout: port } = await python.run(script, { args: ['0'] });
     expect(Number(port)).toBeGreaterThan(0);
     expect((await python.run(script, { args: [port] })).stdout).toBe(port);
+  });
+
+  test.each([
+    'io.TextIOWrapper(open("out.txt", "wb"))',
+    'io.TextIOWrapper(io.BufferedWriter(io.FileIO("out.txt", "w")))',
+  ])('%s is flushed when left open in a reference cycle', async (expression) => {
+    const job = await python.run(py`
+      import io
+      cycle = [${expression}]
+      cycle.append(cycle)
+      cycle[0].write("saved")
+    `);
+    expect(job.read('out.txt')).toBe('saved');
+  });
+
+  test.each(['os.open("main.py", os.O_RDONLY)', 'os.pipe()', 'os.dup(1)'])(
+    'descriptors from %s are closed',
+    async (expression) => {
+      const countDescriptors = () => readdirSync(`/proc/${python.runtime.processId()}/fd`).length;
+      await python.run('');
+      const expectedCount = countDescriptors();
+      expect((await python.run(`import os; ${expression}`)).stderr).toBe('');
+      expect(countDescriptors()).toBe(expectedCount);
+    },
+  );
+
+  test('a SQLite connection with a user-defined function releases its lock', async () => {
+    const first = await python.run(py`
+      import sqlite3
+      db = sqlite3.connect("a.db", timeout=0)
+      db.create_function("one", 0, lambda: 1)
+      db.execute("begin exclusive")
+      print("locked")
+    `);
+    const second = await python.run({}, { folder: first.folder });
+    expect(second.stdout + second.stderr).toBe('locked\n');
+  });
+
+  test('a job can exit while its daemon thread is inside a SQLite statement', async () => {
+    const job = await python.run(py`
+      import sqlite3, threading, time
+      db = sqlite3.connect("a.db", timeout=1, check_same_thread=False)
+      db.execute("create table t(n)")
+      lock_holder = sqlite3.connect("a.db")
+      lock_holder.execute("begin exclusive")
+      threading.Thread(target=db.execute, args=["insert into t values (1)"], daemon=True).start()
+      time.sleep(0.3)
+    `);
+    expect(job.exit).toEqual({ jobId: job.id, exitCode: 0 });
+    const next = await python.run(py`
+      import sys, time
+      while len(sys._current_frames()) > 1: time.sleep(0.01)
+    `);
+    expect(next.exit).toEqual({ jobId: next.id, exitCode: 0 });
   });
 
   test('a compressed file left open is whole, and no descriptor leaks', async () => {

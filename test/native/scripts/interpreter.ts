@@ -87,6 +87,28 @@ export const INTERPRETER_SCRIPTS: Record<string, Files | string> = {
     sys.stdout = io.TextIOWrapper(sys.stdout.detach(), "utf-8"); print("é, unflushed")
   `,
   'the ways to reach stdin': 'print(open(0).read().split())',
+  'a duplicate of stdout': py`
+    import os
+    with os.fdopen(os.dup(1), "w", encoding="ascii", errors="replace") as duplicate:
+        print("café", file=duplicate)
+  `,
+  'stdin opened with an encoding': 'print(open(0, encoding="latin-1").read())',
+  'the call stack': py`
+    import inspect, sys
+    print(len(inspect.stack()), sys._getframe().f_back)
+  `,
+  'the maximum recursion depth': py`
+    def measure_depth():
+        try: return measure_depth() + 1
+        except RecursionError: return 1
+    print(measure_depth())
+  `,
+  'a low recursion limit': 'import sys; sys.setrecursionlimit(5); print("done")',
+  'sys.last_value in an exit handler': py`
+    import atexit, sys
+    atexit.register(lambda: print(repr(sys.last_value)))
+    1 / 0
+  `,
   fileinput: 'import fileinput\nprint(list(fileinput.input("-")))\ninput()',
   'a closed stdout': 'import sys\nprint("a")\nsys.stdout.close()\nprint("b")',
   'packages and relative imports': {

@@ -99,7 +99,7 @@ export const LIBRARY_SCRIPTS: Record<string, string> = {
         pathlib.Path(folder, "a/b").mkdir(parents=True)
     with tempfile.TemporaryFile() as file, tempfile.NamedTemporaryFile() as named:
         print(file.write(b"ab"), os.path.exists(named.name), os.path.exists(folder))
-    print(open(os.devnull, "w").write("x"))
+    print(open(os.devnull, "r+").writable())
   `,
   archives: py`
     import os, pathlib, shelve, shutil

@@ -16,7 +16,13 @@ _NO_WINDOWS = (
     "Draw with turtle, or build a page in HTML and open it in Preview"
 )
 _NO_TERMINAL = "curses needs a full terminal. The console shows lines of text and ANSI colours"
-_UNUSABLE = {"tkinter": _NO_WINDOWS, "_tkinter": _NO_WINDOWS, "curses": _NO_TERMINAL}
+_NO_LINE_EDITING = "readline needs a full terminal. input() works without it"
+_UNUSABLE = {
+    "_tkinter": _NO_WINDOWS,
+    "curses": _NO_TERMINAL,
+    "readline": _NO_LINE_EDITING,
+    "tkinter": _NO_WINDOWS,
+}
 _ABSENT_ON_TABLETS = {"_multiprocessing": NO_PROCESSES, "_posixshmem": NO_PROCESSES}
 
 _PROCESS_TOOLS = (
@@ -31,6 +37,13 @@ def _refusing(class_name: str, *methods: str) -> Callable[[Any], None]:
             setattr(getattr(module, class_name), method, refuse_process)
 
     return adapt
+
+
+def _allow_time_zone_data(_module: Any) -> None:
+    """Uses the build's TZPATH, since a script can set `zoneinfo.TZPATH` through PYTHONTZPATH."""
+    from sysconfig import get_config_var
+
+    guard.allow_reading(*filter(None, (get_config_var("TZPATH") or "").split(":")))
 
 
 def _guard_dbm(module: Any) -> None:
@@ -66,7 +79,7 @@ _ADAPTERS: dict[str, Callable[[Any], None]] = {
     "multiprocessing.process": _refusing("BaseProcess", "start"),
     "ssl": _guard_certificates,
     "subprocess": _refusing("Popen", "__init__"),
-    "zoneinfo": lambda module: guard.allow_reading(*module.TZPATH),
+    "zoneinfo": _allow_time_zone_data,
 }
 _WATCHED = {*_ADAPTERS, *_UNUSABLE, *_ABSENT_ON_TABLETS}
 

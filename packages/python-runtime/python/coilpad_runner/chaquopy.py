@@ -25,4 +25,7 @@ def restore_defaults() -> None:
 
     library.add_prefixes("stdlib/", "./java/")
     # The runner is in chaquopy/AssetFinder/app. Extensions are unpacked nearby on first import.
-    guard.allow_for_every_job(os.path.dirname(os.path.dirname(library.RUNNER_FOLDER)))
+    asset_directory = os.path.dirname(library.RUNNER_FOLDER)
+    guard.allow_for_every_job(
+        readable_directory=os.path.dirname(asset_directory), writable_directory=asset_directory
+    )

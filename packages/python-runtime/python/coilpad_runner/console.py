@@ -1,36 +1,32 @@
 """The standard streams, backed by the host's queues."""
 
 import io
-import os
-import posix
 import sys
-from collections.abc import Buffer, Callable
+from collections.abc import Buffer
 from typing import Any, TextIO
 
 import _coilpad_host as host
-
-from .patching import wraps_builtin
 
 STDIN, STDOUT, STDERR, SYSTEM = range(4)
 NAMES = {STDIN: "<stdin>", STDOUT: "<stdout>", STDERR: "<stderr>"}
 
 
-class _Keyboard:
-    """Input that has arrived and that no stream has taken yet."""
+class _InputBuffer:
+    """Bytes received from the host that no stream has read yet."""
 
     def __init__(self) -> None:
-        self.unread = bytearray()
-        self.secret = False
+        self.pending = bytearray()
+        self.is_secret = False
 
-    def take(self, limit: int) -> bytes:
-        if limit and not self.unread:
-            self.unread += host.read_input(self.secret)
-        taken = bytes(self.unread[:limit])
-        del self.unread[:limit]
-        return taken
+    def read(self, max_bytes: int) -> bytes:
+        if max_bytes and not self.pending:
+            self.pending += host.read_input(self.is_secret)
+        data = bytes(self.pending[:max_bytes])
+        del self.pending[:max_bytes]
+        return data
 
 
-_keyboard = _Keyboard()
+input_buffer = _InputBuffer()
 
 
 class _Input(io.RawIOBase):
@@ -48,7 +44,7 @@ class _Input(io.RawIOBase):
 
     def readinto(self, buffer: Buffer, /) -> int:
         view = memoryview(buffer).cast("B")
-        data = _keyboard.take(len(view))
+        data = input_buffer.read(len(view))
         view[: len(data)] = data
         return len(data)
 
@@ -95,17 +91,36 @@ class _TextOutput(io.TextIOWrapper):
         super().reconfigure(**settings)
 
 
-def open_stream(stream: int, mode: str = "") -> io.IOBase:
-    if stream != STDIN:
-        return _Output(stream) if "b" in mode else _TextOutput(stream)
-    reader = io.BufferedReader(_Input())
-    return reader if "b" in mode else io.TextIOWrapper(reader, "utf-8")
+def open_stream(
+    stream: int,
+    mode: str = "",
+    buffering: int = -1,
+    encoding: str | None = None,
+    errors: str | None = None,
+    newline: str | None = None,
+    *_args: object,
+    **_kwargs: object,
+) -> io.IOBase:
+    """The parameters after `stream` are those of `open`."""
+    if stream == STDIN:
+        reader = io.BufferedReader(_Input())
+        if "b" in mode:
+            return reader
+        text = io.TextIOWrapper(reader, encoding or "utf-8", errors, newline)
+        vars(text)["mode"] = "r"
+        return text
+    if "b" in mode:
+        return _Output(stream)
+    writer = _TextOutput(stream)
+    if encoding or errors or newline:
+        writer.reconfigure(encoding=encoding, errors=errors, newline=newline)
+    return writer
 
 
 def attach() -> None:
     """Gives the job standard streams of its own."""
-    _keyboard.unread.clear()
-    _keyboard.secret = False
+    input_buffer.pending.clear()
+    input_buffer.is_secret = False
     for stream, name in enumerate(("stdin", "stdout", "stderr")):
         vars(sys)[name] = vars(sys)[f"__{name}__"] = open_stream(stream)
 
@@ -118,32 +133,8 @@ def note(text: str) -> None:
 def read_secret(prompt: str = "Password: ", stream: TextIO | None = None) -> str:
     """Reads a line that the console neither shows nor stores."""
     print(prompt, end="", file=stream, flush=True)
-    _keyboard.secret = True
+    input_buffer.is_secret = True
     try:
         return input()
     finally:
-        _keyboard.secret = False
-
-
-def install() -> None:
-    """Keeps scripts off descriptors 0 to 2, which on iOS belong to the app."""
-
-    @wraps_builtin("write", os, posix)
-    def _write(write: Callable[[int, Buffer], int], descriptor: int, data: Buffer, /) -> int:
-        return (host.write if descriptor in (STDOUT, STDERR) else write)(descriptor, data)
-
-    @wraps_builtin("read", os, posix)
-    def _read(read: Callable[[int, int], bytes], descriptor: int, length: int, /) -> bytes:
-        return _keyboard.take(length) if descriptor == STDIN else read(descriptor, length)
-
-    @wraps_builtin("close", os, posix)
-    def _close(close: Callable[[int], None], fd: int) -> None:
-        if fd not in NAMES:
-            close(fd)
-
-    @wraps_builtin("dup2", os, posix)
-    def _dup2(dup2: Callable[..., int], fd: int, fd2: int, inheritable: bool = True) -> int:
-        return fd2 if fd2 in NAMES else dup2(fd, fd2, inheritable)
-
-    # A range would take in the app's own files and sockets.
-    wraps_builtin("closerange", os, posix)(lambda *_: None)
+        input_buffer.is_secret = False

@@ -12,7 +12,8 @@ from _coilpad_host import descriptor_path, real_path
 from . import library
 from .patching import wraps_builtin
 
-type Target = int | str | bytes | os.PathLike[str] | None
+type Path = str | bytes | os.PathLike[str]
+type Target = Path | int | None
 
 _WRITE_FLAGS = os.O_WRONLY | os.O_RDWR | os.O_CREAT | os.O_TRUNC | os.O_APPEND
 _NULL_DEVICE = os.devnull
@@ -40,18 +41,18 @@ def allow_reading(*paths: str) -> None:
     _readable += _prefixes(paths)
 
 
-def allow_for_every_job(folder: str) -> None:
-    global _always_writable
-    _always_writable += _prefixes([folder])
+def allow_for_every_job(*, readable_directory: str, writable_directory: str) -> None:
+    global _always_readable, _always_writable
+    _always_readable += _prefixes([readable_directory])
+    _always_writable += _prefixes([writable_directory])
 
 
-def _resolve(target: Target, folder: int = -1) -> str:
+def _resolve_path(target: Target, dir_fd: int = -1) -> str:
     if isinstance(target, int):
         return descriptor_path(target)
-    path = fsdecode(target or ".")
-    if folder >= 0 and not path.startswith("/"):
-        path = f"{descriptor_path(folder)}/{path}"
-    return real_path(path)
+    if dir_fd >= 0 and not (path := fsdecode(target or ".")).startswith("/"):
+        target = f"{descriptor_path(dir_fd)}/{path}"
+    return real_path(target or ".")
 
 
 def _refuse(target: Target) -> NoReturn:
@@ -60,33 +61,41 @@ def _refuse(target: Target) -> NoReturn:
 
 
 def check_read(target: Target) -> None:
-    if not (_resolve(target) + "/").startswith(_readable):
+    if not (_resolve_path(target) + "/").startswith(_readable):
         _refuse(target)
 
 
-def check_write(target: Target, folder: int = -1) -> None:
-    if not (_resolve(target, folder) + "/").startswith(_writable):
+def check_write(target: Target, dir_fd: int = -1) -> None:
+    if not (_resolve_path(target, dir_fd) + "/").startswith(_writable):
         _refuse(target)
 
 
-def _check_removal(target: Target, folder: int) -> None:
-    """Unlike a write, this is refused for the project's folder itself."""
-    if target and not _resolve(target, folder).startswith(_writable):
+def check_open(target: Path, flags: int) -> None:
+    allowed_prefixes = _writable if flags & _WRITE_FLAGS else _readable
+    path = real_path(target)
+    if not (path + "/").startswith(allowed_prefixes) and path != _NULL_DEVICE:
         _refuse(target)
 
 
-def _check_open(target: Target, _mode: str | None, flags: int) -> None:
-    if isinstance(target, int) or target == _NULL_DEVICE:
-        return
-    if flags & _WRITE_FLAGS:
-        check_write(target)
+def _check_directory_entry(target: Path, dir_fd: int) -> None:
+    """Unlike `check_write`, does not follow a final symlink, and refuses the project root."""
+    parent, separator, name = fsdecode(target).rpartition("/")
+    if name in ("", ".", ".."):
+        path = _resolve_path(target, dir_fd)
     else:
-        check_read(target)
+        path = f"{_resolve_path(parent + separator, dir_fd)}/{name}"
+    if target and not path.startswith(_writable):
+        _refuse(target)
 
 
-def _check_both(source: Target, target: Target, source_folder: int, target_folder: int) -> None:
-    _check_removal(source, source_folder)
-    _check_removal(target, target_folder)
+def _check_rename(source: Path, target: Path, source_dir_fd: int, target_dir_fd: int) -> None:
+    _check_directory_entry(source, source_dir_fd)
+    _check_directory_entry(target, target_dir_fd)
+
+
+def _check_hard_link(source: Path, target: Path, source_dir_fd: int, target_dir_fd: int) -> None:
+    check_write(source, source_dir_fd)
+    _check_rename(source, target, source_dir_fd, target_dir_fd)
 
 
 def _check_socket(_socket: object, address: object) -> None:
@@ -99,25 +108,24 @@ def _refuse_special_file(*_args: object, **_named: object) -> NoReturn:
 
 
 AUDIT_HANDLERS: dict[str, Callable[..., object]] = {
-    "open": _check_open,
     "os.chdir": check_write,
     "os.chflags": lambda path, _flags: check_write(path),
-    "os.chmod": lambda path, _mode, folder: check_write(path, folder),
-    "os.chown": lambda path, _user, _group, folder: check_write(path, folder),
+    "os.chmod": lambda path, _mode, dir_fd: check_write(path, dir_fd),
+    "os.chown": lambda path, _user, _group, dir_fd: check_write(path, dir_fd),
     "os.getxattr": lambda path, _name: check_read(path),
-    "os.link": _check_both,
+    "os.link": _check_hard_link,
     "os.listdir": check_read,
     "os.listxattr": check_read,
-    "os.mkdir": lambda path, _mode, folder: check_write(path, folder),
-    "os.remove": _check_removal,
+    "os.mkdir": lambda path, _mode, dir_fd: check_write(path, dir_fd),
+    "os.remove": _check_directory_entry,
     "os.removexattr": lambda path, _name: check_write(path),
-    "os.rename": _check_both,
-    "os.rmdir": _check_removal,
+    "os.rename": _check_rename,
+    "os.rmdir": _check_directory_entry,
     "os.scandir": check_read,
     "os.setxattr": lambda path, *_: check_write(path),
     "os.symlink": _refuse_special_file,
     "os.truncate": lambda path, _length: None if isinstance(path, int) else check_write(path),
-    "os.utime": lambda path, _times, _nanoseconds, folder: check_write(path, folder),
+    "os.utime": lambda path, _times, _nanoseconds, dir_fd: check_write(path, dir_fd),
     "socket.bind": _check_socket,
     "socket.connect": _check_socket,
 }
@@ -128,9 +136,13 @@ def install() -> None:
 
     @wraps_builtin("open", os, posix)
     def _open(
-        original: Callable[..., int], path: Any, *args: int, dir_fd: int | None = None, **named: int
+        original: Callable[..., int],
+        path: Any,
+        *args: int,
+        dir_fd: int | None = None,
+        **kwargs: int,
     ) -> int:
-        return original(path if dir_fd is None else _resolve(path, dir_fd), *args, **named)
+        return original(path if dir_fd is None else _resolve_path(path, dir_fd), *args, **kwargs)
 
     for name in ("mkfifo", "mknod"):
         wraps_builtin(name, os, posix)(_refuse_special_file)

@@ -5,6 +5,7 @@ raises. The host sends none during `finish`.
 """
 
 import os
+import posix
 import signal
 import site
 import sys
@@ -25,6 +26,7 @@ from . import (
     script,
     settings,
     sqlite_guard,
+    standard_descriptors,
     stopping,
     workbench,
 )
@@ -33,25 +35,37 @@ from .inputs import Inputs
 from .job import Job
 
 
-def _remove_folder(folder: str) -> None:
-    """`shutil` would do, but importing it takes longer than the rest of a job's overhead."""
-    with suppress(OSError):
-        os.chmod(folder, 0o700)
-        for entry in list(os.scandir(folder)):
-            if entry.is_dir(follow_symlinks=False):
-                _remove_folder(entry.path)
-            else:
-                os.remove(entry.path)
-        os.rmdir(folder)
+def _remove_tree(root: str) -> None:
+    """Importing `shutil` takes longer than the rest of a job's overhead, so this replaces it."""
+    directories = [root]
+    for directory in directories:
+        with suppress(OSError):
+            os.chmod(directory, 0o700)
+            for entry in list(os.scandir(directory)):
+                if entry.is_dir(follow_symlinks=False):
+                    directories.append(entry.path)
+                else:
+                    os.remove(entry.path)
+    for directory in reversed(directories):
+        with suppress(OSError):
+            os.rmdir(directory)
+
+
+def _audit_open(target: guard.Path | int, _mode: str | None, flags: int) -> None:
+    if isinstance(target, int):
+        standard_descriptors.check_raw_open(target)
+        open_files.untrack_descriptor(target)
+    else:
+        guard.check_open(target, flags)
 
 
 class Runner:
     def __init__(self, temp_root: str) -> None:
         """`temp_root` is this interpreter's alone. Whatever is in it is deleted."""
-        _remove_folder(temp_root)
+        _remove_tree(temp_root)
         os.makedirs(temp_root, exist_ok=True)
         self._temp_root = host.real_path(temp_root)
-        self._temp_folder = os.path.join(self._temp_root, "job")
+        self._temp_directory = os.path.join(self._temp_root, "job")
         self._recursion_limit = sys.getrecursionlimit()
         self._inputs: Inputs | None = None
         self._exit_code = 0
@@ -62,7 +76,7 @@ class Runner:
         site.setquit()
         site.setcopyright()
         site.sethelper()
-        for part in (console, open_files, guard, process, stopping, adapters):
+        for part in (open_files, standard_descriptors, guard, stopping, process, adapters):
             part.install()
         console.attach()
         self._baseline = Baseline(serves_one_job=chaquopy.is_host())
@@ -73,6 +87,7 @@ class Runner:
                 **process.AUDIT_HANDLERS,
                 **settings.AUDIT_HANDLERS,
                 "exec": lambda code: self._inputs.before_running(code) if self._inputs else None,
+                "open": _audit_open,
                 "sqlite3.connect": sqlite_guard.check_database,
             }
         )
@@ -100,18 +115,19 @@ class Runner:
     def _set_up(self, request: str) -> Job:
         job = Job(loads(request))
         guard.confine(self._temp_root)
-        os.makedirs(self._temp_folder, exist_ok=True)
-        guard.confine(job.folder, self._temp_folder)
+        os.makedirs(self._temp_directory, exist_ok=True)
+        guard.confine(job.folder, self._temp_directory)
         os.chdir(job.folder)
-        os.environ["TMPDIR"] = self._temp_folder
+        # `os.environ` would also call `putenv`, which on iOS moves the app's own temporary files.
+        posix.environ[b"TMPDIR"] = os.fsencode(self._temp_directory)
         console.attach()
         self._inputs = Inputs(job.folder, job.options.get("inputFiles") or [])
         script.set_up(job, self._inputs)
-        script_folder = sys.path.pop(0)
+        script_directory = sys.path.pop(0)
         # With the project off the path, none of its files can stand in for what this imports.
         workbench.prepare(job)
-        sys.path.insert(0, script_folder)
-        self._baseline.hide_modules_shadowed_by(script_folder)
+        sys.path.insert(0, script_directory)
+        self._baseline.hide_modules_shadowed_by(script_directory)
         return job
 
     def finish(self) -> int:
@@ -126,12 +142,15 @@ class Runner:
             self._baseline.restore()
             self._dispose_of_job()
         guard.confine(self._temp_root)
-        _remove_folder(self._temp_folder)
+        _remove_tree(self._temp_directory)
         halted_with = stopping.state.exit_code
         return self._exit_code if halted_with is None else halted_with
 
     def _dispose_of_job(self) -> None:
         stopping.end_threads()
-        with open_files.closed_afterwards():
+        with open_files.close_on_exit():
             self._baseline.drop_user_modules()
+            sqlite_guard.close_connections()
+            stopping.clear_blocked_thread_globals()
             self._baseline.restore()
+            standard_descriptors.clear_duplicates()

@@ -1,19 +1,25 @@
 """Closes what a job leaves open, so that no file stays unwritten and no port stays taken."""
 
-import builtins
-import io
-import sys
+import os
+import posix
 from _socket import SHUT_RDWR, socket
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager, suppress
+from gc import get_referrers
+from io import BufferedRandom, BufferedWriter, FileIO, TextIOWrapper
+from os import close, fstat
 from typing import Any
 from weakref import WeakSet
 
 from . import console
 from .patching import wraps_builtin
 
-_files: WeakSet[io.IOBase] = WeakSet()
+# Outermost layer first, which is the order for flushing and closing.
+_FILE_TYPES = (TextIOWrapper, BufferedWriter, BufferedRandom, FileIO)
+
 _sockets: WeakSet[socket] = WeakSet()
+# Descriptors that no file object owns. The id detects a descriptor that was closed and reused.
+_file_id_by_descriptor: dict[int, tuple[int, int]] = {}
 
 
 def _track_socket(created: socket, *_details: int) -> None:
@@ -25,35 +31,93 @@ def _track_socket(created: socket, *_details: int) -> None:
 AUDIT_HANDLERS: dict[str, Callable[..., object]] = {"socket.__new__": _track_socket}
 
 
+def _get_file_id(descriptor: int) -> tuple[int, int]:
+    status = fstat(descriptor)
+    return status.st_dev, status.st_ino
+
+
+def _track_descriptors(original: Callable[..., Any], /, *args: object, **kwargs: object) -> object:
+    result = original(*args, **kwargs)
+    for descriptor in result if isinstance(result, tuple) else [result]:
+        _file_id_by_descriptor[descriptor] = _get_file_id(descriptor)
+    return result
+
+
+def untrack_descriptor(descriptor: int) -> None:
+    """Call it when something else closes `descriptor`, since the app may then reuse the number."""
+    _file_id_by_descriptor.pop(descriptor, None)
+
+
 def install() -> None:
-    @wraps_builtin("open", builtins, io, sys.modules["_io"])
-    def _open(
-        original: Callable[..., io.IOBase], file: object, mode: str = "r", *args: Any, **named: Any
-    ) -> io.IOBase:
-        if isinstance(file, int) and file in console.NAMES:
-            return console.open_stream(file, mode)
-        opened = original(file, mode, *args, **named)
-        _files.add(opened)
-        return opened
+    for name in ("open", "dup", "pipe", "pipe2"):
+        wraps_builtin(name, os, posix)(_track_descriptors)
+
+    @wraps_builtin("close", os, posix)
+    def _close(original: Callable[[int], None], fd: int) -> None:
+        untrack_descriptor(fd)
+        original(fd)
 
 
-@contextmanager
-def closed_afterwards() -> Iterator[None]:
-    """Holds the files open meanwhile, so that a collected `GzipFile` can still write its end."""
-    held = list(_files)
-    yield
-    for file in {*held, *_files}:
+def _find_file_objects() -> list[Any]:
+    """Returns the job's file objects. Older ones are frozen, so `get_referrers` skips them."""
+    referrers = get_referrers(*_FILE_TYPES)
+    return [value for file_type in _FILE_TYPES for value in referrers if type(value) is file_type]
+
+
+def _is_disk_file(file: Any) -> bool:
+    with suppress(ValueError):  # The script detached it.
+        while type(file) in _FILE_TYPES:
+            if type(file) is FileIO:
+                return True
+            file = file.buffer if type(file) is TextIOWrapper else file.raw
+    return False
+
+
+def _flush_files() -> list[Any]:
+    """Flushes every file object, and returns those that are backed by a `FileIO`.
+
+    The garbage collector closes a file's layers in any order, which loses an outer layer's buffer.
+    """
+    files = _find_file_objects()
+    for file in files:
+        with suppress(Exception):
+            file.flush()
+    return [file for file in files if _is_disk_file(file)]
+
+
+def _close_files(files: list[Any]) -> None:
+    for file in files:
         try:
             file.close()
         except ValueError:
-            pass  # The script detached it.
+            pass  # A finalizer detached it.
         except OSError as error:
             console.note(f"A file that the script left open could not be saved: {error.strerror}")
+
+
+def _close_descriptors() -> None:
+    while _file_id_by_descriptor:
+        descriptor, file_id = _file_id_by_descriptor.popitem()
+        with suppress(OSError):
+            if _get_file_id(descriptor) == file_id:
+                close(descriptor)
+
+
+def _close_sockets() -> None:
     for connection in list(_sockets):
         # Shutting it down first wakes a daemon thread that is waiting on it.
         with suppress(OSError):
             socket.shutdown(connection, SHUT_RDWR)
         with suppress(OSError):
             socket.close(connection)
-    _files.clear()
     _sockets.clear()
+
+
+@contextmanager
+def close_on_exit() -> Iterator[None]:
+    """Keeps files open inside the block, so that a collected `GzipFile` can write its trailer."""
+    disk_files = _flush_files()
+    yield
+    _close_files(disk_files)
+    _close_descriptors()
+    _close_sockets()

@@ -1,9 +1,14 @@
 """SQLite opens files and loops in C, out of sight of the folder guard and of Stop."""
 
+import gc
 import re
 from collections.abc import Callable
+from contextlib import suppress
+from errno import EACCES
 from os import fsdecode
+from sys import _current_frames
 from typing import Any
+from weakref import WeakKeyDictionary
 
 import _coilpad_host as host
 
@@ -13,7 +18,12 @@ from . import guard
 _PROGRESS_STEPS = 100_000
 # SQLite allocates outside Python's memory ceiling, so it has one of its own.
 _HEAP_LIMIT_BYTES = 512 * 1024 * 1024
-_BOUND_ATTACHMENT = re.compile(r"\s*attach\s+(database\s+)?\?\s", re.IGNORECASE)
+_BOUND_ATTACHMENT = re.compile(r"\s*attach\s+(?:database\s*)?(?:\?|[:@$](\w+))\s", re.IGNORECASE)
+# These change SQLite for the whole process.
+_REFUSED_PRAGMAS = ("temp_store_directory", "hard_heap_limit", "soft_heap_limit")
+
+# Each connection, with the original `close`, which a subclass may have overridden.
+_close_by_connection: WeakKeyDictionary[Any, Callable[[Any], None]] = WeakKeyDictionary()
 
 
 def check_database(database: Any) -> None:
@@ -28,32 +38,64 @@ def check_database(database: Any) -> None:
         guard.check_write(name)
 
 
-def _spell_out_attachment(sql: str, parameters: Any) -> tuple[str, Any]:
-    """Turns `ATTACH ?` into a statement that names its file, so that it can be checked."""
+def _inline_attach_path(sql: str, parameters: Any) -> tuple[str, Any]:
+    """Replaces the path parameter of `ATTACH` with a literal, which the authorizer can check."""
     match = _BOUND_ATTACHMENT.match(sql)
-    if not match or not isinstance(parameters, list | tuple) or not isinstance(parameters[0], str):
+    if not match:
         return sql, parameters
-    literal = parameters[0].replace("'", "''")
-    return f"ATTACH '{literal}' {sql[match.end() :]}", parameters[1:]
+    if isinstance(parameters, dict):
+        path, remaining_parameters = parameters.get(match[1]), parameters
+    else:
+        path, remaining_parameters = parameters[0], parameters[1:]
+    if not isinstance(path, str):
+        return sql, parameters
+    literal = path.replace("'", "''")
+    return f"ATTACH '{literal}' {sql[match.end() :]}", remaining_parameters
+
+
+def _close_connection(connection: Any, close: Callable[[Any], None]) -> None:
+    with suppress(Exception):  # It belongs to another thread.
+        close(connection)
+
+
+def close_connections() -> None:
+    """A connection with a user-defined function is never collected, and would keep its locks."""
+    # Closing a connection while another thread is inside one of its statements crashes `_sqlite3`.
+    has_other_threads = len(_current_frames()) > 1
+    if has_other_threads or not _close_by_connection:
+        return
+    while _close_by_connection:
+        _close_connection(*_close_by_connection.popitem())
+    gc.collect()
+
+
+def _check_attach_path(path: str | None) -> None:
+    """SQLite passes `path` only if it is a literal. VACUUM INTO attaches its target too."""
+    if path is None:
+        raise PermissionError(EACCES, "ATTACH needs a project file's name in quotes, or a ?")
+    check_database(path)
 
 
 def adapt(module: Any) -> None:
     """Makes every connection of `_sqlite3` check its statements and notice Stop."""
-    connect = module.connect
+    connect, close = module.connect, module.Connection.close
+    guard_errors: list[PermissionError] = []
 
     def is_allowed(action: int, subject: str | None) -> bool:
         if action == module.SQLITE_PRAGMA:
-            return (subject or "").lower() != "temp_store_directory"
-        if action != module.SQLITE_ATTACH:
-            return True
-        # SQLite names the file only if the statement spells it out. VACUUM INTO attaches too.
-        if subject is None:
-            return False
-        try:
-            check_database(subject)
-        except PermissionError:
-            return False
+            return (subject or "").lower() not in _REFUSED_PRAGMAS
+        if action == module.SQLITE_ATTACH:
+            try:
+                _check_attach_path(subject)
+            except PermissionError as error:
+                guard_errors.append(error)
+                return False
         return True
+
+    def raise_guard_error(error: Exception) -> None:
+        """Raises the guard's error if it caused `error`, which says only "not authorized"."""
+        if guard_errors and getattr(error, "sqlite_errorname", None) == "SQLITE_AUTH":
+            raise guard_errors.pop() from None
 
     class Cursor(module.Cursor):  # type: ignore[misc]
         __module__ = "sqlite3"
@@ -61,15 +103,27 @@ def adapt(module: Any) -> None:
 
         def execute(self, sql: str, parameters: Any = (), /) -> Any:
             if parameters:
-                sql, parameters = _spell_out_attachment(sql, parameters)
-            return super().execute(sql, parameters)
+                sql, parameters = _inline_attach_path(sql, parameters)
+            try:
+                return super().execute(sql, parameters)
+            except module.DatabaseError as error:
+                raise_guard_error(error)
+                raise
+
+        def executescript(self, sql_script: str, /) -> Any:
+            try:
+                return super().executescript(sql_script)
+            except module.DatabaseError as error:
+                raise_guard_error(error)
+                raise
 
     class Connection(module.Connection):  # type: ignore[misc]
         __module__ = "sqlite3"
         __qualname__ = "Connection"
 
-        def __init__(self, *args: Any, **named: Any) -> None:
-            super().__init__(*args, **named)
+        def __init__(self, *args: Any, **kwargs: Any) -> None:
+            super().__init__(*args, **kwargs)
+            _close_by_connection[self] = close
             Cursor(self).execute(f"PRAGMA hard_heap_limit={_HEAP_LIMIT_BYTES}").close()
             Connection.set_authorizer(self, None)
             # Python code, so that a pending interrupt is raised in it, which ends the query too.
@@ -81,6 +135,9 @@ def adapt(module: Any) -> None:
         def execute(self, sql: str, parameters: Any = (), /) -> Any:
             return super().cursor(Cursor).execute(sql, parameters)
 
+        def executescript(self, sql_script: str, /) -> Any:
+            return super().cursor(Cursor).executescript(sql_script)
+
         def set_authorizer(self, authorizer_callback: Callable[..., int] | None) -> None:
             def authorize(action: int, subject: str | None, *details: str | None) -> Any:
                 if not is_allowed(action, subject):
@@ -91,11 +148,11 @@ def adapt(module: Any) -> None:
 
             super().set_authorizer(authorize)
 
-    def guarded_connect(*args: Any, **named: Any) -> Any:
-        factory_position = 5
-        if len(args) <= factory_position:
-            named.setdefault("factory", Connection)
-        return connect(*args, **named)
+    def guarded_connect(*args: Any, **kwargs: Any) -> Any:
+        factory_index = 5
+        if len(args) <= factory_index:
+            kwargs.setdefault("factory", Connection)
+        return connect(*args, **kwargs)
 
     guarded_connect.__doc__ = connect.__doc__
     module.Connection = Connection
