@@ -14,7 +14,9 @@ const CHANGES: [modules: string, change: string, probe: string][] = [
   ['sys', 'sys.monitoring.use_tool_id(1, "mine")', 'sys.monitoring.get_tool(1)'],
   ['sys', 'sys.addaudithook(lambda name, _: name == "x" and print("heard"))', 'sys.audit("x")'],
   ['gc', 'gc.disable(); gc.set_threshold(1)', 'gc.isenabled(), gc.get_threshold()'],
+  ['json', 'json.dumps.__doc__ = "x"', 'json.dumps.__doc__'],
   ['os', 'os.environ["EXTRA"] = "1"', 'os.getenv("EXTRA")'],
+  ['builtins', 'type(builtins.quit).extra = 1', 'hasattr(quit, "extra")'],
   ['os', 'os.mkdir("sub"); os.chdir("sub")', 'os.listdir()'],
   ['signal', 'signal.signal(signal.SIGTERM, print)', 'signal.getsignal(signal.SIGTERM)'],
   ['atexit', 'atexit.register(print, "bye")', '0'],
@@ -82,6 +84,40 @@ describe('in one process', () => {
       'os.environ["TZ"] = "JST-9"; time.tzset(); signal.setitimer(signal.ITIMER_REAL, 0.3)',
     );
     expect((await run('time.sleep(0.4)')).stdout).toBe(before.stdout);
+  });
+
+  test.each([
+    ['signal.pthread_sigmask(signal.SIG_BLOCK, [signal.SIGALRM])', 'signal.pthread_sigmask(0, [])'],
+    ['sys.setdlopenflags(os.RTLD_LAZY)', 'sys.getdlopenflags()'],
+    ['threading.stack_size(2**20)', 'threading.stack_size()'],
+  ])('the next job does not see: %s', async (change, probe) => {
+    const imports = 'import os, signal, sys, threading';
+    const expected = await python.run(`${imports}; print(${probe})`);
+    expect((await python.run(`${imports}; ${change}`)).stderr).toBe('');
+    expect((await python.run(`${imports}; print(${probe})`)).stdout).toBe(expected.stdout);
+  });
+
+  test("a job's TMPDIR is not set for the rest of the process", async () => {
+    const job = await python.run(py`
+      import ctypes, os
+      getenv = ctypes.CDLL(None).getenv
+      getenv.restype = ctypes.c_char_p
+      print(getenv(b"TMPDIR") == os.environb[b"TMPDIR"])
+    `);
+    expect(job.stdout).toBe('False\n');
+  });
+
+  test('removing a temporary tree does not recurse', async () => {
+    // A tree deeper than the default recursion limit takes a minute to remove under the guard.
+    const job = await python.run(py`
+      import os, sys
+      from coilpad_runner.lifecycle import _remove_tree
+      os.makedirs("a/" * 50)
+      sys.setrecursionlimit(25)
+      _remove_tree("a")
+      print(os.listdir())
+    `);
+    expect(job.stdout + job.stderr).toBe("['main.py']\n");
   });
 
   test("a job's daemon threads end with it, and take nothing from the next", async () => {

@@ -47,6 +47,34 @@ describe('in the app’s own process', () => {
     20_000,
   );
 
+  test('a small threading.stack_size does not turn RecursionError into a crash', async () => {
+    const job = await python.run(py`
+      import functools, threading
+      nested = functools.reduce(lambda inner, _: [inner], range(100_000), [])
+      threading.stack_size(65536)
+      threading.Thread(target=repr, args=[nested]).start()
+    `);
+    expect(job.stderr).toContain('RecursionError');
+  });
+
+  test.each([
+    ['gc.freeze()', 'import gc; cycle = [data]; cycle.append(cycle); gc.freeze()'],
+    [
+      'a blocked daemon thread',
+      py`
+        import threading, time
+        lock = threading.Lock()
+        def block(): lock.acquire(); lock.acquire()
+        threading.Thread(target=block, daemon=True).start()
+        time.sleep(0.05)
+      `,
+    ],
+  ])("%s does not keep a job's memory allocated", async (_name, statements) => {
+    const allocation = 'data = bytearray(40_000_000)';
+    expect((await python.run(`${allocation}\n${statements}`)).stderr).toBe('');
+    expect((await python.run(allocation)).stderr).toBe('');
+  });
+
   test.each([
     ['a lock', 'lock = threading.Lock(); lock.acquire(); ready(); lock.acquire()'],
     ['a runaway regex', 'ready(); re.match("(a+)+$", "a" * 99 + "b")'],

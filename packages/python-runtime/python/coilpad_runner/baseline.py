@@ -18,6 +18,7 @@ import _coilpad_host as host
 
 from . import settings
 from .library import is_library_file
+from .patching import wraps_builtin
 from .snapshot import Snapshot, restore_dict
 
 # Their C halves keep hold of the Python modules that they first saw, or leak at each import.
@@ -46,6 +47,10 @@ class Baseline:
             for name, module in sys.modules.items()
             if getattr(getattr(module, "__spec__", None), "has_location", False)
         } - {"encodings", *_OUR_MODULES}
+        # Only the baseline may be frozen: a script's frozen objects would never be collected.
+        freeze = gc.freeze
+        for name in ("freeze", "unfreeze"):
+            wraps_builtin(name, gc)(lambda _original: None)
         self._callback_steps = settings.capture_callbacks()
         self._builtins = vars(builtins)
         self._saved_builtins = self._builtins.copy()
@@ -61,7 +66,7 @@ class Baseline:
         self._snapshot = None if serves_one_job else Snapshot(library)
         self._restore_settings()
         gc.collect()
-        gc.freeze()
+        freeze()
 
     def hide_modules_shadowed_by(self, folder: str) -> None:
         """Lets a project's own `json.py` win over the library's, as it would in a new process."""

@@ -9,7 +9,8 @@ from typing import Any
 
 _IMMUTABLE_TYPE_FLAG = 1 << 8
 _ATOMS = frozenset({str, bytes, int, float, bool, type(None), type(len)})
-_function_state = attrgetter("__code__", "__defaults__", "__kwdefaults__")
+_FUNCTION_FIELDS = ("__code__", "__defaults__", "__kwdefaults__", "__doc__", "__name__")
+_function_state = attrgetter(*_FUNCTION_FIELDS)
 
 
 def _is_unchanged(current: Mapping[Any, Any], saved: Mapping[Any, Any]) -> bool:
@@ -79,7 +80,7 @@ class Snapshot:
             self._caches.append(value)
         elif kind.__dictoffset__ and not issubclass(kind, ModuleType):
             with suppress(TypeError):
-                return [vars(value)]
+                return [vars(value), kind]
         return []
 
     def restore(self) -> None:
@@ -101,4 +102,6 @@ class Snapshot:
             cache.cache_clear()
         if list(map(_function_state, self._functions)) != self._function_states:
             for function, state in zip(self._functions, self._function_states, strict=True):
-                function.__code__, function.__defaults__, function.__kwdefaults__ = state
+                if _function_state(function) != state:
+                    for field, value in zip(_FUNCTION_FIELDS, state, strict=True):
+                        setattr(function, field, value)
