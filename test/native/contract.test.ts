@@ -82,6 +82,22 @@ describeRuntimes((python) => {
     expect((await python.run('\nx = (')).stderr).toMatch(/^ {2}File "main.py", line 2\n/);
   });
 
+  test('a traceback normalises the path of a module imported through ".."', async () => {
+    const files = {
+      'app/main.py': 'import sys\nsys.path.append(sys.path[0] + "/..")\nimport shared',
+      'shared.py': '1 / 0',
+    };
+    const job = await python.run(files, { entry: 'app/main.py' });
+    expect(job.stderr).toContain('File "shared.py", line 1');
+  });
+
+  test('/dev/stdin reads from the console', async () => {
+    const job = await python.start('print(open("/dev/stdin").readline(), end="")');
+    python.runtime.sendInput(job.id, 'Zoë\n');
+    await job.ended;
+    expect(job.stdout + job.stderr).toBe('Zoë\n');
+  });
+
   test('a missing script is named', async () => {
     const job = await python.run({}, { entry: 'gone.py' });
     expect(job.stderr).toBe("Can't open gone.py: No such file or directory\n");
@@ -184,6 +200,8 @@ describeRuntimes((python) => {
     ['import multiprocessing; multiprocessing.Process(target=print).start()', 'use threading'],
     ['import concurrent.futures as f; f.ProcessPoolExecutor()', 'use threading'],
     ['import tkinter', 'desktop windows'],
+    ['import readline', 'input() works without it'],
+    ['import io; io.FileIO(1, "w")', 'Use open()'],
   ])('%s gets a plain explanation', async (script, explanation) => {
     expect((await python.run(script)).stderr).toContain(explanation);
   });
