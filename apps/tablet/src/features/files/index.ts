@@ -24,7 +24,7 @@ export {
 export { inScratchFolder } from './scratch';
 export { sameBytes } from './text/codec';
 export { compareLines } from './text/compare-lines';
-export { isTextEncoding, type TextEncoding } from './text/encodings';
+export { ENCODINGS, isTextEncoding, type TextEncoding } from './text/encodings';
 export { readTextFile, SaveConflict, saveTextFile, stillHolds } from './text/text-file';
 export type { TextFile, UneditableFile } from './text/text-file';
 export { moveFileIn, writeFile } from './writing';
@@ -34,7 +34,7 @@ export { askNewEntry } from './entry-actions';
 export { showEntryMenu } from './entry-menu';
 export { FileHistoryScreen } from './keeping/FileHistoryScreen';
 export { RecentlyDeletedScreen } from './keeping/RecentlyDeletedScreen';
-export { shareableLocation, shareText } from './sharing';
+export { shareText } from './sharing';
 export { pickProjectFiles } from './sheets/pick-project-files';
 export { startFiles } from './start';
 export { useFileQuery } from './use-file-query';
