@@ -24,7 +24,7 @@ function importZip(location: string, onProgress = (_: Progress, _cancel: () => v
   );
 }
 
-async function exported(contents: Contents, emptyFolder?: string) {
+async function exportZip(contents: Contents, emptyFolder?: string) {
   const scratch = await makeScratchFolder();
   await writeContents(`${scratch}/source`, contents);
   if (emptyFolder) await getServices().files.makeFolder(`${scratch}/source/${emptyFolder}`);
@@ -42,7 +42,7 @@ test('export then import gives identical paths and bytes', async () => {
   const large = { 'noise.bin': noise(600_000), 'a.png': noise(262_144), zeros: '\0'.repeat(1e6) };
   await fc.assert(
     fc.asyncProperty(fc.dictionary(path, content), async (contents) => {
-      const { project, plan } = await importZip(await exported(contents));
+      const { project, plan } = await importZip(await exportZip(contents));
       expect(await readContents(projectFolder(project.id))).toEqual(contents);
       expect(plan.skipped).toEqual([]);
     }),
@@ -50,21 +50,30 @@ test('export then import gives identical paths and bytes', async () => {
   );
 });
 
-test('an export keeps empty folders, and another reader can open it', async () => {
-  const { files } = getServices();
-  const location = await exported({ 'a.py': 'a' }, 'output');
-  expect(Object.keys(unzipSync(await files.read(location))).sort()).toEqual([
-    'demo/',
-    'demo/a.py',
-    'demo/output/',
-  ]);
-  const { project } = await importZip(location);
-  expect(await files.stat(`${projectFolder(project.id)}/output`)).toMatchObject({ kind: 'folder' });
+test('export then import keeps an empty folder', async () => {
+  const { project } = await importZip(await exportZip({ 'a.py': 'a' }, 'output'));
+  const stat = await getServices().files.stat(`${projectFolder(project.id)}/output`);
+  expect(stat).toMatchObject({ kind: 'folder' });
+});
+
+test('an export deflates every entry, as streaming readers require', async () => {
+  const zip = await getServices().files.read(await exportZip({ 'a.py': 'a' }, 'output'));
+  const deflated = unzipSync(zip, { filter: (entry) => entry.compression === 8 });
+  expect(Object.keys(deflated).sort()).toEqual(['demo/', 'demo/a.py', 'demo/output/']);
+});
+
+test.each([
+  { fileCount: 70_000, size: 0, limit: '65,000 files and folders' },
+  { fileCount: 5, size: 2 ** 30, limit: '3.5 GB' },
+])('an export of more than $limit is rejected', async ({ fileCount, size, limit }) => {
+  const entry = { path: 'a', kind: 'file', size, modifiedAt: 0 } as const;
+  jest.spyOn(getServices().files, 'walk').mockResolvedValue(Array(fileCount).fill(entry));
+  await expect(exportZip({})).rejects.toThrow(`A zip can hold ${limit}`);
 });
 
 test('a large entry moves in slices', async () => {
   const { files } = getServices();
-  const location = await exported({ big: noise(1e6) + '\0'.repeat(3e6) + noise(1e5) });
+  const location = await exportZip({ big: noise(1e6) + '\0'.repeat(3e6) + noise(1e5) });
   const read = jest.spyOn(files, 'read');
   const append = jest.spyOn(files, 'append');
   await importZip(location);

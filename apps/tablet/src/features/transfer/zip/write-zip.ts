@@ -1,6 +1,6 @@
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { Zip, ZipDeflate } from 'fflate';
 import type { FileEntry } from '@coilpad/contracts';
-import { getServices } from '../../../services';
+import { countOf, formatSize, getServices } from '../../../services';
 import { extensionOf, joinPath } from '../../files';
 import { trackProgress, type Watcher } from '../progress';
 import { createSliceReader, createSliceWriter } from './slices';
@@ -23,11 +23,29 @@ const LATEST_TIME = Date.UTC(2099, 11, 30);
 const UNIX = 3;
 const UNIX_MODES = { file: 0o100644, folder: 0o040755 };
 
-function streamFor(name: string, { kind, modifiedAt }: FileEntry): ZipDeflate | ZipPassThrough {
-  const stream =
-    kind === 'folder'
-      ? new ZipPassThrough(`${name}/`)
-      : new ZipDeflate(name, { level: ALREADY_PACKED.has(extensionOf(name)) ? 0 : LEVEL });
+/** fflate writes no zip64, so counts must fit 16 bits and offsets 32, headers included. */
+const MAX_EXPORT_ENTRIES = 65_000;
+const MAX_EXPORT_BYTES = 3.5 * 1024 ** 3;
+
+function createLimitError(limit: string): Error {
+  return new Error(
+    `A zip can hold ${limit}, and this project has more. Share or delete part of it first.`,
+  );
+}
+
+function assertWithinLimits(entries: FileEntry[]): void {
+  if (entries.length > MAX_EXPORT_ENTRIES) {
+    throw createLimitError(`${countOf(MAX_EXPORT_ENTRIES, 'file')} and folders`);
+  }
+  if (entries.reduce((sum, entry) => sum + entry.size, 0) > MAX_EXPORT_BYTES) {
+    throw createLimitError(formatSize(MAX_EXPORT_BYTES));
+  }
+}
+
+/** Folders are deflated too: Java's `ZipInputStream` rejects a stored entry with a data descriptor. */
+function createEntryStream(name: string, { kind, modifiedAt }: FileEntry): ZipDeflate {
+  const level = ALREADY_PACKED.has(extensionOf(name)) ? 0 : LEVEL;
+  const stream = new ZipDeflate(kind === 'folder' ? `${name}/` : name, { level });
   stream.mtime = Math.min(Math.max(modifiedAt, EARLIEST_TIME), LATEST_TIME);
   stream.os = UNIX;
   stream.attrs = UNIX_MODES[kind] << 16;
@@ -42,6 +60,7 @@ export async function writeZip(
   watcher?: Watcher,
 ): Promise<void> {
   const entries = await getServices().files.walk(folder);
+  assertWithinLimits(entries);
   const progress = trackProgress(
     entries.filter((entry) => entry.kind === 'file'),
     watcher,
@@ -55,7 +74,7 @@ export async function writeZip(
 
   const root: FileEntry = { path: '', kind: 'folder', size: 0, modifiedAt: Date.now() };
   for (const entry of [root, ...entries]) {
-    const stream = streamFor(joinPath(wrapper, entry.path), entry);
+    const stream = createEntryStream(joinPath(wrapper, entry.path), entry);
     const read = createSliceReader(joinPath(folder, entry.path));
     zip.add(stream);
     for (let offset = 0; offset < entry.size; offset += PIECE_BYTES) {
