@@ -38,6 +38,28 @@ test('case 27: bad archives are refused by cause and count nothing; a good one l
   expect([await app.used('imports'), await app.used('codingSessions')]).toEqual([1, 1]);
 });
 
+test.describe('a zip with names in a Windows code page', () => {
+  const content = zipOf({ '##.txt': 'yes' }).toString('latin1').replaceAll('##.', '\xa4\xa0.');
+  const zip = fileNamed('old.zip', Buffer.from(content, 'latin1'));
+
+  test.beforeEach(async ({ app }) => {
+    await app.launch();
+    await startImport(app, 'Zip file', zip);
+    await expect(app.dialog('Which names are right?')).toContainText('да.txt');
+  });
+
+  test('is imported with the chosen encoding', async ({ app }) => {
+    await choose(app, 'Cyrillic (code page 866)');
+    await expect(treeRow(app, 'да.txt')).toBeVisible();
+  });
+
+  test('counts no import if the prompt is cancelled', async ({ app }) => {
+    await choose(app, 'Cancel');
+    await expect(app.dialog()).toBeHidden();
+    expect(await app.used('imports')).toBe(0);
+  });
+});
+
 test('a folder is imported beside its namesake, and what is left out is named', async ({
   app,
 }, info) => {
@@ -63,7 +85,7 @@ test('with no sessions left, a project still exports, and imports again with ide
     projects: { demo: { 'src/données.bin': everyByte, 'src/a.py': '\ufeffa = 1\r\n' } },
     used: { codingSessions: 3 },
   });
-  await app.longPress(app.button('demo'));
+  await app.button('Actions for demo').tap();
   const zip = await chooseAndReceive(app, 'Export');
   expect(zip.name).toBe('demo.zip');
 

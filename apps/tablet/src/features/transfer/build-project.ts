@@ -1,7 +1,7 @@
 import { inScratchFolder } from '../files';
 import { adoptProject, type Project } from '../projects';
 import { planImport, type ImportEntry, type ImportPlan } from './import-plan';
-import { stopIfCancelled, type Watcher } from './progress';
+import { throwIfCancelled, type Watcher } from './progress';
 import { stageImport } from './stage-import';
 
 export interface ImportContents<Entry extends ImportEntry = ImportEntry> {
@@ -23,7 +23,7 @@ export function buildProject<Entry extends ImportEntry>(
     const plan = planImport(entries, contents);
     return inScratchFolder(async (staged) => {
       await stageImport(plan, staged, watcher);
-      stopIfCancelled(watcher.signal);
+      throwIfCancelled(watcher.signal);
       const project = await adoptProject(contents.name, staged);
       return { project, plan };
     });

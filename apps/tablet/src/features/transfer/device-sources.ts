@@ -1,13 +1,26 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { showMenu } from '../../components';
 import { getServices } from '../../services';
 import type { ImportSource } from '../projects';
 import { importProject, type ImportRequest } from './import-project';
 import { MAX_BYTES, MAX_ENTRIES, TOO_MANY_BYTES } from './limits';
+import { runUntilCancelled, TransferCancelled } from './progress';
+import type { EncodingOption } from './zip/entry-names';
 import { openZip } from './zip/read-zip';
 
 /** A larger zip is refused without being copied. The tenth is room for its names and headers. */
 const MAX_ARCHIVE_BYTES = 1.1 * MAX_BYTES;
+
+async function askNameEncoding(options: EncodingOption[]): Promise<EncodingOption> {
+  const selected = await showMenu({
+    title: 'Which names are right?',
+    message: 'This zip does not say which encoding its file names have.',
+    items: options.map((option) => ({ ...option, detail: option.samplePaths.join('\n') })),
+  });
+  if (!selected) throw new TransferCancelled();
+  return selected;
+}
 
 async function chooseZip(): Promise<ImportRequest | null> {
   const [picked] = await getServices().picker.pickFiles({ kind: 'zip', multiple: false });
@@ -15,10 +28,11 @@ async function chooseZip(): Promise<ImportRequest | null> {
   return {
     name: picked.name.replace(/\.zip$/i, ''),
     unwrap: true,
-    async list({ scratchFolder }) {
+    async list({ scratchFolder, signal }) {
       if ((picked.size ?? 0) > MAX_ARCHIVE_BYTES) throw new Error(TOO_MANY_BYTES);
-      await picked.copyTo(`${scratchFolder}/picked.zip`);
-      return openZip(`${scratchFolder}/picked.zip`);
+      // A cloud provider can download for minutes inside this call.
+      await runUntilCancelled(signal, () => picked.copyTo(`${scratchFolder}/picked.zip`));
+      return openZip(`${scratchFolder}/picked.zip`, askNameEncoding);
     },
   };
 }
@@ -29,7 +43,13 @@ async function chooseFolder(): Promise<ImportRequest | null> {
   return {
     name: picked.name,
     unwrap: false,
-    list: () => picked.walk(MAX_ENTRIES + 1),
+    async list({ signal }) {
+      const entries = await runUntilCancelled(signal, () => picked.walk(MAX_ENTRIES + 1));
+      return entries.map((entry) => ({
+        ...entry,
+        copyTo: (location) => runUntilCancelled(signal, () => entry.copyTo(location)),
+      }));
+    },
     release: () => picked.release(),
   };
 }

@@ -23,8 +23,29 @@ export interface ProgressTracker {
   finishFile(size: number): Promise<void>;
 }
 
-export function stopIfCancelled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new Error('The transfer was cancelled.');
+export class TransferCancelled extends Error {
+  constructor() {
+    super('The transfer was cancelled.');
+  }
+}
+
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new TransferCancelled();
+}
+
+/** Runs a `task` that cannot be interrupted, and rejects without its result when `signal` aborts. */
+export function runUntilCancelled<Result>(
+  signal: AbortSignal,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    throwIfCancelled(signal);
+    const onAbort = (): void => reject(new TransferCancelled());
+    signal.addEventListener('abort', onAbort);
+    task()
+      .finally(() => signal.removeEventListener('abort', onAbort))
+      .then(resolve, reject);
+  });
 }
 
 export function trackProgress(files: { size: number }[], watcher?: Watcher): ProgressTracker {
@@ -42,7 +63,7 @@ export function trackProgress(files: { size: number }[], watcher?: Watcher): Pro
       await new Promise<void>((resolve) => setTimeout(resolve, 0));
       turnStart = Date.now();
     }
-    stopIfCancelled(watcher?.signal);
+    throwIfCancelled(watcher?.signal);
   }
 
   return {

@@ -4,7 +4,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { Button, ProgressBar, SheetBody, showDialog, Text } from '../../components';
 import { countOf } from '../../services';
 import { space } from '../../theme';
-import type { Progress, Watcher } from './progress';
+import { TransferCancelled, type Progress, type Watcher } from './progress';
 
 interface Transfer {
   progress: Progress | null;
@@ -72,7 +72,7 @@ export async function withProgress<Result>(
   try {
     return await transfer({ signal, onProgress: (progress) => store.setState({ progress }) });
   } catch (error) {
-    if (signal.aborted) return undefined;
+    if (signal.aborted || error instanceof TransferCancelled) return undefined;
     throw error;
   } finally {
     closeDialog?.();

@@ -1,6 +1,6 @@
 import CRC32 from 'crc-32';
 import { MAX_ENTRIES, TOO_MANY_ENTRIES } from '../limits';
-import { entryPath } from './entry-names';
+import type { EncodedName } from './entry-names';
 import type { ReadRange } from './slices';
 
 // Signatures, lengths and offsets are those of sections 4.3 to 4.6 of PKWARE's APPNOTE.TXT.
@@ -14,12 +14,19 @@ const UNICODE_PATH_FIELD = 0x7075;
 const IN_ZIP64_FIELD = 0xffffffff;
 const UNIX_FOLDER = 0x4;
 const UNIX_LINK = 0xa;
+const DOS_FOLDER = 0x10;
+const ENCRYPTED_FLAG = 0x0001;
+const UTF8_FLAG = 0x0800;
+
+/** Unix and macOS, whose archivers write UTF-8 names without setting `UTF8_FLAG`. */
+const UTF8_HOST_SYSTEMS = [3, 19];
 
 const DAMAGED = 'The archive is damaged or incomplete. Download or create it again.';
 
 /** One entry, as the archive's central directory declares it. */
 export interface DirectoryRecord {
-  path: string;
+  name: EncodedName;
+  /** From the external attributes only. A trailing slash in `name` also marks a folder. */
   kind: 'file' | 'folder' | 'link';
   encrypted: boolean;
   method: number;
@@ -79,7 +86,7 @@ async function locateDirectory(
   return { count, start, length };
 }
 
-function extraFields(bytes: Uint8Array): Map<number, Uint8Array> {
+function parseExtraFields(bytes: Uint8Array): Map<number, Uint8Array> {
   const view = viewOf(bytes);
   const fields = new Map<number, Uint8Array>();
   for (let at = 0; at + 4 <= bytes.length;) {
@@ -90,36 +97,47 @@ function extraFields(bytes: Uint8Array): Map<number, Uint8Array> {
   return fields;
 }
 
-/** The UTF-8 name that some tools add, unless the stored name has been changed since. */
-function bestName(stored: Uint8Array, unicode: Uint8Array | undefined): Uint8Array {
-  const current =
-    unicode && unicode.length > 5 && viewOf(unicode).getInt32(1, true) === CRC32.buf(stored);
-  return current ? unicode.subarray(5) : stored;
+/** Prefers the Unicode path field, unless its CRC shows that `storedName` has changed since. */
+function parseName(
+  header: DataView,
+  storedName: Uint8Array,
+  unicodeField: Uint8Array | undefined,
+): EncodedName {
+  const isFieldValid =
+    unicodeField &&
+    unicodeField.length > 5 &&
+    viewOf(unicodeField).getInt32(1, true) === CRC32.buf(storedName);
+  if (isFieldValid) return { bytes: unicodeField.subarray(5), isUtf8: true };
+  const hasUtf8Flag = (header.getUint16(8, true) & UTF8_FLAG) !== 0;
+  const hostSystem = header.getUint8(5);
+  return { bytes: storedName, isUtf8: hasUtf8Flag || UTF8_HOST_SYSTEMS.includes(hostSystem) };
 }
 
 function parseRecord(header: DataView, name: Uint8Array, extra: Uint8Array): DirectoryRecord {
-  const fields = extraFields(extra);
-  const path = entryPath(bestName(name, fields.get(UNICODE_PATH_FIELD)));
-  const unixType = header.getUint32(38, true) >>> 28;
-  const isFolder = path.endsWith('/') || unixType === UNIX_FOLDER;
+  const fields = parseExtraFields(extra);
+  const attributes = header.getUint32(38, true);
+  const unixType = attributes >>> 28;
+  const isEmpty = header.getUint32(24, true) === 0;
+  const isFolder = isEmpty && (unixType === UNIX_FOLDER || (attributes & DOS_FOLDER) !== 0);
 
-  // The zip64 field holds only the numbers that overflowed, in the order they are asked for below.
-  let overflowed = 0;
-  function widened(offset: number): number {
+  // The zip64 field holds only the values that overflowed, in the order they are read below.
+  let zip64Index = 0;
+  function readValue(offset: number): number {
     const value = header.getUint32(offset, true);
-    const wide = fields.get(ZIP64_FIELD);
-    return value === IN_ZIP64_FIELD && wide ? uint64(viewOf(wide), 8 * overflowed++) : value;
+    const zip64Field = fields.get(ZIP64_FIELD);
+    if (value !== IN_ZIP64_FIELD || !zip64Field) return value;
+    return uint64(viewOf(zip64Field), 8 * zip64Index++);
   }
 
   return {
-    path,
+    name: parseName(header, name, fields.get(UNICODE_PATH_FIELD)),
     kind: unixType === UNIX_LINK ? 'link' : isFolder ? 'folder' : 'file',
-    encrypted: (header.getUint16(8, true) & 1) === 1,
+    encrypted: (header.getUint16(8, true) & ENCRYPTED_FLAG) !== 0,
     method: header.getUint16(10, true),
     crc: header.getInt32(16, true),
-    size: widened(24),
-    packedSize: widened(20),
-    headerOffset: widened(42),
+    size: readValue(24),
+    packedSize: readValue(20),
+    headerOffset: readValue(42),
   };
 }
 
@@ -130,7 +148,8 @@ export async function readDirectory(read: ReadRange, size: number): Promise<Dire
   const records: DirectoryRecord[] = [];
   let offset = start;
   let packedTotal = 0;
-  while (records.length < count) {
+  while (offset < start + length) {
+    if (records.length === MAX_ENTRIES) throw new Error(TOO_MANY_ENTRIES);
     const header = await findRecord(read, offset, DIRECTORY_HEADER);
     if (!header) throw new Error(DAMAGED);
     const nameLength = header.getUint16(28, true);
@@ -142,7 +161,10 @@ export async function readDirectory(read: ReadRange, size: number): Promise<Dire
     records.push(record);
     offset += DIRECTORY_HEADER.length + restLength + header.getUint16(32, true);
   }
-  if (offset !== start + length) throw new Error(DAMAGED);
+  // `count` overflows its 16 bits in archives written without zip64.
+  if (offset !== start + length || (records.length - count) % 0x10000 !== 0) {
+    throw new Error(DAMAGED);
+  }
   return records;
 }
 

@@ -1,22 +1,64 @@
-import { utf8toString } from '@exodus/bytes/utf8.js';
+import { ENCODINGS } from '../../files';
+import { CODE_PAGE_437, NAME_ENCODINGS, type NameEncoding } from './name-encodings';
 
-/** Bytes 0x80 to 0xFF of code page 437, the zip format's own character set. */
-const CODE_PAGE_437 =
-  'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜ¢£¥₧ƒáíóúñÑªº¿⌐¬½¼¡«»░▒▓│┤╡╢╖╕╣║╗╝╜╛┐' +
-  '└┴┬├─┼╞╟╚╔╩╦╠═╬╧╨╤╥╙╘╒╓╫╪┘┌█▄▌▐▀αßΓπΣσµτΦΘΩδ∞φε∩≡±≥≤⌠⌡÷≈°∙·√ⁿ²■\u00a0';
+/** Enough paths for the user to tell the correct encoding from the others. */
+const SAMPLE_COUNT = 3;
 
-function decodeName(bytes: Uint8Array): string {
-  // macOS writes UTF-8 without setting the flag that says so, and so the flag is no guide.
+export interface EncodedName {
+  bytes: Uint8Array;
+  /** Whether the archive declares `bytes` as UTF-8. */
+  isUtf8: boolean;
+}
+
+export interface EncodingOption extends NameEncoding {
+  /** The first paths of unknown encoding, decoded with this one. */
+  samplePaths: string[];
+}
+
+export type ChooseEncoding = (options: EncodingOption[]) => Promise<NameEncoding>;
+
+/** Some Windows tools write `\`. It is replaced after decoding, as 0x5C can be a trail byte. */
+function decodePath({ bytes }: EncodedName, encoding: NameEncoding): string {
+  return encoding.decode(bytes).replace(/\\/g, '/');
+}
+
+function canDecode({ bytes }: EncodedName, encoding: NameEncoding): boolean {
   try {
-    return utf8toString(bytes);
+    encoding.decode(bytes);
+    return true;
   } catch {
-    const characterOf = (byte: number): string =>
-      CODE_PAGE_437[byte - 0x80] ?? String.fromCharCode(byte);
-    return Array.from(bytes, characterOf).join('');
+    return false;
   }
 }
 
-/** An entry's stored name as a path with `/`, where some Windows tools write `\`. */
-export function entryPath(name: Uint8Array): string {
-  return decodeName(name).replace(/\\/g, '/');
+function hasUnknownEncoding(name: EncodedName): boolean {
+  const isAscii = name.bytes.every((byte) => byte < 0x80);
+  return !isAscii && !(name.isUtf8 && canDecode(name, ENCODINGS['utf-8']));
+}
+
+function listEncodingOptions(names: EncodedName[]): EncodingOption[] {
+  const encodings = NAME_ENCODINGS.filter((encoding) =>
+    names.every((name) => canDecode(name, encoding)),
+  );
+  return encodings.map((encoding) => ({
+    ...encoding,
+    samplePaths: names.slice(0, SAMPLE_COUNT).map((name) => decodePath(name, encoding)),
+  }));
+}
+
+/**
+ * Resolves to a function that decodes any of `names` to a path with `/` separators. Names of
+ * unknown encoding use the result of `chooseEncoding`, or without it code page 437, the default of
+ * the zip specification.
+ */
+export async function createPathDecoder(
+  names: EncodedName[],
+  chooseEncoding?: ChooseEncoding,
+): Promise<(name: EncodedName) => string> {
+  const unknownNames = names.filter(hasUnknownEncoding);
+  const encoding =
+    chooseEncoding && unknownNames.length > 0
+      ? await chooseEncoding(listEncodingOptions(unknownNames))
+      : CODE_PAGE_437;
+  return (name) => decodePath(name, hasUnknownEncoding(name) ? encoding : ENCODINGS['utf-8']);
 }

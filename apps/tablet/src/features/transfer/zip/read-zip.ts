@@ -4,6 +4,7 @@ import { getServices } from '../../../services';
 import type { ImportEntry } from '../import-plan';
 import { SLICE_BYTES } from '../limits';
 import { dataOffset, readDirectory, type DirectoryRecord } from './directory';
+import { createPathDecoder, type ChooseEncoding } from './entry-names';
 import { createSliceReader, createSliceWriter, joinBytes, type ReadRange } from './slices';
 
 const STORED = 0;
@@ -25,14 +26,20 @@ export interface ZipEntry extends ImportEntry {
   read(): Promise<Uint8Array>;
 }
 
-function damaged({ path }: DirectoryRecord): Error {
+interface DecodedRecord extends DirectoryRecord {
+  path: string;
+}
+
+function attachPath(record: DirectoryRecord, path: string): DecodedRecord {
+  const kind = record.kind === 'file' && path.endsWith('/') ? 'folder' : record.kind;
+  return { ...record, path, kind };
+}
+
+function createDamageError({ path }: DecodedRecord): Error {
   return new Error(`The archive is damaged at “${path}”. Download or create it again.`);
 }
 
-function assertReadable(record: DirectoryRecord): void {
-  if (record.encrypted) {
-    throw new Error('The archive is encrypted. Create it again without a password.');
-  }
+function assertReadable(record: DecodedRecord): void {
   if (record.kind !== 'file') return;
   if (record.method !== STORED && record.method !== DEFLATED) {
     const method = OTHER_METHODS[record.method] ?? `method ${record.method}`;
@@ -41,13 +48,13 @@ function assertReadable(record: DirectoryRecord): void {
     );
   }
   // No compressor doubles its input, and the inflater would hoard bytes past its stream's end.
-  if (record.packedSize > 2 * record.size + 1024) throw damaged(record);
+  if (record.packedSize > 2 * record.size + 1024) throw createDamageError(record);
 }
 
 /** Hands an entry's bytes on piece by piece, and rejects unless size and CRC are as declared. */
 async function unpack(
   read: ReadRange,
-  record: DirectoryRecord,
+  record: DecodedRecord,
   take: (bytes: Uint8Array) => Promise<unknown>,
 ): Promise<void> {
   const start = await dataOffset(read, record);
@@ -62,25 +69,35 @@ async function unpack(
     try {
       if (inflater) inflater.push(piece, done + pieceLength >= record.packedSize);
     } catch {
-      throw damaged(record);
+      throw createDamageError(record);
     }
     const bytes = inflater ? inflated : piece;
     size += bytes.length;
-    if (size > record.size) throw damaged(record);
+    if (size > record.size) throw createDamageError(record);
     crc = CRC32.buf(bytes, crc);
     await take(bytes);
   }
-  if (size !== record.size || crc !== record.crc) throw damaged(record);
+  if (size !== record.size || crc !== record.crc) throw createDamageError(record);
 }
 
 /**
- * Lists the zip at a sandbox path, in stored order, which is the fastest to unpack in. Rejects by
- * cause if it is encrypted or damaged. Paths are as the archive gives them: `planImport` checks them.
+ * Lists the zip at `location` in stored order, which is the fastest to extract in. Rejects if it is
+ * encrypted or damaged. Paths are not validated: `planImport` does that. `chooseEncoding` is called
+ * once if any entry name has an unknown encoding.
  */
-export async function openZip(location: string): Promise<ZipEntry[]> {
+export async function openZip(
+  location: string,
+  chooseEncoding?: ChooseEncoding,
+): Promise<ZipEntry[]> {
   const stat = await getServices().files.stat(location);
   const read = createSliceReader(location);
-  const records = await readDirectory(read, stat?.size ?? 0);
+  const directory = await readDirectory(read, stat?.size ?? 0);
+  if (directory.some((record) => record.encrypted)) {
+    throw new Error('The archive is encrypted. Create it again without a password.');
+  }
+  const names = directory.map((record) => record.name);
+  const decodePath = await createPathDecoder(names, chooseEncoding);
+  const records = directory.map((record) => attachPath(record, decodePath(record.name)));
   records.forEach(assertReadable);
   records.sort((first, second) => first.headerOffset - second.headerOffset);
   return records.map((record) => ({
