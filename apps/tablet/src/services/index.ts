@@ -11,4 +11,4 @@ export { queryClient } from './query-client';
 export { defineRecords, unreadableRecords } from './records';
 export { createSerialQueue } from './serial-queue';
 export { createSignal } from './signal';
-export { countOf, describeError, formatAgo, formatSize } from './wording';
+export { countOf, describeError, formatAgo, formatSize, isOutOfSpace } from './wording';

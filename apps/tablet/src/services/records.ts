@@ -40,7 +40,7 @@ const envelope = v.pipe(
 export function defineRecords<Value>(format: RecordFormat<Value>): Records<Value> {
   const keyOf = (id: string): string => `${format.kind}/${id}`;
 
-  async function open(key: string, text: string): Promise<Value | null> {
+  async function parseRecord(key: string, text: string): Promise<Value | null> {
     const stored = v.safeParse(envelope, text);
     if (stored.success && stored.output.version === format.version) {
       const data = v.safeParse(format.schema, stored.output.data);
@@ -48,7 +48,8 @@ export function defineRecords<Value>(format: RecordFormat<Value>): Records<Value
     }
     const { records } = getServices();
     if ((await records.get(`unreadable/${key}`)) !== text) {
-      await records.set(`unreadable/${key}`, text);
+      // A failed backup, as on a full disk, must not fail `readAll`. The next read retries it.
+      await records.set(`unreadable/${key}`, text).catch(() => undefined);
       const newer = stored.success && stored.output.version > format.version;
       unreadableRecords.emit({ noun: format.noun, cause: newer ? 'newer' : 'damaged' });
     }
@@ -58,11 +59,11 @@ export function defineRecords<Value>(format: RecordFormat<Value>): Records<Value
   return {
     async read(id) {
       const text = await getServices().records.get(keyOf(id));
-      return text === null ? null : open(keyOf(id), text);
+      return text === null ? null : parseRecord(keyOf(id), text);
     },
     async readAll(idPrefix = '') {
       const entries = await getServices().records.entries(keyOf(idPrefix));
-      const values = await Promise.all(entries.map(([key, text]) => open(key, text)));
+      const values = await Promise.all(entries.map(([key, text]) => parseRecord(key, text)));
       return values.filter((value) => value !== null);
     },
     write: (id, data) =>

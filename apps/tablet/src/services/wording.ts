@@ -1,12 +1,14 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
+/** Whether `error` is a `FileError` caused by a full disk. */
+export function isOutOfSpace(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'no-space';
+}
+
 /** A sentence for the user about anything that was thrown. */
 export function describeError(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  if ('code' in error && error.code === 'no-space') {
-    return 'This tablet is out of storage. Free some space and try again.';
-  }
-  return error.message;
+  if (isOutOfSpace(error)) return 'This tablet is out of storage. Free some space and try again.';
+  return error instanceof Error ? error.message : String(error);
 }
 
 /** Such as "1 file" or "1,200 files". */

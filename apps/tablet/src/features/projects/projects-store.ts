@@ -5,6 +5,7 @@ import {
   createSerialQueue,
   defineRecords,
   getServices,
+  isOutOfSpace,
   projectDataFolder,
   projectFolder,
   projectsFolder,
@@ -126,14 +127,25 @@ export function beforeProjectDelete(handler: (projectId: string) => Promise<void
   return () => deleteHandlers.delete(handler);
 }
 
+/** Renames the directory away first, so that a crash cannot leave a partly deleted project. */
+async function removeProjectDirectory(id: string): Promise<void> {
+  const { files } = getServices();
+  const directory = projectFolder(id);
+  if (!(await files.stat(directory))) return;
+  try {
+    await inScratchFolder((scratch) => files.move(directory, `${scratch}/deleted`));
+  } catch (error) {
+    if (!isOutOfSpace(error)) throw error;
+    // A full disk has no space for the scratch directory, and deleting is how users free some.
+    await files.remove(directory);
+  }
+}
+
 export async function removeProject(id: string): Promise<void> {
   const { files } = getServices();
   for (const handler of deleteHandlers) await handler(id);
   await inTurn(async () => {
-    // Moving the folder out is one step, so a crash cannot leave half a project behind.
-    if (await files.stat(projectFolder(id))) {
-      await inScratchFolder((scratch) => files.move(projectFolder(id), `${scratch}/deleted`));
-    }
+    await removeProjectDirectory(id);
     await files.remove(projectDataFolder(id));
     await records.remove(id);
     publish(othersThan(id));

@@ -71,3 +71,13 @@ test('a removed project leaves nothing, and does not come back', async () => {
     await records.entries(''),
   ]).toEqual([undefined, null, null, []]);
 });
+
+test('a project can be removed from a full disk', async () => {
+  const { files } = installTestServices();
+  await loadProjects();
+  const { id } = await createProject('demo');
+  const error = Object.assign(new Error('ENOSPC'), { code: 'no-space' });
+  jest.spyOn(files, 'makeFolder').mockRejectedValue(error);
+  await removeProject(id);
+  expect(await files.stat(projectFolder(id))).toBeNull();
+});
