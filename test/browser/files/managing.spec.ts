@@ -78,6 +78,23 @@ test('history shows what changed, and one tap restores it into the open tab', as
   expect(await app.readFile('demo', 'rates.py')).toBe('VAT = 19\r\n');
 });
 
+test('history compares a file that is not UTF-8 in the encoding that the user names', async ({
+  app,
+  page,
+}) => {
+  const editor = new EditorDriver(app);
+  await app.launch({ projects: { demo: { 'menu.txt': [0x63, 0x61, 0x66, 0xe9] } } });
+  await app.openProject('demo');
+  await treeRow(app, 'menu.txt').tap();
+  await app.button('Western (Windows-1252)').tap();
+  await editor.expectText('café');
+  await editor.setText('thé');
+
+  await chooseFor(app, 'menu.txt', 'History');
+  await app.button('Western (Windows-1252)').tap();
+  await expect(page.getByRole('group', { name: 'Changes' })).toContainText(/−café.*\+thé/);
+});
+
 test('a delete too large to keep says that it is permanent, and Cancel keeps the file', async ({
   app,
   page,

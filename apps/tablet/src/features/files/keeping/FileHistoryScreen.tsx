@@ -8,8 +8,10 @@ import { goBack } from '../../../navigation/navigate';
 import { formatSize } from '../../../services';
 import { radius, space, themedStyles } from '../../../theme';
 import { Loaded } from '../Loaded';
+import type { TextEncoding } from '../text/encodings';
 import { useFileQuery } from '../use-file-query';
 import { listVersions } from './history';
+import { VersionChanges } from './VersionChanges';
 import { VersionDetail } from './VersionDetail';
 import { describeVersion, KEEPING_BUDGET_BYTES, type Version } from './versions';
 
@@ -22,6 +24,7 @@ export function FileHistoryScreen({ projectId, path }: FileHistoryScreenProps): 
   const styles = useStyles();
   const { wide } = useWindowLayout();
   const [chosen, setChosen] = useState<Version>();
+  const [encoding, setEncoding] = useState<TextEncoding>();
   const query = useFileQuery([projectId, path, 'versions'], () => listVersions(projectId, path));
   const detailCoversList = !wide && chosen !== undefined;
   const showList = (): void => setChosen(undefined);
@@ -64,7 +67,16 @@ export function FileHistoryScreen({ projectId, path }: FileHistoryScreenProps): 
             />
           </View>
         )}
-        {shown && <VersionDetail key={shown.replacedAt} projectId={projectId} version={shown} />}
+        {shown && (
+          <VersionDetail key={shown.replacedAt} projectId={projectId} version={shown}>
+            <VersionChanges
+              projectId={projectId}
+              version={shown}
+              encoding={encoding}
+              onChooseEncoding={setEncoding}
+            />
+          </VersionDetail>
+        )}
       </View>
     );
   }
