@@ -1,7 +1,7 @@
 import type { FileStat } from '@coilpad/contracts';
 import { askName, confirm, toast } from '../../components';
-import { formatSize } from '../../services';
-import { fitsInRecentlyDeleted } from './keeping/budget';
+import { formatSize, isOutOfSpace } from '../../services';
+import { deleteOrphanedVersions, fitsInRecentlyDeleted } from './keeping/budget';
 import { DAYS_KEPT } from './keeping/recently-deleted';
 import { KEEPING_BUDGET_BYTES } from './keeping/versions';
 import { namesIn } from './listing';
@@ -59,15 +59,38 @@ export async function duplicate(projectId: string, path: string): Promise<void> 
   toast(`Duplicated as “${baseName(await duplicateEntry(projectId, path))}”`);
 }
 
-export async function askDelete(projectId: string, path: string): Promise<void> {
-  const fits = await fitsInRecentlyDeleted(projectId, path);
+async function askPermanentDelete(projectId: string, path: string, cause: string): Promise<void> {
   const confirmed = await confirm({
-    title: `Delete “${baseName(path)}”${fits ? '' : ' permanently'}?`,
-    message: fits
-      ? `You can restore it from Recently deleted for ${DAYS_KEPT} days.`
-      : `It does not fit in Recently deleted, which holds ${formatSize(KEEPING_BUDGET_BYTES)} for each project. This delete is permanent.`,
-    confirmLabel: fits ? 'Delete' : 'Delete permanently',
+    title: `Delete “${baseName(path)}” permanently?`,
+    message: `${cause} This delete is permanent.`,
+    confirmLabel: 'Delete permanently',
     destructive: true,
   });
-  if (confirmed) await (fits ? deleteEntry : destroyEntry)(projectId, path);
+  if (!confirmed) return;
+  await destroyEntry(projectId, path);
+  await deleteOrphanedVersions(projectId, [path]);
+}
+
+export async function askDelete(projectId: string, path: string): Promise<void> {
+  if (!(await fitsInRecentlyDeleted(projectId, path))) {
+    const cause = `It does not fit in Recently deleted, which holds ${formatSize(KEEPING_BUDGET_BYTES)} for each project.`;
+    return askPermanentDelete(projectId, path, cause);
+  }
+  const confirmed = await confirm({
+    title: `Delete “${baseName(path)}”?`,
+    message: `You can restore it from Recently deleted for ${DAYS_KEPT} days.`,
+    confirmLabel: 'Delete',
+    destructive: true,
+  });
+  if (!confirmed) return;
+  try {
+    await deleteEntry(projectId, path);
+  } catch (error) {
+    if (!isOutOfSpace(error)) throw error;
+    await askPermanentDelete(
+      projectId,
+      path,
+      'This tablet is too full to keep it in Recently deleted.',
+    );
+  }
 }

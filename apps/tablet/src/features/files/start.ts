@@ -1,10 +1,12 @@
 import { fileChanges, type FileChange } from './changes';
-import { tidyIfDue } from './keeping/budget';
+import { pruneHistoryIfDue } from './keeping/budget';
+import { updateNameCache } from './name-conflicts';
 
-function tidyAfter({ projectId }: FileChange): void {
-  tidyIfDue(projectId);
+function handleFileChange(change: FileChange): void {
+  updateNameCache(change);
+  pruneHistoryIfDue(change.projectId);
 }
 
 export async function startFiles(): Promise<void> {
-  fileChanges.subscribe(tidyAfter);
+  fileChanges.subscribe(handleFileChange);
 }

@@ -4,6 +4,7 @@ import { exclusively, fileChanges, giveNotice, type FileChange } from './changes
 import { keepVersion } from './keeping/history';
 import type { WriteReason } from './keeping/versions';
 import { absolutePath, statEntry } from './listing';
+import { assertNoNameConflict } from './name-conflicts';
 import { baseName, parentOf } from './paths';
 
 /** Rejects with the code `not-found` where nothing exists. */
@@ -21,16 +22,17 @@ export async function makeParents(projectId: string, path: string): Promise<void
   await getServices().files.makeFolder(absolutePath(projectId, parentOf(path)));
 }
 
-/** Readies `path` for new content: what `current` describes goes into the history. */
-export async function makeWay(
+/** Adds the `current` file to the history, or validates a new `path` and creates its parents. */
+export async function prepareWrite(
   projectId: string,
   path: string,
   current: FileStat | null,
   write: { reason: WriteReason; newSize: number },
 ): Promise<void> {
   if (current?.kind === 'folder') throw new Error(`“${baseName(path)}” is a folder.`);
-  if (current) await keepVersion(projectId, path, { ...write, oldSize: current.size });
-  else await makeParents(projectId, path);
+  if (current) return keepVersion(projectId, path, { ...write, oldSize: current.size });
+  await assertNoNameConflict(projectId, path);
+  await makeParents(projectId, path);
 }
 
 async function replaceContent(
@@ -42,7 +44,7 @@ async function replaceContent(
   await giveNotice(change);
   await exclusively(async () => {
     const current = await statEntry(projectId, path);
-    await makeWay(projectId, path, current, { reason, newSize });
+    await prepareWrite(projectId, path, current, { reason, newSize });
     await swapIn(absolutePath(projectId, path));
     fileChanges.emit(current ? change : { kind: 'created', projectId, path });
   });

@@ -21,6 +21,7 @@ import { space } from '../../../theme';
 import { Loaded } from '../Loaded';
 import { baseName } from '../paths';
 import { useFileQuery } from '../use-file-query';
+import { deleteOrphanedVersions } from './budget';
 import { DeletedCard } from './DeletedCard';
 import { DAYS_KEPT, dropDeleted, listDeleted, type DeletedItem } from './recently-deleted';
 import { restoreDeleted } from './restoring';
@@ -40,7 +41,7 @@ export function RecentlyDeletedScreen({ projectId }: { projectId: string }): Rea
     toast(path === item.path ? `Restored “${path}”` : `Restored as “${path}”`);
   }
 
-  async function askDestroy(subject: string, items: DeletedItem[]): Promise<void> {
+  async function askPermanentDelete(subject: string, items: DeletedItem[]): Promise<void> {
     const confirmed = await confirm({
       title: `Delete ${subject} permanently?`,
       message: 'This cannot be undone.',
@@ -48,7 +49,11 @@ export function RecentlyDeletedScreen({ projectId }: { projectId: string }): Rea
       destructive: true,
     });
     if (!confirmed) return;
-    change.mutate(() => Promise.all(items.map((item) => dropDeleted(projectId, item.id))));
+    change.mutate(async () => {
+      const paths = items.map((item) => item.path);
+      await Promise.all(items.map((item) => dropDeleted(projectId, item.id)));
+      await deleteOrphanedVersions(projectId, paths);
+    });
   }
 
   function renderItems(items: DeletedItem[]): ReactNode {
@@ -78,7 +83,7 @@ export function RecentlyDeletedScreen({ projectId }: { projectId: string }): Rea
               now={now}
               disabled={change.isPending}
               onRestore={() => change.mutate(() => restore(item))}
-              onDestroy={() => askDestroy(`“${baseName(item.path)}”`, [item])}
+              onDestroy={() => askPermanentDelete(`“${baseName(item.path)}”`, [item])}
             />
           </View>
         )}
@@ -94,7 +99,7 @@ export function RecentlyDeletedScreen({ projectId }: { projectId: string }): Rea
           <Button
             label="Empty"
             variant="plain"
-            onPress={() => askDestroy(countOf(all.length, 'item'), all)}
+            onPress={() => askPermanentDelete(countOf(all.length, 'item'), all)}
           />
         )}
       </Header>

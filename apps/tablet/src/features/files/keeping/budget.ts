@@ -1,36 +1,62 @@
 import { exclusively } from '../changes';
-import { absolutePath } from '../listing';
+import { absolutePath, statEntry } from '../listing';
+import { isWithin } from '../paths';
 import { existingEntry } from '../writing';
 import { dropVersions, versionsWithin } from './history';
-import { listDeleted, measureEntry } from './recently-deleted';
-import { KEEPING_BUDGET_BYTES, totalSize, versionsOverBudget } from './versions';
+import { hasExpired, listDeleted, measureEntry } from './recently-deleted';
+import { KEEPING_BUDGET_BYTES, totalSize, versionsOverBudget, type Version } from './versions';
 
-/** Tidying lists the whole history, so it runs at most this often, in milliseconds. */
-const TIDYING_INTERVAL = 5 * 60_000;
+/** Pruning lists the whole history, so it runs at most this often. */
+const PRUNE_INTERVAL_MS = 5 * 60_000;
 
-const tidiedAt = new Map<string, number>();
+const lastPrunedAt = new Map<string, number>();
 
-/** The bytes of the budget that deleted items leave free. They come before history. */
-async function roomLeft(projectId: string): Promise<number> {
+/** The budget minus the size of the deleted items, which have priority over history. */
+async function getAvailableBytes(projectId: string): Promise<number> {
   return Math.max(0, KEEPING_BUDGET_BYTES - totalSize(await listDeleted(projectId)));
 }
 
 export async function fitsInRecentlyDeleted(projectId: string, path: string): Promise<boolean> {
   const stat = await existingEntry(projectId, path);
   const { size } = await measureEntry(absolutePath(projectId, path), stat);
-  return size <= (await roomLeft(projectId));
+  return size <= (await getAvailableBytes(projectId));
 }
 
-/** Removes expired items, then thins history until the project is within its budget. */
-export async function tidy(projectId: string): Promise<void> {
-  const room = await roomLeft(projectId);
-  const surplus = versionsOverBudget(await versionsWithin(projectId, ''), room);
-  await exclusively(() => dropVersions(projectId, surplus));
+/** The `versions` whose file is neither in the project nor in Recently deleted. */
+async function findOrphanedVersions(projectId: string, versions: Version[]): Promise<Version[]> {
+  const deletedItems = await listDeleted(projectId);
+  const orphanedPaths = new Set<string>();
+  for (const path of new Set(versions.map((version) => version.path))) {
+    const isRestorable = deletedItems.some((item) => isWithin(path, item.path));
+    if (!isRestorable && !(await statEntry(projectId, path))) orphanedPaths.add(path);
+  }
+  return versions.filter((version) => orphanedPaths.has(version.path));
 }
 
-/** Tidies in the background. What fails is tried again the next time it is due. */
-export function tidyIfDue(projectId: string): void {
-  if (Math.abs(Date.now() - (tidiedAt.get(projectId) ?? 0)) < TIDYING_INTERVAL) return;
-  tidiedAt.set(projectId, Date.now());
-  tidy(projectId).catch(() => undefined);
+/** Deletes the history at or below `paths` after they have been deleted permanently. */
+export function deleteOrphanedVersions(projectId: string, paths: string[]): Promise<void> {
+  return exclusively(async () => {
+    const versions = await Promise.all(paths.map((path) => versionsWithin(projectId, path)));
+    await dropVersions(projectId, await findOrphanedVersions(projectId, versions.flat()));
+  });
+}
+
+/** Removes expired deleted items, then versions until the project is within its budget. */
+export async function pruneHistory(projectId: string): Promise<void> {
+  const availableBytes = await getAvailableBytes(projectId);
+  const versions = await versionsWithin(projectId, '');
+  if (totalSize(versions) <= availableBytes) return;
+  const expired = versions.filter((version) => hasExpired(version.replacedAt));
+  await exclusively(async () => {
+    const orphaned = new Set(await findOrphanedVersions(projectId, expired));
+    const remaining = versions.filter((version) => !orphaned.has(version));
+    await dropVersions(projectId, [...orphaned, ...versionsOverBudget(remaining, availableBytes)]);
+  });
+}
+
+/** Runs `pruneHistory` in the background. A failure is retried after the next interval. */
+export function pruneHistoryIfDue(projectId: string): void {
+  if (Math.abs(Date.now() - (lastPrunedAt.get(projectId) ?? 0)) < PRUNE_INTERVAL_MS) return;
+  lastPrunedAt.set(projectId, Date.now());
+  pruneHistory(projectId).catch(() => undefined);
 }

@@ -5,14 +5,18 @@ import {
   writeContents,
 } from '../../../../../../test/fakes/folder-contents';
 import { installTestServices } from '../../../../../../test/fakes/services';
+import { confirm } from '../../../components';
 import { getServices, projectDataFolder, projectFolder } from '../../../services';
-import { createFile, deleteEntry, moveEntry } from '../operations';
+import { askDelete } from '../entry-actions';
+import { createFile, deleteEntry, destroyEntry, moveEntry } from '../operations';
 import { writeFile } from '../writing';
-import { fitsInRecentlyDeleted, tidy } from './budget';
+import { deleteOrphanedVersions, fitsInRecentlyDeleted, pruneHistory } from './budget';
 import { listVersions, versionLocation } from './history';
 import { listDeleted } from './recently-deleted';
 import { restoreDeleted, restoreVersion } from './restoring';
 import { KEEPING_BUDGET_BYTES, versionsOverBudget, type WriteReason } from './versions';
+
+jest.mock('../../../components/overlays/confirm');
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
@@ -117,6 +121,54 @@ describe('Recently deleted', () => {
     expect(await contents()).toHaveProperty(['b.bin'], '\0\xff');
   });
 
+  test('a delete on a full disk offers a permanent delete', async () => {
+    const error = Object.assign(new Error('ENOSPC'), { code: 'no-space' });
+    jest.spyOn(getServices().files, 'write').mockRejectedValue(error);
+    jest.mocked(confirm).mockResolvedValue(true);
+    await askDelete('p', 'data');
+    expect(jest.mocked(confirm).mock.lastCall![0].message).toMatch(/too full.*permanent/);
+    expect(await contents()).toEqual({ 'main.py': 'first' });
+  });
+
+  test('a permanent delete removes the history of its files', async () => {
+    await write('x', 'ai', 'data/a.csv');
+    await destroyEntry('p', 'data');
+    await deleteOrphanedVersions('p', ['data']);
+    expect(await history('data/a.csv')).toEqual([]);
+  });
+
+  test('a permanent delete keeps the history of a file that is still restorable', async () => {
+    await write('x', 'ai', 'data/b.bin');
+    await deleteEntry('p', 'data/b.bin');
+    await destroyEntry('p', 'data');
+    await deleteOrphanedVersions('p', ['data']);
+    expect(await history('data/b.bin')).toEqual(['\0\xff']);
+  });
+
+  test('a permanent delete keeps the history of a new file at the same path', async () => {
+    await write('second');
+    await deleteOrphanedVersions('p', ['main.py']);
+    expect(await history()).toEqual(['first']);
+  });
+
+  test.each([
+    { days: 29, expectedCount: 1 },
+    { days: 31, expectedCount: 0 },
+  ])(
+    'over budget, a file deleted $days days ago keeps $expectedCount versions',
+    async ({ days, expectedCount }) => {
+      const { files } = getServices();
+      await write('second');
+      await deleteEntry('p', 'main.py');
+      const entries = await files.walk(`${projectDataFolder('p')}/history/v1`);
+      const oversized = entries.map((entry) => ({ ...entry, size: KEEPING_BUDGET_BYTES + 1 }));
+      jest.spyOn(files, 'walk').mockResolvedValueOnce(oversized);
+      now += days * DAY;
+      await pruneHistory('p');
+      expect(await history()).toHaveLength(expectedCount);
+    },
+  );
+
   test('a full budget thins history and admits no more, but takes no deleted item', async () => {
     const { files } = getServices();
     const large = {
@@ -132,7 +184,7 @@ describe('Recently deleted', () => {
 
     jest.spyOn(files, 'walk').mockResolvedValueOnce([large]);
     await deleteEntry('p', 'data');
-    await tidy('p');
+    await pruneHistory('p');
     expect(await history()).toEqual(['second']);
     expect(await listDeleted('p')).toHaveLength(1);
     expect(await fitsInRecentlyDeleted('p', 'main.py')).toBe(false);

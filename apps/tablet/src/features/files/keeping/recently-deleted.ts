@@ -38,6 +38,11 @@ export function deletedLocation(projectId: string, item: Pick<DeletedItem, 'id' 
   return `${deletedFolder(projectId)}/${item.id}/content/${baseName(item.path)}`;
 }
 
+/** Whether `timestamp` is more than `DAYS_KEPT` days ago. */
+export function hasExpired(timestamp: number): boolean {
+  return Date.now() - timestamp > DAYS_KEPT * DAY;
+}
+
 export function daysLeft(item: DeletedItem, now: number): number {
   return Math.min(DAYS_KEPT, Math.ceil(DAYS_KEPT - (now - item.deletedAt) / DAY));
 }
@@ -94,10 +99,11 @@ async function itemIds(projectId: string): Promise<string[]> {
 /** Newest first, after removing what has expired. One unreadable item never hides the others. */
 export async function listDeleted(projectId: string): Promise<DeletedItem[]> {
   const ids = await itemIds(projectId);
-  const isExpired = (id: string): boolean => Date.now() - parseInt(id, 10) > DAYS_KEPT * DAY;
-  const settle = (id: string): Promise<DeletedItem | null> =>
-    isExpired(id) ? dropDeleted(projectId, id).then(() => null) : readItem(projectId, id);
-  const items = await Promise.all(ids.map((id) => settle(id).catch(() => null)));
+  const readOrExpireItem = (id: string): Promise<DeletedItem | null> =>
+    hasExpired(parseInt(id, 10))
+      ? dropDeleted(projectId, id).then(() => null)
+      : readItem(projectId, id);
+  const items = await Promise.all(ids.map((id) => readOrExpireItem(id).catch(() => null)));
   return items
     .filter((item) => item !== null)
     .sort((first, second) => second.deletedAt - first.deletedAt);

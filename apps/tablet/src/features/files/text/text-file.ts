@@ -4,7 +4,7 @@ import { exclusively, fileChanges } from '../changes';
 import type { WriteReason } from '../keeping/versions';
 import { absolutePath, statEntry } from '../listing';
 import { baseName } from '../paths';
-import { existingEntry, makeWay } from '../writing';
+import { existingEntry, prepareWrite } from '../writing';
 import {
   BINARY_PROBE_BYTES,
   decodeText,
@@ -93,7 +93,7 @@ export function saveTextFile(
       throw new SaveConflict(path, stat ? 'changed' : 'missing');
     }
     const bytes = encodeText(text, previous);
-    await makeWay(projectId, path, stat, { reason, newSize: bytes.length });
+    await prepareWrite(projectId, path, stat, { reason, newSize: bytes.length });
     await writeAtomically(absolutePath(projectId, path), bytes);
     // The save has happened. Without its time, the next one compares the bytes instead.
     const written = await statEntry(projectId, path).catch(() => null);
