@@ -6,11 +6,15 @@ import { placeEntry } from './operations';
 import { baseName, joinPath } from './paths';
 import { inScratchFolder } from './scratch';
 
-function addFile(projectId: string, folder: string, file: PickedFile): Promise<string> {
+/** A copy that takes longer than this, such as a cloud download, shows a toast. */
+const COPY_TOAST_DELAY_MS = 700;
+
+function addFile(projectId: string, directory: string, file: PickedFile): Promise<string> {
   return inScratchFolder(async (scratch) => {
-    await file.copyTo(`${scratch}/picked`);
-    const wanted = joinPath(folder, acceptableName(file.name, 'Untitled'));
-    return placeEntry(projectId, `${scratch}/picked`, wanted, 'file');
+    const timer = setTimeout(() => toast(`Adding “${file.name}”…`, 'info'), COPY_TOAST_DELAY_MS);
+    await file.copyTo(`${scratch}/picked`).finally(() => clearTimeout(timer));
+    const targetPath = joinPath(directory, acceptableName(file.name, 'Untitled'));
+    return placeEntry(projectId, `${scratch}/picked`, targetPath, 'file');
   });
 }
 
