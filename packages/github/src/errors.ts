@@ -27,6 +27,13 @@ export function unreadableReply(): HostError {
   return hostError('unreachable', 'The reply from GitHub could not be read. Try again.');
 }
 
+export function createNotFoundError(): HostError {
+  return hostError(
+    'not-found',
+    'GitHub cannot find this repository. It may have been renamed or deleted, or this account may not have access.',
+  );
+}
+
 export function branchMoved(): HostError {
   return hostError('moved', 'Remote has new commits');
 }
@@ -63,12 +70,7 @@ function errorOf(reply: HttpReply): HostError {
     headers['x-ratelimit-remaining'] === '0' ||
     /rate limit/i.test(explanation);
   if (status === 429 || (status === 403 && isThrottled)) return rateLimited(reply);
-  if (status === 404) {
-    return hostError(
-      'not-found',
-      'GitHub cannot find this repository. It may have been renamed or deleted, or this account may not have access.',
-    );
-  }
+  if (status === 404) return createNotFoundError();
   if (status >= 500) {
     return hostError('unreachable', `GitHub is having trouble (error ${status}). Try again soon.`);
   }

@@ -1,6 +1,12 @@
 import type { HttpReply } from '@coilpad/contracts';
 import * as v from 'valibot';
-import { hostError, requireSuccess, unreachable, unreadableReply } from './errors';
+import {
+  createNotFoundError,
+  hostError,
+  requireSuccess,
+  unreachable,
+  unreadableReply,
+} from './errors';
 
 /** Long enough for the largest listing, 7 MB, on a slow connection. */
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -34,31 +40,44 @@ export function repoPath(repo: string): string {
   return repo;
 }
 
-/** Gets the address, or posts `json` to it. Rejects only if no reply came. */
-export async function send(
-  address: string,
+/** `finalUrl` differs from `url` if a redirect was followed. */
+async function fetchWithTimeout(
+  url: string,
   headers: Record<string, string>,
   json?: object,
-): Promise<HttpReply> {
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+): Promise<{ reply: HttpReply; finalUrl: string }> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
-    const response = await fetch(address, {
+    const response = await fetch(url, {
       method: json ? 'POST' : 'GET',
       headers: json ? { ...headers, 'Content-Type': 'application/json' } : headers,
       body: json && JSON.stringify(json),
       credentials: 'omit',
-      signal: timeout.signal,
+      signal: controller.signal,
     });
     const reply: HttpReply = { status: response.status, headers: {}, body: await response.text() };
     response.headers.forEach((value: string, name: string) => (reply.headers[name] = value));
-    return reply;
+    return { reply, finalUrl: response.url };
   } catch {
     // The cause is dropped, since a platform's error may quote the request's headers.
     throw unreachable();
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** Sends a GET to `url`, or a POST if `json` is given. The caller checks the reply's status. */
+export async function sendRequest(
+  url: string,
+  headers: Record<string, string>,
+  json?: object,
+): Promise<HttpReply> {
+  const { reply, finalUrl } = await fetchWithTimeout(url, headers, json);
+  // GitHub redirects a renamed repository, and iOS drops `Authorization` on every redirect.
+  // The resulting 401 does not mean that the token is invalid.
+  if (reply.status === 401 && finalUrl !== url) throw createNotFoundError();
+  return reply;
 }
 
 export function readJson<Value>(reply: HttpReply, schema: v.GenericSchema<unknown, Value>): Value {

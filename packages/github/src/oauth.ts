@@ -1,7 +1,7 @@
 import type { HostError, SignInCode } from '@coilpad/contracts';
 import * as v from 'valibot';
 import { hasCode, hostError } from './errors';
-import { COMMON_HEADERS, pause, readJson, send } from './http';
+import { COMMON_HEADERS, pause, readJson, sendRequest } from './http';
 
 /** Without `workflow`, GitHub refuses a push that touches `.github/workflows`. */
 const SCOPES = 'repo workflow';
@@ -51,7 +51,7 @@ async function post<Value>(
   fields: Record<string, string>,
   schema: v.GenericSchema<unknown, Value>,
 ): Promise<Value | v.InferOutput<typeof failure>> {
-  const reply = await send(
+  const reply = await sendRequest(
     `${app.siteAddress}/login/${path}`,
     { ...COMMON_HEADERS, Accept: 'application/json' },
     { client_id: app.clientId, ...fields },

@@ -95,6 +95,43 @@ test('a protected branch says so', async () => {
   expect(github.repos.head('demo')).toBe(commit);
 });
 
+test.each([
+  ['protected branch hook declined', 'protected', '“main” is protected'],
+  ['push declined due to repository rule violations', 'protected', 'A rule of the repository'],
+  ['permission denied', 'refused', 'GitHub refused the push: permission denied'],
+])('maps the rejection "%s" to the error code %s', async (reason, code, expectedMessage) => {
+  const statusLine = `ng refs/heads/main ${reason}\n`;
+  const lengthPrefix = (statusLine.length + 4).toString(16).padStart(4, '0');
+  const body = `000eunpack ok\n${lengthPrefix}${statusLine}0000`;
+  github.interceptOnce(UPLOAD, () => ({ status: 200, body }));
+  await expect(push({ 'a.txt': 'a' })).rejects.toMatchObject({
+    code,
+    message: expect.stringContaining(expectedMessage),
+  });
+});
+
+test('rejects a branch name that conflicts with an existing ref before the upload', async () => {
+  await push({ 'a.txt': 'a' });
+  const beforeUpload = jest.fn();
+  await expect(
+    push({ 'a.txt': 'b' }, { branch: 'main/fix', createsBranch: true, beforeUpload }),
+  ).rejects.toThrow('“main/fix” beside “main”');
+  expect(beforeUpload).not.toHaveBeenCalled();
+});
+
+test('a 401 after a redirect that dropped the token does not sign the user out', async () => {
+  // Node drops `Authorization` only when the origin changes, so the target is a second server.
+  const redirectTarget = await startGitHubServer();
+  const location = `${redirectTarget.settings.siteAddress}/test-user/renamed.git/info/refs`;
+  github.interceptOnce(/info\/refs/, () => ({ status: 301, headers: { Location: location } }));
+  try {
+    await expect(push({ 'a.txt': 'a' })).rejects.toMatchObject({ code: 'not-found' });
+    expect(await host.getAccount()).toMatchObject({ isRevoked: false });
+  } finally {
+    await redirectTarget.close();
+  }
+});
+
 test('a token that expires just before the upload is refreshed, and the push lands', async () => {
   const { commit } = await push(
     { 'a.txt': 'a' },

@@ -76,10 +76,23 @@ async function inquire(
   return 'unknown';
 }
 
+/** Git stores refs as paths, so the branches `fix` and `fix/typo` cannot both exist. */
+function requireNoRefConflict(branch: string, existingBranches: string[]): void {
+  const conflictingBranch = existingBranches.find(
+    (existing) => existing.startsWith(`${branch}/`) || branch.startsWith(`${existing}/`),
+  );
+  if (conflictingBranch === undefined) return;
+  throw hostError(
+    'refused',
+    `Git cannot have a branch “${branch}” beside “${conflictingBranch}”. Use another name.`,
+  );
+}
+
 export async function push(tools: PushTools, request: PushRequest): Promise<PushedCommit> {
   const heads = await tools.receivePack.readHeads(request.repo);
   const head = heads.get(request.branch) ?? null;
   if (head !== expectedHead(request) || (!request.parent && heads.size > 0)) throw branchMoved();
+  requireNoRefConflict(request.branch, [...heads.keys()]);
 
   return tools.disk.withSpool(async (body) => {
     const { commit, packed } = await writeRequestBody(tools, request, body);

@@ -2,7 +2,7 @@ import type { FileTransfer, HostError } from '@coilpad/contracts';
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { hostError, requireSuccess, unreachable, unreadableReply } from './errors';
-import { COMMON_HEADERS, repoPath, send } from './http';
+import { COMMON_HEADERS, repoPath, sendRequest } from './http';
 import type { Session } from './session';
 
 const NO_COMMIT = '0'.repeat(40);
@@ -64,7 +64,7 @@ export function createReceivePack(
   return {
     async readHeads(repo) {
       const address = `${siteAddress}/${repoPath(repo)}.git/info/refs?service=git-receive-pack`;
-      const reply = await session.authorize((token) => send(address, gitHeaders(token)));
+      const reply = await session.authorize((token) => sendRequest(address, gitHeaders(token)));
       return parseHeads(requireSuccess(reply).body);
     },
     async upload(repo, path, onProgress) {

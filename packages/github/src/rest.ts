@@ -1,6 +1,6 @@
 import type { FileTransfer, HttpReply } from '@coilpad/contracts';
 import { hostError, requireSuccess } from './errors';
-import { restHeaders, send } from './http';
+import { restHeaders, sendRequest } from './http';
 import type { Session } from './session';
 
 /** GitHub's REST API, as the signed-in user. */
@@ -17,7 +17,7 @@ export interface Rest {
 export function createRest(apiAddress: string, session: Session, transfer: FileTransfer): Rest {
   return {
     call: (path, json) =>
-      session.authorize((token) => send(apiAddress + path, restHeaders(token), json)),
+      session.authorize((token) => sendRequest(apiAddress + path, restHeaders(token), json)),
     async download(path, target, signal, headers) {
       const reply = await session.authorize((token) =>
         transfer

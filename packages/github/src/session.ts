@@ -1,7 +1,7 @@
 import type { HostAccount, HttpReply, RepoHost, SecretStore } from '@coilpad/contracts';
 import * as v from 'valibot';
 import { signedOut } from './errors';
-import { readJson, restHeaders, send, type Addresses } from './http';
+import { readJson, restHeaders, sendRequest, type Addresses } from './http';
 import { authorizeDevice, refreshTokens, throwIfCancelled, type OAuthApp } from './oauth';
 import type { Author } from './objects';
 
@@ -85,7 +85,7 @@ export function createSession(app: OAuthApp & Addresses, secrets: SecretStore): 
     },
     async signIn(onCode, signal) {
       const tokens = await authorizeDevice(app, onCode, signal);
-      const reply = await send(`${app.apiAddress}/user`, restHeaders(tokens.access));
+      const reply = await sendRequest(`${app.apiAddress}/user`, restHeaders(tokens.access));
       const user = readJson(reply, storedSession.entries.user);
       throwIfCancelled(signal);
       const session: StoredSession = { version: 1, user, connectedAt: Date.now(), tokens };
