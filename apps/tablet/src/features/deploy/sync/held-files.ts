@@ -7,10 +7,11 @@ const MAX_KEY_FILE_BYTES = 16 * 1024;
 const GIT_FOLDER = /(^|[/\\])(\.git|git~1)[. ]*([/\\:]|$)/i;
 const INVISIBLE_ON_MACOS = /[\u200c-\u200f\u202a-\u202e\u206a-\u206f\ufeff]/g;
 
-const ENVIRONMENT_FILE = /^\.env(rc|[.-].+)?$|\.env$/i;
+/** Also matches duplicates and backups, such as `.env 2` or `prod.env.bak`. */
+const ENVIRONMENT_FILE = /^\.env(rc)?([^a-z]|$)|\.env(~|\.(bak|old|orig))?$/i;
 const ENVIRONMENT_TEMPLATE = /[.-](example|sample|template)$/i;
 const KEY_NAME = /^id_(rsa|dsa|ecdsa|ed25519)[^.]*$|\.(pem|key|p8|p12|pfx|ppk|jks|keystore)$/i;
-const KEY_CARRYING_EXTENSIONS = new Set(['', 'asc', 'json', 'txt']);
+const KEY_CARRYING_EXTENSIONS = new Set(['', 'asc', 'bak', 'json', 'old', 'orig', 'txt']);
 
 export const PRIVATE_KEY_BLOCK = /-----BEGIN [A-Z ]{0,20}PRIVATE KEY/;
 
