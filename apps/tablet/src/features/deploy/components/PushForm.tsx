@@ -55,7 +55,8 @@ export function PushForm({ project, branch, review }: PushFormProps): ReactNode 
   const changeCount = plan ? chosenUploads(plan, ticked).length + plan.deletions.length : 0;
   const error = outcome?.kind === 'failed' ? outcome.error : null;
   const isBehind = plan?.base.isBehind === true;
-  const needsNewBranch = isBehind || hasCode(error, 'moved') || hasCode(error, 'protected');
+  const isPushBlocked = isBehind || hasCode(error, 'moved') || hasCode(error, 'protected');
+  const needsNewBranch = isPushBlocked && changeCount > 0;
   const length = messageLength(message);
 
   async function push(): Promise<void> {
