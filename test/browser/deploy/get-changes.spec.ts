@@ -49,6 +49,35 @@ test('case 30: Get changes keeps both edits, and asks on a clash', async ({
   await editor.expectText('a = 30\n');
 });
 
+test('a choice for all modified files does not resolve a deletion conflict', async ({
+  app,
+  page,
+  github,
+  deploy,
+}) => {
+  const editor = new EditorDriver(app);
+  const demo = { 'a.py': 'base\n', 'b.py': 'base\n', 'c.py': 'base\n' };
+  await app.launch({ projects: { demo }, github: github.settings });
+  await app.openProject('demo');
+  await deploy.open();
+  await deploy.connect();
+  await deploy.createRepo('demo');
+  await deploy.push('First');
+  await app.button('Back').tap();
+  for (const path of Object.keys(demo)) {
+    await editor.open(path);
+    await editor.setText('mine\n');
+  }
+  github.repos.commit('demo', { 'a.py': 'theirs\n', 'b.py': null, 'c.py': 'theirs\n' });
+
+  await deploy.open();
+  await app.button('Get changes').tap();
+  await page.getByRole('radio', { name: 'Take theirs' }).tap();
+  await page.getByRole('checkbox', { name: 'Do the same for 1 other file' }).tap();
+  await app.button('Next file').tap();
+  await expect(app.dialog('Changed on both sides')).toContainText(/3 of 3.*b\.py/s);
+});
+
 test('an imported repository pushes back, to a new branch when its own is protected', async ({
   app,
   page,

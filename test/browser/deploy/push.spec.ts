@@ -146,6 +146,12 @@ test('case 29: new, empty, binary, renamed and just-edited files go in one commi
   });
 });
 
+test('the toolbar’s Push button shows the remaining deployment count', async ({ app }) => {
+  await app.launch({ projects: { demo: {} }, used: { deployments: 2 } });
+  await app.openProject('demo');
+  await expect(app.button('Push')).toContainText('1 left');
+});
+
 test('with the stand-in, Push is blocked for an empty project and offline', async ({
   app,
   context,

@@ -49,16 +49,16 @@ export async function createSyncedProject(github: GitHubServer) {
     review,
     send,
     push: async (options?: Parameters<typeof send>[0]) => saveBaseline(name, await send(options)),
-    getChanges: (choices: Record<string, Resolution> | null = {}, whileAsking = async () => {}) =>
+    getChanges: (choices: Record<string, Resolution> | null = {}, onPrompt = async () => {}) =>
       getChanges(
         name,
         { repo, branch: 'main' },
         {
           onProgress: () => undefined,
-          async resolve(clashes) {
-            await whileAsking();
+          async resolveConflicts(conflicts) {
+            await onPrompt();
             if (choices === null) return undefined;
-            expect(clashes.map(({ path }) => path)).toEqual(Object.keys(choices).sort());
+            expect(conflicts.map(({ path }) => path)).toEqual(Object.keys(choices).sort());
             return new Map(Object.entries(choices));
           },
         },

@@ -6,7 +6,7 @@ import { haptic } from '../settings';
 import { showSkipped } from '../transfer';
 import { runCounted } from '../unlock';
 import { hasCode, mutateHost } from './account';
-import { askResolutions } from './components/ClashSheet';
+import { askResolutions } from './components/ConflictSheet';
 import { askAboutReplacing } from './components/ReplaceSheet';
 import { getDeployState, showActivity, updateDeployState } from './deploy-store';
 import { beginDeployment, markDeployed } from './deployments';
@@ -21,14 +21,16 @@ export async function chooseRepo(projectId: string, { name, defaultBranch }: Rep
   updateDeployState(projectId, { branch: null, ticked: new Set(), outcome: null });
 }
 
-/** Records a push that has landed, whether that was learnt at once or later. */
+/** Records a successful push, whether its response or a later review confirmed it. */
 export async function finishPush(projectId: string, baseline: Baseline): Promise<void> {
   const { repo, branch, commit } = baseline;
-  await markDeployed(projectId, commit);
+  const deployment = await markDeployed(projectId, commit);
   await updateProject(projectId, { lastPushedCommit: commit });
   await saveBaseline(projectId, baseline);
+  const { message } = getDeployState(projectId);
   updateDeployState(projectId, {
-    message: '',
+    // After a late confirmation, `message` can already be the draft for the next push.
+    message: message.trim() === deployment?.message ? '' : message,
     ticked: new Set(),
     outcome: { kind: 'pushed', repo, branch, commit },
   });
@@ -99,16 +101,17 @@ export function receiveChanges(projectId: string, destination: Destination): Pro
         const fraction = filesDone / fileCount;
         showActivity(projectId, { kind: 'downloading', path, filesDone, fileCount, fraction });
       },
-      async resolve(clashes) {
-        const resolutions = await askResolutions(clashes);
+      async resolveConflicts(conflicts) {
+        const resolutions = await askResolutions(conflicts);
         await requireSaved();
         return resolutions;
       },
     });
     if (!received) return;
     await updateProject(projectId, { remoteBranch: destination.branch });
-    updateDeployState(projectId, { outcome: { kind: 'received', fileCount: received.fileCount } });
-    if (received.skipped.length > 0) await showSkipped(received.skipped);
+    const { skipped, ...counts } = received;
+    updateDeployState(projectId, { outcome: { kind: 'received', ...counts } });
+    if (skipped.length > 0) void showSkipped(skipped);
   });
 }
 

@@ -2,12 +2,15 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { navigate } from '../../navigation/navigate';
 import { saveAll, type EditorTool } from '../editor';
+import { fileChanges } from '../files';
 import { beforeProjectDelete, type ImportSource } from '../projects';
 import { removeDeployments } from './deployments';
 import { importRepo } from './import-repo';
+import { invalidateBlobIds } from './sync/blob-ids';
 
 export async function startDeploy(): Promise<void> {
   beforeProjectDelete(removeDeployments);
+  fileChanges.subscribe(invalidateBlobIds);
 }
 
 export const deployTool: EditorTool = {
@@ -17,6 +20,7 @@ export const deployTool: EditorTool = {
       title: 'Push',
       icon: CloudUpload,
       placement: 'toolbar',
+      counter: 'deployments',
       async run({ projectId }) {
         if (await saveAll()) navigate('Deploy', { projectId });
       },

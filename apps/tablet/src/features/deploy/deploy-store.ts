@@ -12,7 +12,7 @@ export interface Activity {
 
 export type Outcome =
   | { kind: 'pushed'; repo: string; branch: string; commit: string }
-  | { kind: 'received'; fileCount: number }
+  | { kind: 'received'; fileCount: number; deletedCount: number }
   | { kind: 'failed'; error: unknown };
 
 /** What the Deploy screen holds for a project. It outlasts the screen and a sign-out. */

@@ -67,9 +67,14 @@ export async function beginDeployment(
   };
 }
 
-export async function markDeployed(projectId: string, commit: string): Promise<void> {
+/** Sets the deployment whose `commitId` is `commit` to `done`, and returns it. */
+export async function markDeployed(
+  projectId: string,
+  commit: string,
+): Promise<Deployment | undefined> {
   const deployment = (await listDeployments(projectId)).find(({ commitId }) => commitId === commit);
   if (deployment) await save({ ...deployment, status: 'done', error: null });
+  return deployment;
 }
 
 export async function removeDeployments(projectId: string): Promise<void> {

@@ -21,6 +21,16 @@ function describeActivity({ kind, filesDone, fileCount }: Activity): string {
   return `${VERBS[kind]} ${(filesDone + 1).toLocaleString('en-US')} of ${countOf(fileCount, 'file')}`;
 }
 
+function describeReceivedChanges({
+  fileCount,
+  deletedCount,
+}: Extract<Outcome, { kind: 'received' }>): string {
+  if (fileCount === 0) return 'Already up to date.';
+  const summary = `Got changes to ${countOf(fileCount, 'file')}.`;
+  if (deletedCount === 0) return summary;
+  return `${summary} Recently deleted holds ${countOf(deletedCount, 'file')} that the branch no longer has.`;
+}
+
 /** What is under way, or else how the last push or download ended. */
 export function DeployStatus({ activity, outcome, isBehind }: DeployStatusProps): ReactNode {
   if (activity) {
@@ -49,10 +59,7 @@ export function DeployStatus({ activity, outcome, isBehind }: DeployStatusProps)
   if (isBehind) return <Notice tone="warning" message="Remote has new commits" />;
   if (!outcome) return null;
   if (outcome.kind === 'received') {
-    const { fileCount } = outcome;
-    const message =
-      fileCount === 0 ? 'Already up to date.' : `Got changes to ${countOf(fileCount, 'file')}.`;
-    return <Notice tone="success" message={message} />;
+    return <Notice tone="success" message={describeReceivedChanges(outcome)} />;
   }
   return (
     <Notice tone="success" message={`Pushed ${shortCommit(outcome.commit)} to ${outcome.branch}`}>

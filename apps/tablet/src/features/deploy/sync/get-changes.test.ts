@@ -123,6 +123,120 @@ test('names what a project cannot hold, and never deletes it from the branch', a
   });
 });
 
+test('applies a remote case-only rename and keeps the local changes under it', async () => {
+  await diverge(
+    { 'Lib/Tools.py': lines('abcde'), 'Lib/same.py': 's' },
+    { 'Lib/Tools.py': lines('Abcde'), 'Lib/mine.py': 'm' },
+    { Lib: null, 'lib/tools.py': lines('abcdE'), 'lib/same.py': 's', 'lib/theirs.py': 't' },
+  );
+  await project.getChanges();
+  await expectBothSidesToHold({
+    'lib/tools.py': lines('AbcdE'),
+    'lib/same.py': 's',
+    'lib/mine.py': 'm',
+    'lib/theirs.py': 't',
+  });
+});
+
+test('keeps a local case-only rename and applies the remote changes under it', async () => {
+  await diverge(
+    { 'Lib/Tools.py': lines('abcde') },
+    { Lib: null, 'lib/tools.py': lines('Abcde') },
+    { 'Lib/Tools.py': lines('abcdE'), 'Lib/theirs.py': 't' },
+  );
+  await project.getChanges();
+  await expectBothSidesToHold({ 'lib/tools.py': lines('AbcdE'), 'lib/theirs.py': 't' });
+});
+
+test('adds a remote file to a local directory whose name is in NFD form', async () => {
+  const directory = 'été'.normalize('NFD');
+  await diverge({ [`${directory}/a`]: 'a' }, {}, { 'été/b': 'b' });
+  await project.getChanges();
+  expect(await project.contents()).toEqual({ [`${directory}/a`]: 'a', [`${directory}/b`]: 'b' });
+});
+
+test('aborts if a path created during the prompt collides by letter case', async () => {
+  await diverge({ a: 'a' }, {}, { 'docs/b': 'b' });
+  const createCollision = () => project.edit({ 'Docs/c': 'c' });
+  await expect(project.getChanges({}, createCollision)).rejects.toThrow('“docs/b” changed');
+  expect(await project.contents()).toEqual({ a: 'a', 'Docs/c': 'c' });
+});
+
+test('keeps a file that the remote renamed to an invalid name', async () => {
+  await diverge({ 'notes.txt': 'text' }, {}, { 'notes.txt': null, 'notes: old.txt': 'text' });
+  expect(await project.getChanges()).toMatchObject({ skipped: [{ path: 'notes: old.txt' }] });
+  expect(await project.contents()).toEqual({ 'notes.txt': 'text' });
+});
+
+test('keeps a file that the remote replaced with a symbolic link', async () => {
+  await project.edit({ 'a.py': 'a' });
+  await project.push();
+  github.repos.commit(project.name, {}, (workTree) => {
+    const blobId = git(workTree, 'rev-parse', ':a.py');
+    git(workTree, 'update-index', '--cacheinfo', `120000,${blobId},a.py`);
+  });
+  expect(await project.getChanges()).toMatchObject({ skipped: [{ path: 'a.py' }] });
+  expect(await project.contents()).toEqual({ 'a.py': 'a' });
+});
+
+test('keeps a directory that the remote replaced with a submodule', async () => {
+  const contents = { 'vendor/a.py': 'a', 'vendor/b.py': 'b' };
+  await project.edit(contents);
+  await project.push();
+  github.repos.commit(project.name, { vendor: null }, (workTree) => {
+    git(workTree, 'update-index', '--add', '--cacheinfo', `160000,${'a'.repeat(40)},vendor`);
+  });
+  expect(await project.getChanges()).toMatchObject({ skipped: [{ path: 'vendor' }] });
+  expect(await project.contents()).toEqual(contents);
+});
+
+test.each([
+  ['move', 'deleted-2'],
+  ['replace', 'added-2'],
+  ['replace', 'merged.py'],
+  ['replace', 'baselines.json'],
+] as const)('a retry completes the merge after files.%s fails on %s', async (method, fileName) => {
+  await diverge(
+    { 'merged.py': lines('abcde'), 'deleted-1': 'a', 'deleted-2': 'b' },
+    { 'merged.py': lines('Abcde') },
+    {
+      'merged.py': lines('abcdE'),
+      'deleted-1': null,
+      'deleted-2': null,
+      'added-1': 'c',
+      'added-2': 'd',
+    },
+  );
+  const original = project.files[method];
+  const spy = jest
+    .spyOn(project.files, method)
+    .mockImplementation((from, to) =>
+      to.endsWith(fileName) ? Promise.reject(new Error('Disk full.')) : original(from, to),
+    );
+  await expect(project.getChanges()).rejects.toThrow('Disk full.');
+  spy.mockRestore();
+
+  await project.getChanges();
+  await expectBothSidesToHold({ 'merged.py': lines('AbcdE'), 'added-1': 'c', 'added-2': 'd' });
+});
+
+test('counts the changed and the deleted files', async () => {
+  await diverge({ a: 'a', b: 'b' }, {}, { a: null, b: 'B' });
+  expect(await project.getChanges()).toMatchObject({ fileCount: 2, deletedCount: 1 });
+});
+
+test('uses the baseline of a merged topic branch as the merge base', async () => {
+  await project.edit({ 'a.py': '1' });
+  await project.push();
+  await project.edit({ 'a.py': '2', 'draft.py': 'd' });
+  await project.push({ branch: 'topic' });
+  github.repos.git(project.name, 'update-ref', 'refs/heads/main', 'topic');
+  github.repos.commit(project.name, { 'b.py': 'b' });
+  await project.edit({ 'a.py': '3', 'draft.py': null });
+  await project.getChanges();
+  await expectBothSidesToHold({ 'a.py': '3', 'b.py': 'b' });
+});
+
 test('a rewritten history deletes nothing here', async () => {
   await project.edit({ 'work.py': 'hours' });
   await project.push();

@@ -1,8 +1,14 @@
 import type { LocalFile } from '@coilpad/contracts';
 import { getServices } from '../../../services';
 import { inScratchFolder } from '../../files';
-import { applyArrivals, type Arrival, type Resolution } from './apply-incoming';
-import { isSameDestination, readSyncState, saveBaseline, type Destination } from './baselines';
+import { applyIncomingChanges, type IncomingChange, type Resolution } from './apply-incoming';
+import {
+  isSameDestination,
+  readSyncState,
+  saveBaseline,
+  type Baseline,
+  type Destination,
+} from './baselines';
 import { createDownload, downloadOne } from './downloads';
 import { planIncoming, type Difference } from './incoming-plan';
 import { mergeText, type TextMerge } from './merge-text';
@@ -11,15 +17,43 @@ import type { SkippedFile } from './push-plan';
 /** A merge holds five copies of a file in memory. For a larger one the user picks a whole side. */
 const MAX_MERGE_BYTES = 2 * 1024 * 1024;
 
-interface ChangesWatcher {
+interface MergeCallbacks {
   onProgress(path: string, filesDone: number, fileCount: number): void;
-  /** Called once before anything changes, even with no clashes. Undefined cancels. */
-  resolve(clashes: Arrival[]): Promise<ReadonlyMap<string, Resolution> | undefined>;
+  /** Called once before any write, even if `conflicts` is empty. Returning undefined cancels. */
+  resolveConflicts(
+    conflicts: IncomingChange[],
+  ): Promise<ReadonlyMap<string, Resolution> | undefined>;
 }
 
 export interface ReceivedChanges {
   fileCount: number;
+  /** The part of `fileCount` that was moved to Recently deleted. */
+  deletedCount: number;
   skipped: SkippedFile[];
+}
+
+/**
+ * Returns the baseline to use as the merge base for `headCommit`. Returns null if the branch has no
+ * baseline or its history was rewritten, and the merge then deletes no local file.
+ */
+async function findMergeBase(
+  projectId: string,
+  destination: Destination,
+  headCommit: string,
+): Promise<Baseline | null> {
+  const { repoHost } = getServices();
+  const { repo } = destination;
+  const { baselines } = await readSyncState(projectId);
+  const baseline = baselines.find((candidate) => isSameDestination(candidate, destination));
+  if (!baseline || !(await repoHost.isInHistory(repo, baseline.commit, headCommit))) return null;
+
+  // A later push to another branch may have been merged into this one, as by a pull request.
+  const latest = baselines.find((candidate) => candidate.repo === repo);
+  if (!latest || latest === baseline) return baseline;
+  const isLatestMerged =
+    (await repoHost.isInHistory(repo, latest.commit, headCommit)) &&
+    (await repoHost.isInHistory(repo, baseline.commit, latest.commit));
+  return isLatestMerged ? latest : baseline;
 }
 
 async function mergeEdits(
@@ -35,45 +69,45 @@ async function mergeEdits(
   return mergeText(baseBytes, await files.read(mine.source), await files.read(theirs.source));
 }
 
-/** Merges a branch into the project. Null if the user cancels, and then nothing has changed. */
+/** Merges the branch into the project. Returns null, with no file changed, if the user cancels. */
 export async function getChanges(
   projectId: string,
   destination: Destination,
-  watcher: ChangesWatcher,
+  callbacks: MergeCallbacks,
 ): Promise<ReceivedChanges | null> {
   const { repoHost } = getServices();
   const { repo, branch } = destination;
   const head = await repoHost.readBranch(repo, branch);
   if (!head) throw new Error(`There is no branch “${branch}” in ${repo}.`);
-  const { baselines } = await readSyncState(projectId);
-  const baseline = baselines.find((each) => isSameDestination(each, destination));
-  // After a rewritten history, what the branch lacks was not deleted by anyone, and must stay.
-  const isCommon = baseline && (await repoHost.isInHistory(repo, baseline.commit, head.commit));
-  const { differences, skipped, synced } = await planIncoming(
-    projectId,
-    isCommon ? baseline.files : [],
-    head,
-  );
+  const mergeBase = await findMergeBase(projectId, destination, head.commit);
+  const plan = await planIncoming(projectId, mergeBase?.files ?? [], head);
+  const { differences, renames, skipped, baselineFiles } = plan;
 
-  return inScratchFolder(async (scratch) => {
-    const wanted = differences.flatMap(({ theirs }) => theirs ?? []);
-    const download = createDownload(repo, head, wanted, { scratchFolder: scratch });
-    const arrivals: Arrival[] = [];
+  return inScratchFolder(async (tempDirectory) => {
+    const remoteFiles = differences.flatMap(({ theirs }) => theirs ?? []);
+    const download = createDownload(repo, head, remoteFiles, { scratchFolder: tempDirectory });
+    const changes: IncomingChange[] = [];
     for (const [index, difference] of differences.entries()) {
-      const { path, mine, isEditedHere } = difference;
-      watcher.onProgress(path, index, differences.length);
-      const source = `${scratch}/${index}`;
+      const { path, isChangedLocally } = difference;
+      callbacks.onProgress(path, index, differences.length);
+      const source = `${tempDirectory}/${index}`;
       if (difference.theirs) await download(difference.theirs, source);
       const theirs = difference.theirs && { source, size: difference.theirs.size };
-      const merge = isEditedHere && theirs ? await mergeEdits(repo, difference, theirs) : null;
-      arrivals.push({ path, mine, theirs, merge, isClash: merge?.hasClash ?? isEditedHere });
+      const merge = isChangedLocally && theirs ? await mergeEdits(repo, difference, theirs) : null;
+      const hasConflict = merge?.hasConflict ?? isChangedLocally;
+      changes.push({ ...difference, theirs, merge, hasConflict });
     }
 
-    const resolutions = await watcher.resolve(arrivals.filter(({ isClash }) => isClash));
+    const conflicts = changes.filter(({ hasConflict }) => hasConflict);
+    const resolutions = await callbacks.resolveConflicts(conflicts);
     if (!resolutions) return null;
-    await applyArrivals(projectId, arrivals, resolutions);
-    // Saved last: after an interruption, getting the changes again finishes the job.
-    await saveBaseline(projectId, { repo, branch, commit: head.commit, files: synced });
-    return { fileCount: arrivals.length, skipped };
+    const deletedCount = await applyIncomingChanges(projectId, plan, changes, resolutions);
+    // The baseline is saved last, so that a retry after an interruption applies the rest.
+    await saveBaseline(projectId, { repo, branch, commit: head.commit, files: baselineFiles });
+    const changedPaths = new Set([
+      ...changes.map(({ localPath }) => localPath),
+      ...renames.map(({ from }) => from),
+    ]);
+    return { fileCount: changedPaths.size, deletedCount, skipped };
   });
 }

@@ -8,11 +8,17 @@ function merge(base: string, mine: string, theirs: string) {
   const merged = mergeText(first, second, third);
   const text = (bytes: Uint8Array) => Buffer.from(bytes).toString('latin1');
   return (
-    merged && { mine: text(merged.mine), theirs: text(merged.theirs), hasClash: merged.hasClash }
+    merged && {
+      mine: text(merged.mine),
+      theirs: text(merged.theirs),
+      hasConflict: merged.hasConflict,
+    }
   );
 }
 
-const clean = (text: string) => ({ mine: text, theirs: text, hasClash: false });
+const BOM = '\xef\xbb\xbf';
+
+const clean = (text: string) => ({ mine: text, theirs: text, hasConflict: false });
 
 test('an edit on one side, or the same edit on both, is taken byte for byte', () => {
   const text = fc
@@ -30,7 +36,7 @@ test('an edit on one side, or the same edit on both, is taken byte for byte', ()
   );
 });
 
-test('edits clash only where both sides change the same lines differently', () => {
+test('edits conflict only where both sides change the same lines differently', () => {
   const edit = fc.constantFrom('keep', 'keep', 'delete', 'one', 'two');
   const blockOf = (kind: string, index: number) =>
     ({
@@ -52,19 +58,54 @@ test('edits clash only where both sides change the same lines differently', () =
       ).toEqual({
         mine: textOf(pairs.map(([mine, theirs]) => (mine === 'keep' ? theirs : mine))),
         theirs: textOf(pairs.map(([mine, theirs]) => (theirs === 'keep' ? mine : theirs))),
-        hasClash: pairs.some((pair) => !pair.includes('keep') && pair[0] !== pair[1]),
+        hasConflict: pairs.some((pair) => !pair.includes('keep') && pair[0] !== pair[1]),
       });
     }),
     { seed: 8 },
   );
 });
 
-test('neighbouring edits and two endings clash, and binary files are not merged', () => {
+test('neighbouring edits and two endings conflict, and binary files are not merged', () => {
   expect(merge('a\nb\n', 'A\nb\n', 'a\nB\n')).toEqual({
     mine: 'A\nb\n',
     theirs: 'a\nB\n',
-    hasClash: true,
+    hasConflict: true,
   });
-  expect(merge('a\n', 'a\nm', 'a\nt')).toEqual({ mine: 'a\nm', theirs: 'a\nt', hasClash: true });
+  expect(merge('a\n', 'a\nm', 'a\nt')).toEqual({ mine: 'a\nm', theirs: 'a\nt', hasConflict: true });
   expect(merge('a\n', 'a\n\0', 'b\n')).toBeNull();
+});
+
+test.each([
+  ['LF to CRLF', 'a\nb\nc\n', 'A\nnew\nb\nc\n', 'a\r\nb\r\nC\r\n', 'A\r\nnew\r\nb\r\nC\r\n'],
+  ['CRLF to LF', 'a\r\nb\r\nc\r\n', 'A\r\nb\r\nc\r\n', 'a\nb\nC\n', 'A\nb\nC\n'],
+  ['CR to LF', 'a\rb\rc', 'A\rb\rc', 'a\nb\nC', 'A\nb\nC'],
+  ['BOM added', 'a\nb\nc\n', 'A\nb\nc\n', `${BOM}a\nb\nC\n`, `${BOM}A\nb\nC\n`],
+  ['BOM removed', `${BOM}a\nb\nc\n`, `${BOM}A\nb\nc\n`, 'a\nb\nC\n', 'A\nb\nC\n'],
+])('merges a format change (%s) with an edit', (_, base, edited, reformatted, expected) => {
+  expect(merge(base, edited, reformatted)).toEqual(clean(expected));
+  expect(merge(base, reformatted, edited)).toEqual(clean(expected));
+});
+
+test('preserves mixed line endings', () => {
+  expect(merge('a\r\nb\nc\r\n', 'A\r\nb\nc\r\n', 'a\r\nb\nC\r\n')).toEqual(clean('A\r\nb\nC\r\n'));
+});
+
+test('two added files that differ only in line endings do not conflict', () => {
+  expect(merge('', 'a\n', 'a\r\n')).toEqual({ mine: 'a\n', theirs: 'a\r\n', hasConflict: false });
+});
+
+test('merges two edits to a Latin-1 file', () => {
+  expect(merge('caf\xe9\n-\n', 'caf\xe9\n-\nth\xe9\n', 'Caf\xe9\n-\n')).toEqual(
+    clean('Caf\xe9\n-\nth\xe9\n'),
+  );
+});
+
+test('merges an ASCII edit with a conversion from Latin-1 to UTF-8', () => {
+  expect(merge('caf\xe9\n-\n', 'caf\xe9\n-\ntea\n', 'caf\xc3\xa9\n-\n')).toEqual(
+    clean('caf\xc3\xa9\n-\ntea\n'),
+  );
+});
+
+test('returns null if the result would mix Latin-1 and UTF-8', () => {
+  expect(merge('caf\xe9\n-\n', 'caf\xe9\n-\nth\xe9\n', 'caf\xc3\xa9\n-\n')).toBeNull();
 });

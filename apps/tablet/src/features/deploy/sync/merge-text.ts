@@ -1,11 +1,17 @@
-import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { compareLines } from '../../files';
+import {
+  applyFormat,
+  hasMixedEncodings,
+  hasMixedLineEndings,
+  mergeFormats,
+  normalizeText,
+} from './text-format';
 
-/** Both hold every edit that does not clash. They differ only where edits do. */
+/** `mine` and `theirs` both contain every non-conflicting edit, and resolve conflicts their way. */
 export interface TextMerge {
   mine: Uint8Array;
   theirs: Uint8Array;
-  hasClash: boolean;
+  hasConflict: boolean;
 }
 
 type Side = 'mine' | 'theirs';
@@ -18,9 +24,9 @@ interface Edit {
   text: string;
 }
 
-/** One character a byte, so that the encoding, a BOM and line ends all pass through untouched. */
-function linesOf(bytes: Uint8Array): string[] {
-  return latin1toString(bytes).match(/[^\n]+\n?|\n/g) ?? [];
+/** Each line keeps its terminator. */
+function splitLines(text: string): string[] {
+  return text.match(/[^\n]+\n?|\n/g) ?? [];
 }
 
 function editsOf(base: string[], lines: string[], side: Side): Edit[] {
@@ -67,33 +73,52 @@ function textOf(base: string[], region: Region, side: Side): string | null {
   return edits.length === 0 ? null : text + base.slice(line, region.end).join('');
 }
 
-/** Merges two sets of edits to `base` line by line. Null if any of the three is not plain text. */
-export function mergeText(
-  base: Uint8Array,
-  mine: Uint8Array,
-  theirs: Uint8Array,
-): TextMerge | null {
-  if ([base, mine, theirs].some((bytes) => bytes.includes(0))) return null;
-  const lines = linesOf(base);
+/** Returns the merged text twice, with the conflicts resolved for each side. */
+function mergeLines(base: string, mine: string, theirs: string): Record<Side, string> {
+  const baseLines = splitLines(base);
   const regions = regionsOf([
-    ...editsOf(lines, linesOf(mine), 'mine'),
-    ...editsOf(lines, linesOf(theirs), 'theirs'),
+    ...editsOf(baseLines, splitLines(mine), 'mine'),
+    ...editsOf(baseLines, splitLines(theirs), 'theirs'),
   ]);
-  let withMine = '';
-  let withTheirs = '';
-  let line = 0;
+  let myResult = '';
+  let theirResult = '';
+  let lineIndex = 0;
   for (const region of regions) {
-    const untouched = lines.slice(line, region.start).join('');
-    const myText = textOf(lines, region, 'mine');
-    const theirText = textOf(lines, region, 'theirs');
-    withMine += untouched + (myText ?? theirText);
-    withTheirs += untouched + (theirText ?? myText);
-    line = region.end;
+    const unchangedText = baseLines.slice(lineIndex, region.start).join('');
+    const myText = textOf(baseLines, region, 'mine');
+    const theirText = textOf(baseLines, region, 'theirs');
+    myResult += unchangedText + (myText ?? theirText);
+    theirResult += unchangedText + (theirText ?? myText);
+    lineIndex = region.end;
   }
-  const rest = lines.slice(line).join('');
-  return {
-    mine: latin1fromString(withMine + rest),
-    theirs: latin1fromString(withTheirs + rest),
-    hasClash: withMine !== withTheirs,
+  const suffix = baseLines.slice(lineIndex).join('');
+  return { mine: myResult + suffix, theirs: theirResult + suffix };
+}
+
+/**
+ * Runs a three-way merge by line. A change of line endings or BOM never conflicts. Returns null if
+ * a version contains a NUL byte, or if the result would mix two encodings.
+ */
+export function mergeText(
+  baseBytes: Uint8Array,
+  myBytes: Uint8Array,
+  theirBytes: Uint8Array,
+): TextMerge | null {
+  const versions = [baseBytes, myBytes, theirBytes];
+  if (versions.some((bytes) => bytes.includes(0))) return null;
+  // Mixed line endings could not be restored after a conversion to LF.
+  const preserveLineEndings = versions.some(hasMixedLineEndings);
+  const base = normalizeText(baseBytes, preserveLineEndings);
+  const mine = normalizeText(myBytes, preserveLineEndings);
+  const theirs = normalizeText(theirBytes, preserveLineEndings);
+
+  const merged = mergeLines(base.text, mine.text, theirs.text);
+  const result = {
+    mine: applyFormat(merged.mine, mergeFormats(base.format, mine.format, theirs.format)),
+    theirs: applyFormat(merged.theirs, mergeFormats(base.format, theirs.format, mine.format)),
+    hasConflict: merged.mine !== merged.theirs,
   };
+  const sides = [myBytes, theirBytes];
+  if (hasMixedEncodings(result.mine, sides) || hasMixedEncodings(result.theirs, sides)) return null;
+  return result;
 }

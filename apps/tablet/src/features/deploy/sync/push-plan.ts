@@ -1,7 +1,8 @@
 import type { FileVersion, OutgoingFile, RemoteEntry } from '@coilpad/contracts';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { getServices } from '../../../services';
-import { baseName, composed, joinPath, parentOf } from '../../files';
+import { baseName, composed, nameKey, parentOf } from '../../files';
+import { getBlobId } from './blob-ids';
 import { holdReason, mayCarryKey, PRIVATE_KEY_BLOCK, type HoldReason } from './held-files';
 import { createIgnoreTest } from './ignore-rules';
 import type { PushBase } from './push-base';
@@ -9,7 +10,10 @@ import {
   byPath,
   fileAt,
   forEachInBatches,
+  getStoredPath,
+  indexByNameKey,
   inPathOrder,
+  listPathAndAncestors,
   readProjectSide,
   type ProjectEntry,
 } from './sides';
@@ -36,8 +40,7 @@ export interface PushPlan {
   uploads: Upload[];
   deletions: string[];
   skipped: SkippedFile[];
-  /** With the time of last change at which each was found equal to the branch's. */
-  unchanged: (FileVersion & { modifiedAt: number })[];
+  unchanged: FileVersion[];
   ignoredCount: number;
   isProjectEmpty: boolean;
 }
@@ -71,35 +74,35 @@ function kindsAfter(remote: RemoteSide, deletions: Set<string>): Map<string, Rem
   return kinds;
 }
 
-/** Why a file cannot go at all. Making room for it would delete what the project never had. */
-function obstacle(
+/**
+ * Returns why the file cannot be pushed, or null. A remote entry that collides with `path` is never
+ * removed, because the project may never have contained it.
+ */
+function getSkipReason(
   path: string,
   size: number,
-  kinds: Map<string, RemoteEntry['kind']>,
+  remoteKinds: Map<string, RemoteEntry['kind']>,
+  remotePathsByKey: Map<string, string>,
 ): string | null {
   if (size > MAX_FILE_BYTES) return 'Larger than 50 MB';
-  for (let part = path; part !== ''; part = parentOf(part)) {
-    const needed = part === path ? 'file' : 'folder';
-    const found = kinds.get(part) ?? needed;
-    if (found !== needed) return `The branch has a ${found} named “${baseName(part)}”`;
+  for (const prefix of listPathAndAncestors(path)) {
+    const expectedKind = prefix === path ? 'file' : 'folder';
+    const actualKind = remoteKinds.get(prefix) ?? expectedKind;
+    if (actualKind !== expectedKind) {
+      return `The branch has a ${actualKind} named “${baseName(prefix)}”`;
+    }
   }
+  // A clone on macOS or Windows cannot check out two paths that differ only by letter case.
+  const caseVariant = remoteKinds.has(path) ? undefined : remotePathsByKey.get(nameKey(path));
+  if (caseVariant) return `The branch has “${caseVariant}”, which differs only by letter case`;
   return null;
 }
 
-function remoteSpelling(remote: RemoteSide, path: string): string {
-  if (path === '') return '';
-  return remote.get(path)?.path ?? joinPath(remoteSpelling(remote, parentOf(path)), baseName(path));
-}
-
 /**
- * Compares the project with what a push builds on, without the network. A file is read only if its
- * size does not show that it differs, and not again if `earlier` found it unchanged.
+ * Compares the project with `base`, without network access. A file is hashed only if its size equals
+ * that of the remote file.
  */
-export async function planPush(
-  projectId: string,
-  base: PushBase,
-  earlier?: PushPlan,
-): Promise<PushPlan> {
+export async function planPush(projectId: string, base: PushBase): Promise<PushPlan> {
   const local = await readProjectSide(projectId);
   const files = [...local].filter(([, { kind }]) => kind === 'file');
   const synced = byPath(base.baseline?.files ?? []);
@@ -111,43 +114,37 @@ export async function planPush(
     (path) => fileAt(remote, path) && !fileAt(local, path),
   );
   const kinds = kindsAfter(remote, new Set(deletions));
+  const remotePathsByKey = indexByNameKey([...kinds.keys()]);
   const isIgnored = await readIgnoreTest(files);
-  const checked = byPath(earlier?.unchanged ?? []);
   const plan: PushPlan = {
     base,
     uploads: [],
-    deletions: deletions.map((path) => remoteSpelling(remote, path)).sort(),
+    deletions: deletions.map((path) => getStoredPath(remote, path)).sort(),
     skipped: [],
     unchanged: [],
     ignoredCount: 0,
     isProjectEmpty: files.length === 0,
   };
 
-  async function isEqual(path: string, file: ProjectEntry, theirs: FileVersion): Promise<boolean> {
-    if (file.size !== theirs.size) return false;
-    if (checked.get(path)?.modifiedAt === file.modifiedAt) return true;
-    return (await getServices().repoHost.identify(file)) === theirs.id;
-  }
-
   await forEachInBatches(files, async ([path, file]) => {
-    const { source, size, modifiedAt } = file;
+    const { source, size } = file;
     const theirs = fileAt(remote, path);
-    const reason = obstacle(path, size, kinds);
+    const reason = getSkipReason(path, size, kinds, remotePathsByKey);
     if (!theirs && isIgnored(path)) {
       plan.ignoredCount += 1;
-    } else if (theirs && (await isEqual(path, file, theirs))) {
-      plan.unchanged.push({ path: theirs.path, id: theirs.id, size, modifiedAt });
+    } else if (theirs?.size === size && (await getBlobId(file)) === theirs.id) {
+      plan.unchanged.push({ path: theirs.path, id: theirs.id, size });
     } else if (reason) {
       plan.skipped.push({ path, reason });
     } else {
-      const carriesKey = mayCarryKey(path, size) && PRIVATE_KEY_BLOCK.test(await readText(file));
+      const hasPrivateKey = mayCarryKey(path, size) && PRIVATE_KEY_BLOCK.test(await readText(file));
       plan.uploads.push({
-        path: remoteSpelling(remote, path),
+        path: getStoredPath(remote, path),
         source,
         size,
         status: theirs ? 'changed' : 'added',
-        replaces: theirs !== undefined && !synced.has(path),
-        hold: carriesKey ? 'key' : holdReason(path),
+        replaces: theirs !== undefined && synced.get(path)?.id !== theirs.id,
+        hold: hasPrivateKey ? 'key' : holdReason(path),
       });
     }
   });

@@ -5,6 +5,8 @@ import {
   type SyncedProject,
 } from '../../../../../../test/servers/github/synced-project';
 import { projectDataFolder } from '../../../services';
+import { baseName } from '../../files';
+import { invalidateBlobIds } from './blob-ids';
 
 let github: GitHubServer;
 let project: SyncedProject;
@@ -74,6 +76,8 @@ test('secrets, inputs and litter go only when ticked; .git and .packages never g
   const held = {
     '.DS_Store': 'litter',
     '.env': 'environment',
+    '.env 2': 'environment',
+    'prod.env.bak': 'environment',
     'app/.env.local': 'environment',
     deploy_key: 'key',
     'inputs/data.csv': 'input',
@@ -192,6 +196,50 @@ test('a file that appears after the review does not go unseen', async () => {
   const afterReview = () => project.edit({ 'surprise.txt': 's' });
   await expect(project.push({ afterReview })).rejects.toThrow(/just changed/);
   expect(github.repos.head(project.name)).toBeNull();
+});
+
+test('skips a new file whose path differs from a remote path only by letter case', async () => {
+  github.repos.commit(project.name, { 'README.md': 'theirs' });
+  await project.edit({ 'readme.md': 'mine' });
+  expect(await project.review()).toMatchObject({
+    uploads: [],
+    skipped: [{ path: 'readme.md', reason: expect.stringContaining('“README.md”') }],
+  });
+});
+
+test('pushes a case-only rename', async () => {
+  await project.edit({ 'Main.py': 'a' });
+  await project.push();
+  await project.edit({ 'Main.py': null, 'main.py': 'a' });
+  await project.push();
+  expect(remote()).toEqual({ 'main.py': 'a' });
+});
+
+describe('the blob id cache', () => {
+  async function listFilesReadByReview() {
+    const readSpy = jest.spyOn(project.files, 'read');
+    await project.review();
+    return readSpy.mock.calls
+      .map(([path]) => baseName(path))
+      .filter((name) => name.endsWith('.py'))
+      .sort();
+  }
+
+  beforeEach(async () => {
+    await project.edit({ 'a.py': 'a', 'b.py': 'b' });
+    await project.push();
+    await project.review();
+  });
+
+  test('limits hashing to modified files', async () => {
+    await project.edit({ 'b.py': 'c' });
+    expect(await listFilesReadByReview()).toEqual(['b.py']);
+  });
+
+  test('is cleared by a change to unknown paths', async () => {
+    invalidateBlobIds({ kind: 'unknown', projectId: project.name });
+    expect(await listFilesReadByReview()).toEqual(['a.py', 'b.py']);
+  });
 });
 
 test('a push that landed unnoticed is recognised at the next review', async () => {

@@ -37,7 +37,7 @@ export async function sendPush(
 ): Promise<Baseline> {
   const { repo, branch, parent, createsBranch, isBehind } = reviewed.base;
   if (isBehind) throw Object.assign(new Error('Remote has new commits'), { code: 'moved' });
-  const plan = await planPush(projectId, reviewed.base, reviewed);
+  const plan = await planPush(projectId, reviewed.base);
   if (summaryOf(plan, ticked) !== summaryOf(reviewed, ticked)) {
     throw new Error('The project’s files have just changed. Check the list and push again.');
   }

@@ -1,5 +1,13 @@
 import type { FileEntry, LocalFile } from '@coilpad/contracts';
-import { absolutePath, composed, walkProject } from '../../files';
+import {
+  absolutePath,
+  baseName,
+  composed,
+  joinPath,
+  nameKey,
+  parentOf,
+  walkProject,
+} from '../../files';
 import { isSyncable } from './held-files';
 
 /** Files worked on at once, which hides the wait for each without holding many in memory. */
@@ -36,6 +44,22 @@ export function fileAt<Entry extends { kind: string }>(
 ): Entry | undefined {
   const entry = side.get(path);
   return entry?.kind === 'file' ? entry : undefined;
+}
+
+/** Returns `path` with its longest prefix that exists in `side` spelled as `side` stores it. */
+export function getStoredPath(side: Map<string, { path: string }>, path: string): string {
+  if (path === '') return '';
+  return side.get(path)?.path ?? joinPath(getStoredPath(side, parentOf(path)), baseName(path));
+}
+
+/** Returns `['a/b/c', 'a/b', 'a']` for `a/b/c`. */
+export function listPathAndAncestors(path: string): string[] {
+  return path === '' ? [] : [path, ...listPathAndAncestors(parentOf(path))];
+}
+
+/** Indexes `paths` for case-insensitive lookup. */
+export function indexByNameKey(paths: string[]): Map<string, string> {
+  return new Map(paths.map((path) => [nameKey(path), path]));
 }
 
 export async function forEachInBatches<Item>(

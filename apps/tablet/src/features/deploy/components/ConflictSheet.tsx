@@ -6,11 +6,12 @@ import { Button, Checkbox, SheetBody, showSheet, Text } from '../../../component
 import { countOf } from '../../../services';
 import { radius, size, space, themedStyles } from '../../../theme';
 import { DiffView } from '../../files';
-import type { Arrival, Resolution } from '../sync/apply-incoming';
+import type { IncomingChange, Resolution } from '../sync/apply-incoming';
 
 const TITLE = 'Changed on both sides';
 
 type Resolutions = ReadonlyMap<string, Resolution>;
+type ConflictKind = 'both-modified' | 'deleted-locally' | 'deleted-remotely';
 
 const LABELS: Record<Resolution, string> = {
   mine: 'Keep mine',
@@ -18,8 +19,8 @@ const LABELS: Record<Resolution, string> = {
   both: 'Keep both',
 };
 
-/** What each choice would do. There is no keeping both of a file and its deletion. */
-function choicesFor({ mine, theirs, merge }: Arrival): [Resolution, string][] {
+/** Pairs each resolution with its description. `both` does not apply if a side deleted the file. */
+function listChoices({ mine, theirs, merge }: IncomingChange): [Resolution, string][] {
   if (!mine) {
     return [
       ['mine', 'You deleted this file. It stays deleted.'],
@@ -47,57 +48,74 @@ function choicesFor({ mine, theirs, merge }: Arrival): [Resolution, string][] {
   ];
 }
 
-function ClashSheet({
-  clashes,
+function getConflictKind({ mine, theirs }: IncomingChange): ConflictKind {
+  if (!mine) return 'deleted-locally';
+  return theirs ? 'both-modified' : 'deleted-remotely';
+}
+
+function ConflictSheet({
+  conflicts,
   close,
 }: {
-  clashes: Arrival[];
-  close(answer?: Resolutions): void;
+  conflicts: IncomingChange[];
+  close(resolutions?: Resolutions): void;
 }): ReactNode {
   const styles = useStyles();
-  const [settled, setSettled] = useState<[string, Resolution][]>([]);
+  const [resolutions, setResolutions] = useState<Resolutions>(new Map());
   const [choice, setChoice] = useState<Resolution | null>(null);
-  const [isForAll, setForAll] = useState(false);
-  const [clash, ...others] = clashes.slice(settled.length);
-  if (!clash) return null;
-  const isLast = isForAll || others.length === 0;
+  const [appliesToAll, setAppliesToAll] = useState(false);
+  const [conflict, ...remaining] = conflicts.filter(({ path }) => !resolutions.has(path));
+  if (!conflict) return null;
+  // Only within one kind, so that resolving two edits cannot delete a file that was never shown.
+  const sameKind = remaining.filter(
+    (other) => getConflictKind(other) === getConflictKind(conflict),
+  );
+  const selected = appliesToAll ? [conflict, ...sameKind] : [conflict];
+  const isLastStep = resolutions.size + selected.length === conflicts.length;
 
-  const proceed = (): void => {
+  const submitChoice = (): void => {
     if (!choice) return;
-    const covered = isForAll ? [clash, ...others] : [clash];
-    const next = [...settled, ...covered.map(({ path }): [string, Resolution] => [path, choice])];
-    if (isLast) return close(new Map(next));
-    setSettled(next);
+    const nextResolutions = new Map(resolutions);
+    for (const { path } of selected) nextResolutions.set(path, choice);
+    if (isLastStep) return close(nextResolutions);
+    setResolutions(nextResolutions);
     setChoice(null);
+    setAppliesToAll(false);
   };
 
   return (
     <SheetBody
-      title={clashes.length > 1 ? `${TITLE} (${settled.length + 1} of ${clashes.length})` : TITLE}
+      title={
+        conflicts.length > 1 ? `${TITLE} (${resolutions.size + 1} of ${conflicts.length})` : TITLE
+      }
       icon={GitMerge}
       scroll={false}
       footer={
         <>
-          <Button label={isLast ? 'Merge' : 'Next file'} disabled={!choice} onPress={proceed} />
+          <Button
+            label={isLastStep ? 'Merge' : 'Next file'}
+            disabled={!choice}
+            onPress={submitChoice}
+          />
           <Button label="Cancel" variant="plain" onPress={() => close()} />
         </>
       }
     >
       <Text variant="mono" numberOfLines={2}>
-        {clash.path}
+        {conflict.path}
       </Text>
-      {clash.merge && (
-        <View key={clash.path} style={styles.diff}>
+      {conflict.merge && (
+        <View key={conflict.path} style={styles.diff}>
           <DiffView
             caption="− mine   + theirs"
-            before={utf8toStringLoose(clash.merge.mine)}
-            after={utf8toStringLoose(clash.merge.theirs)}
+            before={utf8toStringLoose(conflict.merge.mine)}
+            after={utf8toStringLoose(conflict.merge.theirs)}
           />
         </View>
       )}
       <ScrollView style={styles.choices}>
         <View role="radiogroup" aria-label="Version to keep">
-          {choicesFor(clash).map(([resolution, detail]) => (
+          {listChoices(conflict).map(([resolution, detail]) => (
             <Checkbox
               key={resolution}
               role="radio"
@@ -108,11 +126,11 @@ function ClashSheet({
             />
           ))}
         </View>
-        {others.length > 0 && (
+        {sameKind.length > 0 && (
           <Checkbox
-            label={`Do the same for ${countOf(others.length, 'other file')}`}
-            checked={isForAll}
-            onChange={setForAll}
+            label={`Do the same for ${countOf(sameKind.length, 'other file')}`}
+            checked={appliesToAll}
+            onChange={setAppliesToAll}
           />
         )}
       </ScrollView>
@@ -120,10 +138,12 @@ function ClashSheet({
   );
 }
 
-/** Asks about each clash in turn. Undefined if the user cancels. */
-export async function askResolutions(clashes: Arrival[]): Promise<Resolutions | undefined> {
-  if (clashes.length === 0) return new Map();
-  return showSheet<Resolutions>((close) => <ClashSheet clashes={clashes} close={close} />, {
+/** Prompts for a resolution of each of `conflicts`. Returns undefined if the user cancels. */
+export async function askResolutions(
+  conflicts: IncomingChange[],
+): Promise<Resolutions | undefined> {
+  if (conflicts.length === 0) return new Map();
+  return showSheet<Resolutions>((close) => <ConflictSheet conflicts={conflicts} close={close} />, {
     label: TITLE,
     width: size.column,
     dismissible: false,
