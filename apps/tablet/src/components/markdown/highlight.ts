@@ -3,10 +3,13 @@ import javascript from 'highlight.js/lib/languages/javascript';
 import json from 'highlight.js/lib/languages/json';
 import python from 'highlight.js/lib/languages/python';
 import xml from 'highlight.js/lib/languages/xml';
-import { createLowlight } from 'lowlight';
+// lowlight 3 has no core entry point, so Metro would bundle all of its grammars.
+import { lowlight } from 'lowlight/lib/core.js';
 import type { SyntaxRole } from '../../theme';
 
-const lowlight = createLowlight({ css, javascript, json, python, xml });
+for (const [name, grammar] of Object.entries({ css, javascript, json, python, xml })) {
+  lowlight.registerLanguage(name, grammar);
+}
 
 type SyntaxNode = ReturnType<typeof lowlight.highlight>['children'][number];
 
@@ -38,17 +41,17 @@ export interface CodeSpan {
   role: SyntaxRole | null;
 }
 
-function spansOf(node: SyntaxNode, inherited: SyntaxRole | null): CodeSpan[] {
-  if (node.type === 'text') return [{ text: node.value, role: inherited }];
-  if (node.type !== 'element') return [];
-  const [scope = ''] = node.properties.className as string[];
-  const own = ROLES[scope];
-  return node.children.flatMap((child) => spansOf(child, own === undefined ? inherited : own));
+function collectSpans(node: SyntaxNode, parentRole: SyntaxRole | null): CodeSpan[] {
+  if (node.type === 'text') return [{ text: node.value, role: parentRole }];
+  const [scope = ''] = node.properties.className;
+  const scopeRole = ROLES[scope];
+  const role = scopeRole === undefined ? parentRole : scopeRole;
+  return node.children.flatMap((child) => collectSpans(child, role));
 }
 
 /** Splits code into coloured spans whose text, joined, is exactly the code. */
 export function highlight(code: string, language: string): CodeSpan[] {
   if (code.length > MAX_HIGHLIGHTED || !lowlight.registered(language))
     return [{ text: code, role: null }];
-  return lowlight.highlight(language, code).children.flatMap((node) => spansOf(node, null));
+  return lowlight.highlight(language, code).children.flatMap((node) => collectSpans(node, null));
 }
