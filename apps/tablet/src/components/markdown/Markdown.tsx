@@ -23,7 +23,7 @@ export interface FenceProps {
 
 interface MarkdownProps {
   children: string;
-  /** Takes links that are not `https`. Those open in the system's browser. */
+  /** Handles links that are not `https`. Without it, those render as plain text. */
   onLocalLink?(target: string): void;
   /** Draws fenced code in place of `CodeBlock`. */
   Fence?: ComponentType<FenceProps>;
@@ -32,6 +32,10 @@ interface MarkdownProps {
 function fenceOf({ content, sourceInfo }: ASTNode & { sourceInfo?: string }): FenceProps {
   const [language = '', ...rest] = (sourceInfo ?? '').trim().split(/\s/);
   return { code: content.replace(/\n$/, ''), language, title: rest.join(' ') };
+}
+
+function openInBrowser(url: string): Promise<void> {
+  return getServices().device.openLink(url);
 }
 
 function renderHeading(
@@ -66,25 +70,29 @@ const COMMON_RULES: RenderRules = {
 /** Formatted text. It shows HTML as text and loads no image, so it is safe for any source. */
 export function Markdown({ children, onLocalLink, Fence = CodeBlock }: MarkdownProps): ReactNode {
   const styles = useStyles();
-  const followLink = (target: string): void =>
-    reportingErrors(() =>
-      /^https:\/\//i.test(target) ? getServices().device.openLink(target) : onLocalLink?.(target),
+  const renderLink = (node: ASTNode, label: ReactNode[]): ReactNode => {
+    const href = String(node.attributes.href);
+    const openLink = /^https:\/\//i.test(href) ? openInBrowser : onLocalLink;
+    if (!openLink) return <Span key={node.key}>{label}</Span>;
+    return (
+      <Span
+        key={node.key}
+        role="link"
+        style={styles.link}
+        onPress={() => reportingErrors(() => openLink(href))}
+      >
+        {label}
+      </Span>
     );
+  };
   const renderCode = (node: ASTNode): ReactNode => <Fence key={node.key} {...fenceOf(node)} />;
   const rules: RenderRules = {
     ...COMMON_RULES,
     fence: renderCode,
     code_block: renderCode,
-    link: (node, words) => (
-      <Span
-        key={node.key}
-        role="link"
-        style={styles.link}
-        onPress={() => followLink(String(node.attributes.href))}
-      >
-        {words}
-      </Span>
-    ),
+    link: renderLink,
+    // A link that contains an image or a line break. The default rule opens any URL scheme.
+    blocklink: renderLink,
   };
   return (
     <MarkdownDisplay markdownit={parser} rules={rules} style={styles}>
