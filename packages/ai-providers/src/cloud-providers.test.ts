@@ -5,7 +5,7 @@ import { recordingContext } from '../../../test/fakes/ai';
 import { failureRows, MODELS_HIDDEN, NO_REASONING } from '../../../test/servers/ai/failures';
 import { NodeXhr } from '../../../test/servers/ai/node-xhr';
 import { startAiServer, VALID_KEY } from '../../../test/servers/ai/server';
-import { PROVIDERS, STREAMS, wholeStream } from '../../../test/servers/ai/streams';
+import { event, PROVIDERS, STREAMS, wholeStream } from '../../../test/servers/ai/streams';
 import { createCloudProviders, INSTRUCTIONS } from '.';
 
 const secrets = { get: async () => VALID_KEY };
@@ -181,6 +181,19 @@ it.each(Object.entries(NO_REASONING))('%s is asked again without reasoning', asy
   expect(reply.complete).toBe(true);
   const asksForReasoning = ({ body }) => /"(reasoning|thinking)/.test(body);
   expect(server.requests.slice(-2).map(asksForReasoning)).toEqual([true, false]);
+});
+
+it('separates an OpenAI commentary message from the final answer', async () => {
+  const events = [
+    STREAMS.openai.text('I will write it.'),
+    event('response.output_item.done', { item: { type: 'message', phase: 'commentary' } }),
+    STREAMS.openai.text('```python\npass\n```'),
+    event('response.output_item.done', { item: { type: 'message', phase: 'final_answer' } }),
+    STREAMS.openai.ending(),
+  ];
+  server.answerNext({ body: events.join('') });
+  const reply = await providers.openai.generate('go', recordingContext().context);
+  expect(reply.text).toBe('I will write it.\n\n```python\npass\n```');
 });
 
 it('does not call an OpenAI key bad because it may not list models', async () => {

@@ -31,9 +31,10 @@ export function readFailure(error: unknown, httpStatus = 200): Failure {
   if (!parsed.success) return { httpStatus, labels: [], message: '' };
   const { type, code, status, message, param, details } = parsed.output;
   const reasons = Array.isArray(details) ? details.map((it) => it.reason) : [details.error_code];
+  // After HTTP 200, Gemini and DeepSeek report the status in `code`, as a number or a string.
+  const isStatusInCode = httpStatus === 200 && /^[45]\d\d$/.test(String(code));
   return {
-    // Gemini repeats the status in `code`, the only place for it once a stream has begun.
-    httpStatus: httpStatus === 200 && typeof code === 'number' ? code : httpStatus,
+    httpStatus: isStatusInCode ? Number(code) : httpStatus,
     labels: [type, String(code), status, ...reasons],
     message: `${param} ${message}`,
   };
@@ -65,7 +66,8 @@ const RULES: Rule[] = [
   {
     code: 'no-credit',
     statuses: [402],
-    label: /^(insufficient_quota|credit_balance_exhausted|billing_error)$|_spend_limit_/,
+    label:
+      /^(insufficient_quota|credit_balance_exhausted|billing_error|linked_billing_required)$|_spend_limit_/,
     message: /credit balance|API usage limits|spend(ing)? (limit|cap)/i,
   },
   { code: 'rate-limit', statuses: [429], label: /^rate_limit/ },
@@ -82,9 +84,17 @@ const RULES: Rule[] = [
     message: /prompt is too long|maximum context length|exceeds the maximum number of tokens/i,
   },
   { code: 'refused', label: /^(invalid_prompt|content_filter)$|_policy(_violation)?$/ },
-  { code: 'overloaded', statuses: [503, 529], label: /overloaded|^UNAVAILABLE$/ },
-  { code: 'timeout', statuses: [408, 504], label: /^timeout_error$/ },
-  { code: 'forbidden', statuses: [403], label: /^(permission_error|FAILED_PRECONDITION)$/ },
+  {
+    code: 'overloaded',
+    statuses: [503, 529],
+    label: /overloaded|^service_unavailable|^UNAVAILABLE$/,
+  },
+  { code: 'timeout', statuses: [408, 504], label: /^timeout(_error)?$/ },
+  {
+    code: 'forbidden',
+    statuses: [403],
+    label: /^(permission_error|organization_on_hold|data_residency_mismatch|FAILED_PRECONDITION)$/,
+  },
   { code: 'bad-request', statuses: [400, 422], label: /^invalid_request_error$/ },
 ];
 

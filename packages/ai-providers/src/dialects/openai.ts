@@ -4,6 +4,7 @@ import { type Dialect, expectShape, readIdPage, readObject, throwReported } from
 import { INSTRUCTIONS } from '../messages';
 
 const textDelta = v.object({ delta: v.string() });
+const outputItemEvent = v.object({ item: v.object({ phase: v.nullish(v.string()) }) });
 const ending = v.object({
   response: v.object({
     error: v.optional(v.unknown()),
@@ -41,6 +42,11 @@ export const openai: Dialect = {
       case 'response.reasoning_summary_text.delta':
       case 'response.reasoning_text.delta':
         return { text: '' };
+      case 'response.output_item.done':
+        // Commentary is a separate message. Unseparated, the answer's code fence starts mid-line.
+        return expectShape(outputItemEvent, event).item.phase === 'commentary'
+          ? { text: '\n\n' }
+          : {};
       case 'response.refusal.delta':
       case 'response.refusal.done':
         throw aiError('refused');
