@@ -63,7 +63,18 @@ export class AiDriver {
 
   async send(prompt: string) {
     await this.prompt.fill(prompt);
+    await this.resetDoubleTap();
     await this.button('Generate').tap();
+  }
+
+  async stopReply() {
+    await this.resetDoubleTap();
+    await this.button('Stop generating').tap();
+  }
+
+  /** Taps the selected provider, so that the next tap on Generate or Stop is not a double tap. */
+  private async resetDoubleTap() {
+    await this.panel.getByRole('radio', { checked: true }).tap();
   }
 
   /** Sends a prompt and waits until its reply has ended, well or badly. */

@@ -83,6 +83,33 @@ test('a timeout costs nothing and offers Retry; the last session ends in the Pay
   await expect(ai.prompt).toHaveValue('one more');
 });
 
+test('a double tap on Generate does not stop the request', async ({ ai, page }) => {
+  await begin(ai, { 'main.py': '' });
+  // With Date.now frozen, two taps are a double tap on any machine.
+  await page.evaluate((now) => void (Date.now = () => now), Date.now());
+  const pendingResponse = ai.server.holdNext();
+  await ai.send('reverse a string');
+  await ai.button('Stop generating').tap();
+
+  (await pendingResponse).end(wholeStream('openai', ['The whole reply.']));
+  await expect(ai.replies).toContainText('The whole reply.');
+});
+
+test('Retry of a prompt sent without a file includes the file that the toggle names', async ({
+  ai,
+}) => {
+  const editor = await begin(ai, { 'main.py': 'password = 1\n', 'other.py': 'public = 1\n' });
+  ai.server.answerNext({ status: 503, body: '' });
+  await ai.ask('explain');
+
+  await editor.open('other.py');
+  await ai.panel.getByRole('switch', { name: 'Include current file' }).tap();
+  await ai.button('Retry').tap();
+  await ai.button('Insert at cursor').waitFor();
+  expect(ai.server.requests.at(-1)!.body).toContain('public = 1');
+  expect(ai.server.requests.at(-1)!.body).not.toContain('password');
+});
+
 test('Replace file shows a diff, changes the file asked about, and undoes at once', async ({
   ai,
   app,
@@ -120,7 +147,7 @@ test('a reply streams as inert text, and cannot replace a file if it is cut shor
   await expect(ai.replies).toContainText('line_99');
   await expect(ai.replies).toContainText('[Image: chart] <img src=');
 
-  await Promise.all([once(response, 'close'), ai.button('Stop generating').tap()]);
+  await Promise.all([once(response, 'close'), ai.stopReply()]);
   await expect(ai.replies).toContainText('Stopped. This reply was cut short');
   await expect(ai.button('Replace file')).toBeDisabled();
   await ai.button('Show all 100 lines').tap();

@@ -11,7 +11,7 @@ import { readFileToSend } from './current-text';
 import { settleDraft, takeDraft } from './drafts';
 import { createReplyReader } from './reply-blocks';
 import { logRequest } from './request-log';
-import { historyOf, type Turn, withoutRetried } from './rules';
+import { buildHistory, type Turn, withoutRetried } from './rules';
 
 interface Question {
   projectId: string;
@@ -86,7 +86,8 @@ async function takeTurn(
   takeDraft(projectId, prompt);
 
   const createdAt = Date.now();
-  const status = await streamInto(turn, { file, history: historyOf(earlier), signal, onAccepted });
+  const history = buildHistory(earlier, provider);
+  const status = await streamInto(turn, { file, history, signal, onAccepted });
   const ok = status === 'complete' || status === 'cut-short';
   settleDraft(projectId, ok ? '' : prompt);
   await logRequest({ id: turn.id, provider, promptChars: prompt.length, createdAt, ok });

@@ -1,29 +1,44 @@
 import fc from 'fast-check';
-import { historyOf, PROMPT_LIMIT_CHARACTERS, withFixRequest, withoutRetried } from './rules';
+import { buildHistory, PROMPT_LIMIT_CHARACTERS, withFixRequest, withoutRetried } from './rules';
 
-const turn = (prompt, reply, status = 'complete') => ({ prompt, reply, status });
-const prompts = (list) => list.map((item) => item.prompt);
+const createTurn = (prompt, reply, status = 'complete') => ({ prompt, reply, status });
+const listPrompts = (list) => list.map((item) => item.prompt);
 
 it('leaves failed and unanswered turns out of the history', () => {
   const turns = [
-    turn('a', '1'),
-    turn('b', 'half', 'failed'),
-    turn('c', '', 'stopped'),
-    turn('d', 'half', 'cut-short'),
+    createTurn('a', '1'),
+    createTurn('b', 'half', 'failed'),
+    createTurn('c', '', 'stopped'),
+    createTurn('d', 'half', 'cut-short'),
   ];
-  expect(prompts(historyOf(turns))).toEqual(['a', 'd']);
+  expect(listPrompts(buildHistory(turns, 'openai'))).toEqual(['a', 'd']);
 });
 
-it('drops the oldest exchanges of a long chat, but never the newest', () => {
-  const long = 'x'.repeat(90_000);
-  expect(prompts(historyOf(['a', 'b', 'c'].map((name) => turn(name, long))))).toEqual(['b', 'c']);
-  expect(prompts(historyOf([turn('a', '1'), turn('b', long.repeat(3))]))).toEqual(['b']);
+it('drops the oldest exchanges of a long chat', () => {
+  const turns = ['a', 'b', 'c'].map((prompt) => createTurn(prompt, 'x'.repeat(90_000)));
+  expect(listPrompts(buildHistory(turns, 'openai'))).toEqual(['b', 'c']);
+});
+
+it('keeps the newest exchange even if it exceeds the history limit', () => {
+  const turns = [createTurn('a', '1'), createTurn('b', 'x'.repeat(270_000))];
+  expect(listPrompts(buildHistory(turns, 'openai'))).toEqual(['b']);
+});
+
+it.each([
+  ['openai', ['cloud']],
+  ['ondevice', ['cloud', 'local']],
+])('keeps on-device exchanges on the device: %s receives %j', (recipient, expected) => {
+  const turns = [
+    { ...createTurn('cloud', '1'), provider: 'gemini' },
+    { ...createTurn('local', '2'), provider: 'ondevice' },
+  ];
+  expect(listPrompts(buildHistory(turns, recipient))).toEqual(expected);
 });
 
 it('lets a retry replace only an unsuccessful turn with the same prompt', () => {
-  expect(withoutRetried([turn('a', '', 'failed')], 'a')).toHaveLength(0);
-  expect(withoutRetried([turn('a', '', 'failed')], 'b')).toHaveLength(1);
-  expect(withoutRetried([turn('a', '1')], 'a')).toHaveLength(1);
+  expect(withoutRetried([createTurn('a', '', 'failed')], 'a')).toHaveLength(0);
+  expect(withoutRetried([createTurn('a', '', 'failed')], 'b')).toHaveLength(1);
+  expect(withoutRetried([createTurn('a', '1')], 'a')).toHaveLength(1);
 });
 
 it('fits any traceback in the prompt once, with both its ends and what was typed', () => {

@@ -21,14 +21,18 @@ export interface Turn {
   failure: Failure | null;
 }
 
-/** The newest exchanges that fit the limit, oldest first. The very newest is always kept. */
-export function historyOf(turns: Turn[]): AiExchange[] {
+/**
+ * Returns the newest exchanges that fit `HISTORY_LIMIT_CHARACTERS`, oldest first, and at least one.
+ * On-device exchanges are excluded when `recipient` is a cloud provider.
+ */
+export function buildHistory(turns: Turn[], recipient: AiProviderId): AiExchange[] {
   const history: AiExchange[] = [];
-  let size = 0;
-  for (const { prompt, reply, status } of [...turns].reverse()) {
+  let characterCount = 0;
+  for (const { provider, prompt, reply, status } of [...turns].reverse()) {
     if (status === 'failed' || !reply.trim()) continue;
-    size += prompt.length + reply.length;
-    if (size > HISTORY_LIMIT_CHARACTERS && history.length > 0) break;
+    if (provider === 'ondevice' && recipient !== 'ondevice') continue;
+    characterCount += prompt.length + reply.length;
+    if (characterCount > HISTORY_LIMIT_CHARACTERS && history.length > 0) break;
     history.push({ prompt, reply });
   }
   return history.reverse();

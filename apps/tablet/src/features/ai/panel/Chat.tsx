@@ -29,7 +29,11 @@ export function Chat({ projectId, activePath, providers, provider }: ChatProps):
   // Held by provider, so that switching never lists the models of one that was not agreed to.
   const [listing, setListing] = useState<CloudProviderId | null>(null);
   const { mutate, error } = useMutation({ mutationFn: ask });
-  const retry = ({ prompt, path }: Turn): void => mutate({ projectId, provider, prompt, path });
+  const retryTurn = (turn: Turn): void => {
+    // If the turn sent no file, the toggle applies to the file that it names now.
+    const path = turn.sentText === null ? activePath : turn.path;
+    mutate({ projectId, provider, prompt: turn.prompt, path });
+  };
 
   return (
     <>
@@ -37,7 +41,7 @@ export function Chat({ projectId, activePath, providers, provider }: ChatProps):
         <Transcript
           projectId={projectId}
           activePath={activePath}
-          onRetry={reachable ? retry : undefined}
+          onRetry={reachable ? retryTurn : undefined}
         />
         {listing === provider && (
           <ModelPopover provider={listing} onClose={() => setListing(null)} />

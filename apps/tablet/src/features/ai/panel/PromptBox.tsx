@@ -58,6 +58,7 @@ export function PromptBox({ projectId, reachable, onGenerate }: PromptBoxProps):
           iconSize={busy ? 16 : 20}
           tone="onFill"
           feedback="shrink"
+          once
           disabled={!busy && (!reachable || !draft.trim() || room < 0)}
           style={styles.send}
           onPress={busy ? stopReply : () => onGenerate(draft)}

@@ -59,6 +59,7 @@ export function ReplyCode({
         label="Insert at cursor"
         icon={TextCursorInput}
         variant="plain"
+        once
         disabled={!activePath}
         style={styles.action}
         onPress={insert}

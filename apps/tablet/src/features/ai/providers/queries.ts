@@ -31,7 +31,8 @@ export function useOnDeviceAvailable(): UseQueryResult<boolean> {
     queryKey: ['ai', 'on-device', optedIn],
     async queryFn() {
       const { onDevice } = getServices().ai;
-      if (optedIn) await onDevice.turnOn();
+      // A backup can restore `optedIn` to a tablet that has no model, and so no switch.
+      if (optedIn && (await onDevice.needsOptIn())) await onDevice.turnOn();
       return onDevice.isAvailable();
     },
   });
