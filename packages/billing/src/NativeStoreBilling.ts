@@ -8,7 +8,7 @@ export interface Spec extends TurboModule {
   price(productId: string): Promise<string>;
   /** `purchased`, `cancelled`, `pending` or `owned`. */
   purchase(productId: string): Promise<string>;
-  /** `owned`, `pending`, `revoked` or `none`. It may come from the store's cache. */
+  /** `owned`, `pending`, `revoked`, `unverified` or `none`. It may come from the store's cache. */
   standing(productId: string): Promise<string>;
   /** Has the store fetch the account's purchases, which may ask the user to sign in. */
   refresh(): Promise<void>;

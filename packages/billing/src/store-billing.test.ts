@@ -27,6 +27,7 @@ test.each([
   ['a refund', { standing: 'revoked' }, ['revoked']],
   ['no purchase, once the store has answered', {}, ['revoked']],
   ['nothing for an empty cache, offline', { online: false }, []],
+  ['nothing for a transaction that fails verification', { standing: 'unverified' }, []],
   ['nothing when the store is unreachable', { reachable: false }, []],
 ])('launch reports %s', async (_title, situation, expected) => {
   const { heard } = setUp(situation);
@@ -77,4 +78,10 @@ test('Restore signs in only if it must, and fails rather than deny an unconfirme
 
   expect(await setUp({}).billing.restore()).toBe('none');
   await expect(setUp({ reachable: false }).billing.restore()).rejects.toThrow('unreachable');
+});
+
+test('Restore refreshes a transaction that fails verification', async () => {
+  const { billing, store, state } = setUp({ standing: 'unverified' });
+  store.refresh.mockImplementation(async () => void (state.standing = 'owned'));
+  expect(await billing.restore()).toBe('owned');
 });

@@ -2,6 +2,9 @@ import type { Billing, NetworkState, Ownership, PurchaseOutcome } from '@coilpad
 import { AppState } from 'react-native';
 import type { Spec } from './NativeStoreBilling';
 
+const UNVERIFIED_MESSAGE =
+  'The store could not verify your purchase. Check the date and time on this tablet.';
+
 export function createStoreBilling(store: Spec, productId: string, network: NetworkState): Billing {
   /**
    * What a purchase came to, until the store lists it. The list can lag behind a payment, and the
@@ -9,8 +12,10 @@ export function createStoreBilling(store: Spec, productId: string, network: Netw
    */
   let unlisted: Ownership | 'none' = 'none';
 
-  async function standing(): Promise<Ownership | 'none'> {
-    const listed = (await store.standing(productId)) as Ownership | 'none';
+  /** Rejects for a transaction that fails verification, which neither grants nor revokes. */
+  async function readOwnership(): Promise<Ownership | 'none'> {
+    const listed = (await store.standing(productId)) as Ownership | 'unverified' | 'none';
+    if (listed === 'unverified') throw new Error(UNVERIFIED_MESSAGE);
     if (listed === 'none') return unlisted;
     unlisted = 'none';
     return listed;
@@ -18,11 +23,11 @@ export function createStoreBilling(store: Spec, productId: string, network: Netw
 
   /** An empty answer may be an empty cache. It counts only right after the store has answered online. */
   async function confirmedOwnership(online: boolean): Promise<Ownership | null> {
-    const cached = await standing();
+    const cached = await readOwnership();
     if (cached !== 'none') return cached;
     if (!online) return null;
     await store.price(productId);
-    const fresh = await standing();
+    const fresh = await readOwnership();
     return fresh === 'none' ? 'revoked' : fresh;
   }
 
@@ -34,7 +39,8 @@ export function createStoreBilling(store: Spec, productId: string, network: Netw
       return outcome;
     },
     async restore() {
-      if ((await standing()) === 'owned') return 'owned';
+      const cached = await readOwnership().catch(() => null);
+      if (cached === 'owned') return 'owned';
       await store.refresh();
       const ownership = await confirmedOwnership(true);
       return ownership === 'owned' || ownership === 'pending' ? ownership : 'none';
