@@ -11,6 +11,8 @@ export function SettingsScreen({ children }: { children: ReactNode }): ReactNode
   return (
     <Screen title="Settings">
       <ScrollView
+        // On iOS, this also scrolls a focused key field above the keyboard.
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[column, styles.groups]}
       >
