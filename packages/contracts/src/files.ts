@@ -27,7 +27,10 @@ export interface ByteRange {
 export interface FileSystem {
   /** Kept and backed up. iOS moves it on update, so never store a path that includes it. */
   readonly documentsFolder: string;
-  /** For temporary files, on the same volume. The system may empty it while the app is closed. */
+  /**
+   * For temporary files, on the same volume. It may not exist yet, and the system may empty it, but
+   * only while the app is closed.
+   */
   readonly cacheFolder: string;
   /** Null where nothing exists. */
   stat(path: string): Promise<FileStat | null>;

@@ -1,4 +1,5 @@
 import type { Device } from '@coilpad/contracts';
+import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
@@ -21,11 +22,11 @@ const HAPTICS = {
 } as const;
 
 /**
- * Shares a copy that lasts until the next share. Android's file provider serves only the cache,
- * and the receiving app may read the file long after the sheet has closed.
+ * Shares a copy that lasts until the next share. Android's file provider serves only the system's
+ * cache directory, and the receiving app may read the file long after the sheet has closed.
  */
 async function shareFile(path: string): Promise<void> {
-  const outbox = `${files.cacheFolder}/outbox`;
+  const outbox = `${CachesDirectoryPath}/outbox`;
   const copy = outbox + path.slice(path.lastIndexOf('/'));
   await files.remove(outbox);
   await files.makeFolder(outbox);

@@ -1,8 +1,16 @@
 import type { ByteRange, FileEntry, FileStat, FileSystem } from '@coilpad/contracts';
 import * as fs from '@dr.pogodin/react-native-fs';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { Platform } from 'react-native';
 import { explained, fileError } from './file-failure';
 import DeviceExtras from './NativeDeviceExtras';
+
+/**
+ * Android deletes files from its cache directory while the app runs if storage is low, which would
+ * drop files from a staged import. `tmp` is not included in the backup rules.
+ */
+const CACHE_DIRECTORY =
+  Platform.OS === 'android' ? `${fs.DocumentDirectoryPath}/tmp` : fs.CachesDirectoryPath;
 
 async function stat(path: string): Promise<FileStat | null> {
   const entry = (await DeviceExtras.stat(path)) as FileEntry | null | undefined;
@@ -36,7 +44,7 @@ async function makeFolder(target: string): Promise<void> {
 
 export const files: FileSystem = {
   documentsFolder: fs.DocumentDirectoryPath,
-  cacheFolder: fs.CachesDirectoryPath,
+  cacheFolder: CACHE_DIRECTORY,
   stat,
   list: (folder) => scan(folder, false),
   walk: (folder) => scan(folder, true),
