@@ -9,6 +9,7 @@ function grid(text: string) {
 test.each([
   ['commas', 'item,price\ntea,"1,5"\ncake,"2,25"\n'],
   ['semicolons and decimal commas', 'item;price\ntea;1,5\ncake;2,25'],
+  ['a space before each quote', 'item,price\ntea, "1,5"\ncake, "2,25"\n'],
   ['tabs', 'item\tprice\ntea\t1,5\ncake\t2,25\n'],
   ["Excel's separator line", 'sep=;\nitem;price\ntea;1,5\ncake;2,25\n'],
   ['a title and empty rows', 'Prices, in euros;\n\nitem;price\ntea;1,5\n;\ncake;2,25\n\n'],

@@ -46,22 +46,33 @@ function isFilled(value: string): boolean {
   return value.trim() !== '';
 }
 
-function parse(text: string, delimiter: Separator, preview: number): Papa.ParseResult<string[]> {
-  return Papa.parse<string[]>(text, { delimiter, newline: '\n', preview, fastMode: false });
+/** Removes spaces before a quoted field, as in `1, "a, b"`, which Papa Parse would split. */
+function trimQuotedFields(text: string, delimiter: Separator): string {
+  const quotedField = new RegExp(`(^|${delimiter}) *((?:"[^"]*")+)(?= *(?:${delimiter}|$))`, 'gm');
+  return text.replace(quotedField, '$1$2');
+}
+
+function parseRows(
+  text: string,
+  delimiter: Separator,
+  maxRows: number,
+): Papa.ParseResult<string[]> {
+  const options = { delimiter, newline: '\n', preview: maxRows, fastMode: false } as const;
+  return Papa.parse<string[]>(text, options);
 }
 
 /** How many sampled rows a separator splits into one same number of values, less its errors. */
-function fit(text: string, separator: Separator): number {
-  const { data, errors } = parse(text, separator, SAMPLE_ROWS);
+function scoreSeparator(text: string, separator: Separator): number {
+  const { data, errors } = parseRows(trimQuotedFields(text, separator), separator, SAMPLE_ROWS);
   const widths = data.map((row) => row.length).filter((width) => width > 1);
   const agreeing = widths.map((width) => widths.filter((other) => other === width).length);
   return Math.max(0, Math.max(0, ...agreeing) - (errors.length > 0 ? 0.5 : 0));
 }
 
-function likeliestSeparator(text: string): Separator {
-  const fits = SEPARATORS.map((separator) => fit(text, separator));
-  const best = Math.max(...fits);
-  return (best > 0 && SEPARATORS[fits.indexOf(best)]) || ',';
+function detectSeparator(text: string): Separator {
+  const scores = SEPARATORS.map((separator) => scoreSeparator(text, separator));
+  const best = Math.max(...scores);
+  return (best > 0 && SEPARATORS[scores.indexOf(best)]) || ',';
 }
 
 function describeColumns(header: string[], rows: string[][]): Column[] {
@@ -87,8 +98,9 @@ export function readTable(text: string, chosen?: Separator): Table {
   const isLong = text.length > MAX_CHARACTERS;
   const end = isLong ? text.lastIndexOf('\n', MAX_CHARACTERS) + 1 || MAX_CHARACTERS : text.length;
   const body = text.slice(declaration.length, end);
-  const separator = chosen ?? (declared as Separator | undefined) ?? likeliestSeparator(body);
-  const { data, errors, meta } = parse(body, separator, MAX_ROWS + 1);
+  const separator = chosen ?? (declared as Separator | undefined) ?? detectSeparator(body);
+  const trimmedBody = trimQuotedFields(body, separator);
+  const { data, errors, meta } = parseRows(trimmedBody, separator, MAX_ROWS + 1);
 
   const filled = data.filter((row) => row.some(isFilled));
   const firstWide = filled.findIndex((row) => row.slice(1).some(isFilled));
@@ -100,7 +112,7 @@ export function readTable(text: string, chosen?: Separator): Table {
     titles: filled.slice(0, headerIndex).map(([title = '']) => title),
     columns: describeColumns(filled[headerIndex] ?? [], rows),
     rows,
-    cut: isLong || (meta.truncated && isFilled(body.slice(meta.cursor))),
+    cut: isLong || (meta.truncated && isFilled(trimmedBody.slice(meta.cursor))),
     misquotedRow: misquoted ? rows.indexOf(misquoted) + 1 : null,
   };
 }
