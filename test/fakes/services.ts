@@ -59,6 +59,7 @@ export function installTestServices(overrides: Partial<Services> = {}): Services
       onUnhandledError: () => () => undefined,
     },
     WebPage: () => null,
+    SvgImage: () => null,
     picker: absent('picker'),
     python: absent('python'),
     ai: absent('ai'),

@@ -3,6 +3,7 @@ import { version } from '../../../apps/tablet/package.json';
 import { openBrowserStorage } from './browser-storage';
 import { createFileChooser } from './file-chooser';
 import { FramePage } from './FramePage';
+import { SvgImage } from './SvgImage';
 import { createTreeFileSystem } from './tree-file-system';
 
 function listen<Name extends keyof WindowEventMap>(
@@ -53,5 +54,6 @@ export async function createBrowserDevice(): Promise<DeviceServices> {
     picker: createFileChooser(files),
     device: createDevice(files),
     WebPage: FramePage,
+    SvgImage,
   };
 }

@@ -64,3 +64,10 @@ export interface WebPageProps {
   /** The system ended the page's process. The view loads the page again by itself. */
   onTerminated(): void;
 }
+
+/** Renders an untrusted SVG document, scaled to fit its parent, without scripts or network access. */
+export interface SvgImageProps {
+  markup: string;
+  /** Called if `markup` cannot be rendered. */
+  onError(): void;
+}

@@ -1,7 +1,14 @@
 import type { ComponentType } from 'react';
 import type { AiServices } from './ai';
 import type { Billing } from './billing';
-import type { Device, NetworkState, RecordStore, SecretStore, WebPageProps } from './device';
+import type {
+  Device,
+  NetworkState,
+  RecordStore,
+  SecretStore,
+  SvgImageProps,
+  WebPageProps,
+} from './device';
 import type { FilePicker, FileSystem } from './files';
 import type { RepoHost } from './hosting';
 import type { PythonRuntime } from './python';
@@ -15,6 +22,7 @@ export interface DeviceServices {
   network: NetworkState;
   device: Device;
   WebPage: ComponentType<WebPageProps>;
+  SvgImage: ComponentType<SvgImageProps>;
 }
 
 /** Everything outside the app. An entry point builds this once and hands it to `<App>`. */

@@ -5,6 +5,7 @@ import { createNetworkState } from './network';
 import { picker } from './picker';
 import { records } from './records';
 import { secrets } from './secrets';
+import { SvgImage } from './SvgImage';
 import { WebPage } from './WebPage';
 
 export { createFileTransfer } from './file-transfer';
@@ -18,5 +19,6 @@ export function createDeviceServices(appVersion: string): DeviceServices {
     network: createNetworkState(),
     device: createDevice(appVersion),
     WebPage,
+    SvgImage,
   };
 }

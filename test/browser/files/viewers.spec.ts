@@ -58,3 +58,21 @@ test('pictures, Markdown and other binaries each get their viewer', async ({ app
   await expect(page.getByText('Plan', { exact: true })).toBeVisible();
   await expect(page.getByText('<script>alert(1)</script>')).toBeVisible();
 });
+
+test('an SVG file is shown as an image', async ({ app, page }) => {
+  const markup = '<svg xmlns="http://www.w3.org/2000/svg" width="40" height="20" />';
+  await app.launch({ projects: { demo: { 'logo.svg': markup } } });
+  await app.openProject('demo');
+  await treeRow(app, 'logo.svg').tap();
+  await app.button('Image').tap();
+  const image = page.getByRole('img', { name: 'logo.svg' }).locator('img');
+  await expect(image).toHaveJSProperty('naturalWidth', 40);
+});
+
+test('a malformed SVG file shows an error', async ({ app, page }) => {
+  await app.launch({ projects: { demo: { 'logo.svg': '<svg><circle></svg>' } } });
+  await app.openProject('demo');
+  await treeRow(app, 'logo.svg').tap();
+  await app.button('Image').tap();
+  await expect(page.getByText('Check that every tag is closed')).toBeVisible();
+});

@@ -13,6 +13,7 @@ import { FileCard } from './FileCard';
 import { ImageView } from './ImageView';
 import { LinesView } from './LinesView';
 import { MarkdownView } from './MarkdownView';
+import { SvgView } from './SvgView';
 import { TableView } from './TableView';
 import { viewKindOf } from './view-kind';
 
@@ -47,6 +48,7 @@ function TextView(props: { path: string; text: string; partial?: boolean }): Rea
   const { path, text, partial } = props;
   const kind = viewKindOf(path);
   if (kind === 'table') return <TableView text={text} partial={partial} />;
+  if (kind === 'svg' && !partial) return <SvgView path={path} markup={text} />;
   return kind === 'markdown' && !partial ? <MarkdownView text={text} /> : <LinesView text={text} />;
 }
 
