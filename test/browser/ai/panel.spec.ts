@@ -151,7 +151,11 @@ test('a reply streams as inert text, and cannot replace a file if it is cut shor
   await expect(ai.replies).toContainText('Stopped. This reply was cut short');
   await expect(ai.button('Replace file')).toBeDisabled();
   await ai.button('Show all 100 lines').tap();
-  await expect(ai.app.dialog()).toContainText(lines);
+  await ai.app.dialog().getByText('line_1 =').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(ai.app.dialog().getByText('line_99 =')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
   await ai.answer('Close');
 
   ai.server.answerNext({

@@ -2,21 +2,19 @@ import type { ReactNode } from 'react';
 import { Text as Span } from 'react-native';
 import { useTheme, type Theme } from '../../theme';
 import { Text, type TextProps } from '../Text';
-import { highlight } from './highlight';
+import { highlightCode, type CodeSpan } from './highlight';
 
-interface CodeProps extends TextProps {
-  code: string;
-  language: string;
-  /** The app's own syntax colours when left out. */
+interface CodeSpansProps extends TextProps {
+  spans: CodeSpan[];
+  /** Defaults to the theme's syntax colours. */
   colors?: Theme['syntax'];
 }
 
-/** Highlighted code, with nothing around it. */
-export function Code({ code, language, colors, ...props }: CodeProps): ReactNode {
+export function CodeSpans({ spans, colors, ...props }: CodeSpansProps): ReactNode {
   const { syntax } = useTheme();
   return (
     <Text variant="mono" selectable {...props}>
-      {highlight(code, language).map(({ text, role }, index) =>
+      {spans.map(({ text, role }, index) =>
         role ? (
           <Span key={index} style={{ color: (colors ?? syntax)[role] }}>
             {text}
@@ -27,4 +25,14 @@ export function Code({ code, language, colors, ...props }: CodeProps): ReactNode
       )}
     </Text>
   );
+}
+
+interface CodeProps extends Omit<CodeSpansProps, 'spans'> {
+  code: string;
+  language: string;
+}
+
+/** Highlighted code in a single `Text`. Use `CodeList` for hundreds of lines. */
+export function Code({ code, language, ...props }: CodeProps): ReactNode {
+  return <CodeSpans spans={highlightCode(code, language)} {...props} />;
 }

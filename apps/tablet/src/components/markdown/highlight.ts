@@ -13,8 +13,10 @@ for (const [name, grammar] of Object.entries({ css, javascript, json, python, xm
 
 type SyntaxNode = ReturnType<typeof lowlight.highlight>['children'][number];
 
-/** Characters past which a block stays plain: its spans would take seconds to lay out. */
-const MAX_HIGHLIGHTED = 100_000;
+/** A longer block is not highlighted, because its spans would take seconds to lay out. */
+const MAX_HIGHLIGHTED_CHARACTERS = 100_000;
+/** A longer line is truncated for display. iOS draws each `Text` into one bitmap of its full size. */
+const MAX_LINE_CHARACTERS = 500;
 
 const ROLES: Record<string, SyntaxRole | null> = {
   'hljs-keyword': 'keyword',
@@ -49,9 +51,28 @@ function collectSpans(node: SyntaxNode, parentRole: SyntaxRole | null): CodeSpan
   return node.children.flatMap((child) => collectSpans(child, role));
 }
 
-/** Splits code into coloured spans whose text, joined, is exactly the code. */
-export function highlight(code: string, language: string): CodeSpan[] {
-  if (code.length > MAX_HIGHLIGHTED || !lowlight.registered(language))
-    return [{ text: code, role: null }];
-  return lowlight.highlight(language, code).children.flatMap((node) => collectSpans(node, null));
+function truncateLine(line: string): string {
+  if (line.length <= MAX_LINE_CHARACTERS) return line;
+  return `${line.slice(0, MAX_LINE_CHARACTERS).replace(/[\ud800-\udbff]$/, '')}…`;
+}
+
+/** Splits `code` into coloured spans for display, truncating lines at `MAX_LINE_CHARACTERS`. */
+export function highlightCode(code: string, language: string): CodeSpan[] {
+  const text = code.split('\n').map(truncateLine).join('\n');
+  if (text.length > MAX_HIGHLIGHTED_CHARACTERS || !lowlight.registered(language)) {
+    return [{ text, role: null }];
+  }
+  return lowlight.highlight(language, text).children.flatMap((node) => collectSpans(node, null));
+}
+
+/** Returns the spans of each line. A multi-line string or comment keeps its role on every line. */
+export function highlightLines(code: string, language: string): CodeSpan[][] {
+  const lines: CodeSpan[][] = [[]];
+  for (const span of highlightCode(code, language)) {
+    for (const [index, text] of span.text.split('\n').entries()) {
+      if (index > 0) lines.push([]);
+      if (text) lines.at(-1)?.push({ text, role: span.role });
+    }
+  }
+  return lines;
 }

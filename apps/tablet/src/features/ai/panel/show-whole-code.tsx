@@ -1,4 +1,6 @@
-import { Button, CodeBlock, SheetBody, showSheet } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { Button, SheetBody, showSheet } from '../../../components';
+import { CodeList } from '../../../components/markdown/CodeList';
 import { countOf } from '../../../services';
 import type { FencedCode } from '../conversation/reply-blocks';
 
@@ -10,10 +12,18 @@ export function showWholeCode({ code, language, lineCount }: FencedCode): Promis
   const title = `All ${countOf(lineCount, 'line')}`;
   return showSheet(
     (close) => (
-      <SheetBody title={title} footer={<Button label="Close" variant="plain" onPress={close} />}>
-        <CodeBlock code={code} language={language} />
+      <SheetBody
+        title={title}
+        scroll={false}
+        footer={<Button label="Close" variant="plain" onPress={close} />}
+      >
+        <View style={styles.list}>
+          <CodeList code={code} language={language} />
+        </View>
       </SheetBody>
     ),
     { label: title, width: CODE_SHEET_WIDTH },
   );
 }
+
+const styles = StyleSheet.create({ list: { flexShrink: 1, height: 560 } });
