@@ -67,6 +67,13 @@ for (const name of ['Inter', 'Fira Code']) {
 const packages = [...notices.values()].sort((first, second) =>
   first.name.localeCompare(second.name),
 );
-const output = path.join(app, 'src/features/settings/generated');
-mkdirSync(output, { recursive: true });
-writeFileSync(path.join(output, 'licences.json'), JSON.stringify([...nativeNotices, ...packages]));
+const nativeComponents = nativeNotices.map((notice): Notice => {
+  const licenceText = readFileSync(path.join(app, `assets/licences/${notice.licence}.txt`), 'utf8');
+  return { ...notice, text: `${notice.text}\n\n${licenceText.trim()}` };
+});
+const outputDirectory = path.join(app, 'src/features/settings/generated');
+mkdirSync(outputDirectory, { recursive: true });
+writeFileSync(
+  path.join(outputDirectory, 'licences.json'),
+  JSON.stringify([...nativeComponents, ...packages]),
+);

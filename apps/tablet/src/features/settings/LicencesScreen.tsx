@@ -28,12 +28,16 @@ async function loadNotices(): Promise<Notice[]> {
 }
 
 function showNotice({ name, text }: Notice): Promise<void> {
+  // iOS cannot draw a single `Text` of several hundred lines.
+  const paragraphs = text.split(/\n\s*\n/);
   return showSheet(
     (close) => (
       <SheetBody title={name} footer={<Button label="Done" variant="secondary" onPress={close} />}>
-        <Text variant="detail" tone="supporting" selectable>
-          {text}
-        </Text>
+        {paragraphs.map((paragraph, index) => (
+          <Text key={index} variant="detail" tone="supporting" selectable>
+            {paragraph}
+          </Text>
+        ))}
       </SheetBody>
     ),
     { label: name, width: size.column },
