@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 import { countOf } from '../../../services';
 import { fonts } from '../../../theme';
-import type { Chunk, Picture } from './drawing';
+import { limitForDisplay } from './display-limits';
+import type { Chunk, Picture, Sprite } from './drawing';
 import { boundedElements, exactElements, type TextElement } from './elements';
 import { viewBoxOf } from './frame';
 import { transformOf } from './svg-file';
@@ -97,8 +98,17 @@ const LayerView = memo(
     before.chunks.every((chunk, place) => chunk === after.chunks[place]),
 );
 
+const SpriteView = memo(function SpriteView({ sprite }: { sprite: Sprite }): ReactNode {
+  return (
+    <G transform={transformOf(sprite)}>
+      <Marks marks={sprite.polygons} exact />
+    </G>
+  );
+});
+
 export function PictureView({ picture, height }: { picture: Picture; height: number }): ReactNode {
   const viewBox = viewBoxOf(picture.frame);
+  const { chunks, sprites } = limitForDisplay(picture);
   return (
     <View
       accessible
@@ -106,14 +116,12 @@ export function PictureView({ picture, height }: { picture: Picture; height: num
       aria-label={`Turtle picture, ${countOf(picture.markCount, 'mark')}`}
       style={[styles.picture, { height, backgroundColor: picture.background }]}
     >
-      {layersOf(picture.chunks).map((layer, index) => (
+      {layersOf(chunks).map((layer, index) => (
         <LayerView key={index} {...layer} viewBox={viewBox} />
       ))}
       <Sheet viewBox={viewBox}>
-        {picture.sprites.map((sprite) => (
-          <G key={sprite.turtle} transform={transformOf(sprite)}>
-            <Marks marks={sprite.polygons} exact />
-          </G>
+        {sprites.map((sprite) => (
+          <SpriteView key={sprite.turtle} sprite={sprite} />
         ))}
       </Sheet>
     </View>

@@ -8,6 +8,7 @@ import { countOf, describeError } from '../../../services';
 import { baseName, shareText } from '../../files';
 import type { Job, JobPartProps } from '../../jobs';
 import { Panel } from '../Panel';
+import { limitForDisplay } from './display-limits';
 import { MOST_MARKS, type Picture } from './drawing';
 import { usePicture } from './drawing-store';
 import { PictureView } from './PictureView';
@@ -15,6 +16,7 @@ import { toSvgFile } from './svg-file';
 
 const TITLE = 'Turtle picture';
 const FULL = `The picture is full. What comes after the first ${countOf(MOST_MARKS, 'mark')} is left out.`;
+const PARTLY_DISPLAYED = 'There are too many shapes to show here. Share picture includes the rest.';
 
 /** Shares of the window's height. */
 const HEIGHT_IN_JOB = 0.38;
@@ -55,6 +57,7 @@ export function TurtleSection({ job }: JobPartProps): ReactNode {
     return <Notice strip tone="error" message={message} />;
   }
   if (!picture) return null;
+  const isPartlyDisplayed = limitForDisplay(picture) !== picture;
   const actions = (
     <>
       <IconButton
@@ -74,6 +77,7 @@ export function TurtleSection({ job }: JobPartProps): ReactNode {
   return (
     <Panel title="Turtle" actions={actions}>
       {picture.overflowed && <Notice strip tone="warning" message={FULL} />}
+      {isPartlyDisplayed && <Notice strip tone="warning" message={PARTLY_DISPLAYED} />}
       <PictureView picture={picture} height={room * HEIGHT_IN_JOB} />
     </Panel>
   );

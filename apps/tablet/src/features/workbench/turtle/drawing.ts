@@ -11,6 +11,8 @@ export interface Chunk {
   index: number;
   /** Lowest first. */
   marks: Mark[];
+  /** How many of `marks` are polygons or texts. */
+  shapeCount: number;
 }
 
 export interface Sprite {
@@ -75,7 +77,7 @@ export class Drawing {
     return {
       chunks: [...this.marksByChunk]
         .sort(([first], [second]) => first - second)
-        .map(([index, marks]) => this.chunkOf(index, marks)),
+        .map(([index, marks]) => this.getChunk(index, marks)),
       sprites,
       background: this.background,
       frame: this.fixed ?? this.fitted,
@@ -96,10 +98,11 @@ export class Drawing {
     return steps;
   }
 
-  private chunkOf(index: number, marks: Map<number, Mark>): Chunk {
+  private getChunk(index: number, marks: Map<number, Mark>): Chunk {
     const chunk = this.unchanged.get(index) ?? {
       index,
       marks: [...marks.values()].sort((first, second) => first[1] - second[1]),
+      shapeCount: [...marks.values()].filter(([kind]) => kind !== 'line').length,
     };
     this.unchanged.set(index, chunk);
     return chunk;
