@@ -17,6 +17,7 @@ while secret:
     pass
 `,
   'fail.py': 'secret = ["hun" + "ter2"]\nsecret[1]\n',
+  'login.py': 'from getpass import getpass\npassword = getpass()\n1 / 0\n',
 };
 
 test('the debugger stops, steps, shows variables and evaluates', async ({ app }) => {
@@ -96,5 +97,14 @@ test('the debugger stops, steps, shows variables and evaluates', async ({ app })
     });
     expect(stored).toContain('IndexError');
     expect(stored).not.toContain('hunter2');
+  });
+
+  await test.step('the variables of a failed job that read a password start closed', async () => {
+    await jobs.run('login.py');
+    await jobs.expectOutput('Password:');
+    await jobs.input.fill('hunter2');
+    await app.button('Send').tap();
+    await jobs.expectStatus('Failed');
+    await expect(buttonIn('Variables', 'Variables')).toHaveAttribute('aria-expanded', 'false');
   });
 });

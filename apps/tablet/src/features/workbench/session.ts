@@ -26,6 +26,8 @@ export interface Session {
   completions: { word: string; names: string[] } | null;
   /** The user has changed code since the job read it. */
   edited: boolean;
+  /** The job has asked for hidden input, as `getpass` does. */
+  hasReadSecret: boolean;
 }
 
 export function newSession(jobId: string, isPrompt: boolean): Session {
@@ -41,6 +43,7 @@ export function newSession(jobId: string, isPrompt: boolean): Session {
     listings: {},
     completions: null,
     edited: false,
+    hasReadSecret: false,
   };
 }
 

@@ -1,5 +1,6 @@
-import type { JobOptions, WorkbenchEvent } from '@coilpad/contracts';
+import type { JobOptions, RuntimeEvent, WorkbenchEvent } from '@coilpad/contracts';
 import { reportError } from '../../components';
+import { getServices } from '../../services';
 import { bufferChanges } from '../editor';
 import { extensionOf } from '../files';
 import { extendJobs, finishedJobs, setHoldsRuntime, workbenchEvents, type Job } from '../jobs';
@@ -19,13 +20,21 @@ function beginSession(job: Job): Partial<JobOptions> {
   return { breakpoints: breakpointsToStartWith(job) };
 }
 
-function receive({ jobId, message }: WorkbenchEvent): void {
+function trackSecretInput(events: RuntimeEvent[]): void {
+  if (events.some((event) => 'waiting' in event && event.waiting === 'secret')) {
+    updateSession({ hasReadSecret: true });
+  }
+}
+
+function receiveMessage({ jobId, message }: WorkbenchEvent): void {
+  const session = getSession();
   if (message.type === 'drawing') return receiveDrawing(jobId, message.steps);
-  if (message.type === 'failed') return rememberFailure(jobId, message);
+  if (message.type === 'failed') {
+    return rememberFailure(jobId, { ...message, hasReadSecret: !!session?.hasReadSecret });
+  }
   if (message.type === 'tests-found' || message.type === 'test-result') {
     return receiveTestMessage(jobId, message);
   }
-  const session = getSession();
   if (session?.jobId === jobId) updateSession(afterMessage(session, message));
 }
 
@@ -47,7 +56,8 @@ export async function startWorkbench(): Promise<void> {
     Section: Sections,
     InputRow,
   });
-  workbenchEvents.subscribe(receive);
+  workbenchEvents.subscribe(receiveMessage);
+  getServices().python.subscribe(trackSecretInput);
   finishedJobs.subscribe(finish);
   bufferChanges.subscribe(({ path }) => {
     if (getSession()?.edited === false && extensionOf(path) === 'py') {

@@ -6,7 +6,7 @@ import { useFailure } from './failures';
 import { VariableList } from './VariableList';
 
 /** With more variables than this, the panel starts closed, to leave room for the traceback. */
-const MOST_SHOWN_UNASKED = 8;
+const MAX_OPEN_VARIABLES = 8;
 
 export function FailureSection({ job }: JobPartProps): ReactNode {
   const failure = useFailure(job.id);
@@ -17,7 +17,7 @@ export function FailureSection({ job }: JobPartProps): ReactNode {
     <Panel
       title="Variables"
       note={`when it failed at ${failure.frame.path}:${failure.frame.line}`}
-      startsClosed={count > MOST_SHOWN_UNASKED}
+      startsClosed={failure.hasReadSecret || count > MAX_OPEN_VARIABLES}
     >
       <VariableList source={{ listings }} path={[0, 'locals']} />
     </Panel>
