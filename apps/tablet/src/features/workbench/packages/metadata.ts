@@ -35,7 +35,8 @@ export function parseMetadata(text: string): PackageMetadata | null {
   return {
     name,
     version,
-    summary: first('Summary'),
+    // Older versions of setuptools write UNKNOWN for a missing field.
+    summary: first('Summary').replace(/^UNKNOWN$/, ''),
     requiresPython: first('Requires-Python'),
     requirements: fieldValues(text, 'Requires-Dist'),
   };

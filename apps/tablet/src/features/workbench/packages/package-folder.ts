@@ -1,11 +1,6 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { getServices } from '../../../services';
-import {
-  absolutePath,
-  announceOutsideChanges,
-  inScratchFolder,
-  PACKAGES_FOLDER,
-} from '../../files';
+import { absolutePath, fileChanges, inScratchFolder, PACKAGES_FOLDER } from '../../files';
 import { openZip, planImport, stageImport, type ZipEntry } from '../../transfer';
 import { canonicalName, parseMetadata, type PackageMetadata } from './metadata';
 import { installedPath, wheelProblem } from './wheel-rules';
@@ -27,23 +22,29 @@ async function readInfo(entries: ZipEntry[], name: string): Promise<string> {
   return utf8toStringLoose(await entry.read());
 }
 
-/** Puts `staged` in place of the package's folder, or with null removes that. Each is a rename. */
-function replaceFolder(projectId: string, folder: string, staged: string | null): Promise<void> {
+/** Renames `staged` to the package's directory, replacing it. A null `staged` only removes it. */
+function replacePackageDirectory(
+  projectId: string,
+  name: string,
+  staged: string | null,
+): Promise<void> {
   const { files } = getServices();
   const root = absolutePath(projectId, PACKAGES_FOLDER);
-  const target = `${root}/${folder}`;
+  const target = `${root}/${name}`;
   return inScratchFolder(async (scratch) => {
-    const earlier = (await files.stat(target)) && `${scratch}/earlier`;
+    const backup = (await files.stat(target)) && `${scratch}/backup`;
     await files.makeFolder(root);
-    if (earlier) await files.move(target, earlier);
+    if (backup) await files.move(target, backup);
     try {
       if (staged) await files.move(staged, target);
     } catch (error) {
-      if (earlier) await files.move(earlier, target);
+      if (backup) await files.move(backup, target);
       throw error;
     }
     if ((await files.list(root)).length === 0) await files.remove(root);
-    announceOutsideChanges(projectId);
+    // With a `path`, a running job does not list the package's files as written by its script.
+    const path = `${PACKAGES_FOLDER}/${name}`;
+    fileChanges.emit({ kind: staged ? 'created' : 'deleted', projectId, path });
   });
 }
 
@@ -70,13 +71,13 @@ export async function installWheel(
   if (skipped) throw new Error(`“${skipped.path}” cannot be unpacked. ${skipped.reason}`);
   await inScratchFolder(async (scratch) => {
     await stageImport(plan, `${scratch}/package`, watcher);
-    await replaceFolder(projectId, canonicalName(metadata.name), `${scratch}/package`);
+    await replacePackageDirectory(projectId, canonicalName(metadata.name), `${scratch}/package`);
   });
   return metadata;
 }
 
 export function removePackage(projectId: string, { folder }: InstalledPackage): Promise<void> {
-  return replaceFolder(projectId, folder, null);
+  return replacePackageDirectory(projectId, folder, null);
 }
 
 /** A folder whose metadata is gone is still listed, since jobs still import from it. */

@@ -3,6 +3,7 @@ import { zipSync } from 'fflate';
 import { installTestServices } from '../../../../../../test/fakes/services';
 import { makeWheel } from '../../../../../../test/fakes/wheel';
 import { getServices, makeScratchFolder, projectFolder } from '../../../services';
+import { fileChanges } from '../../files';
 import { installWheel, listPackages, removePackage } from './package-folder';
 import { environmentOf, unmetRequirements } from './requirements';
 
@@ -34,6 +35,21 @@ test('a wheel is unpacked, replaced whole by another version, and removed', asyn
   expect(listed).toMatchObject([{ name: 'my.tool', version: '2.0', requirements: [] }]);
   await removePackage('p', listed[0]!);
   expect(await getServices().files.list(projectFolder('p'))).toEqual([]);
+});
+
+test('installing a wheel announces the path of its directory', async () => {
+  const listener = jest.fn();
+  const unsubscribe = fileChanges.subscribe(listener);
+  await install(makeWheel('My_Tool', {}));
+  unsubscribe();
+  expect(listener.mock.calls).toEqual([
+    [{ kind: 'created', projectId: 'p', path: '.packages/my-tool' }],
+  ]);
+});
+
+test('the placeholder summary of older setuptools is dropped', async () => {
+  const metadata = await install(makeWheel('a', {}, { fields: ['Summary: UNKNOWN'] }));
+  expect(metadata.summary).toBe('');
 });
 
 test.each(['py2.py3-none-any', 'py38-none-any', 'cp312-none-any'])(
@@ -85,6 +101,12 @@ describe('requirements', () => {
     ['b; os_name == "posix" or os_name == "nt" and extra == "x"', ['b']],
     ['b; "win" not in sys_platform and python_version != "3.11.*"', ['b']],
   ])('%s', (requirement, expected) => expect(unmet(requirement)).toEqual(expected));
+
+  test('names of extras match regardless of case and separators', () => {
+    const springs = named('springs', 'steel; extra == "extra-strong"');
+    const gears = named('gears', 'springs[Extra_Strong]');
+    expect(unmetRequirements(gears, [springs], environmentOf('3.12.7', 'ios'))).toEqual(['steel']);
+  });
 
   test('any marker gives an answer', () => {
     const token = fc.constantFrom(

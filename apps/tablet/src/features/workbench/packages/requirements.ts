@@ -33,31 +33,39 @@ function compare(left: string, operator: string, right: string): boolean {
   return operator === '!=' ? left !== right : operator.endsWith('=') && left === right;
 }
 
-function markerHolds(marker: string, environment: Environment): boolean {
+function evaluateMarker(marker: string, environment: Environment): boolean {
   const tokens: string[] = marker.match(MARKER_TOKEN) ?? [];
-  const accept = (token: string): boolean => tokens[0] === token && !!tokens.shift();
+  const acceptToken = (token: string): boolean => tokens[0] === token && !!tokens.shift();
 
-  function value(): string {
+  function readValue(): string {
     const token = tokens.shift() ?? '';
     return /^["']/.test(token) ? token.slice(1, -1) : `${environment[token] ?? ''}`;
   }
-  function term(): boolean {
-    if (!accept('(')) return compare(value(), tokens.shift() ?? '', value());
-    const holds = anyOf();
-    accept(')');
-    return holds;
+  function evaluateComparison(): boolean {
+    const isExtra = tokens[0] === 'extra' || tokens[2] === 'extra';
+    const [left, operator, right] = [readValue(), tokens.shift() ?? '', readValue()];
+    // Names of extras are normalised before they are compared (PEP 685).
+    return isExtra
+      ? compare(canonicalName(left), operator, canonicalName(right))
+      : compare(left, operator, right);
   }
-  function allOf(): boolean {
-    let holds = term();
-    while (accept('and')) holds = term() && holds;
-    return holds;
+  function evaluateTerm(): boolean {
+    if (!acceptToken('(')) return evaluateComparison();
+    const result = evaluateOr();
+    acceptToken(')');
+    return result;
   }
-  function anyOf(): boolean {
-    let holds = allOf();
-    while (accept('or')) holds = allOf() || holds;
-    return holds;
+  function evaluateAnd(): boolean {
+    let result = evaluateTerm();
+    while (acceptToken('and')) result = evaluateTerm() && result;
+    return result;
   }
-  return anyOf();
+  function evaluateOr(): boolean {
+    let result = evaluateAnd();
+    while (acceptToken('or')) result = evaluateAnd() || result;
+    return result;
+  }
+  return evaluateOr();
 }
 
 /** What a package needs that is absent or of the wrong version, such as `idna <4,>=2.5`. */
@@ -74,7 +82,7 @@ export function unmetRequirements(
     visited.add(`${owner}[${extra}]`);
     for (const requirement of requirements) {
       const [, name, extras = '', versions = '', marker] = REQUIREMENT.exec(requirement) ?? [];
-      if (!name || !(marker ? markerHolds(marker, { ...environment, extra }) : !extra)) continue;
+      if (!name || !(marker ? evaluateMarker(marker, { ...environment, extra }) : !extra)) continue;
       const specifier = versions.includes('@') ? '' : versions.replace(/[\s()]/g, '');
       const found = installed.find((other) => canonicalName(other.name) === canonicalName(name));
       if (!found) unmet.add(`${name} ${specifier}`.trim());
