@@ -7,6 +7,8 @@ const FOLDER_MODE = 0o040755;
 const FILE_MODE = 0o100644;
 /** Emscripten numbers its errors as WASI does. */
 const EIO = 29;
+/** The app creates and adds to this directory while a prompt is open, so it is never cached. */
+const PACKAGES_DIRECTORY = '.packages';
 
 interface Node {
   mode: number;
@@ -96,7 +98,9 @@ export function mountProject(fs: EmscriptenFiles, link: PageLink, folder: string
     if (!unfetched.has(node)) return false;
     const listing = link.askText({ kind: 'list', path: fs.getPath(node) });
     if (listing === null) throw new fs.ErrnoError(EIO);
+    const knownNames = new Set(nodes.readdir(node));
     for (const entry of JSON.parse(listing) as FileEntry[]) {
+      if (knownNames.has(entry.path)) continue;
       const mode = entry.kind === 'folder' ? FOLDER_MODE : FILE_MODE;
       const child = adopt(nodes.mknod(node, entry.path, mode, 0));
       unfetched.add(Object.assign(child, { usedBytes: entry.size, timestamp: entry.modifiedAt }));
@@ -105,9 +109,13 @@ export function mountProject(fs: EmscriptenFiles, link: PageLink, folder: string
   }
 
   const folderOperations: Partial<NodeOperations> = {
-    lookup: (parent, name) =>
-      fetchFolder(parent) ? fs.lookupNode(parent, name) : nodes.lookup(parent, name),
+    lookup(parent, name) {
+      if (name === PACKAGES_DIRECTORY) unfetched.add(parent);
+      const isListed = fetchFolder(parent) && nodes.readdir(parent).includes(name);
+      return isListed ? fs.lookupNode(parent, name) : nodes.lookup(parent, name);
+    },
     readdir(node) {
+      if (fs.getPath(node) === `${folder}/${PACKAGES_DIRECTORY}`) unfetched.add(node);
       fetchFolder(node);
       return nodes.readdir(node);
     },

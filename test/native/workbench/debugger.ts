@@ -61,6 +61,64 @@ export function debuggerContract(python: TestPython) {
     await brief.finish();
   });
 
+  test('a breakpoint on a line without bytecode moves to the next executable line', async () => {
+    const source = py`
+      def count():
+          """A docstring."""
+          global total
+          total = [
+              1, 2, 3,
+          ]
+          return total
+      count()
+    `;
+    const session = await debug(source, at(2), at(5));
+    expect(await session.nextPlace()).toBe('count:4 <module>:8');
+    expect(await session.step('continue')).toBe('count:7 <module>:8');
+    await session.finish();
+  });
+
+  test('a breakpoint does not stop again in a lambda that its own line calls', async () => {
+    const source = 'ordered = sorted([1, 2], key=lambda n: -n)\nprint(ordered)';
+    const session = await debug(source, at(1));
+    await session.next('paused');
+    expect(await session.step('over')).toBe('<module>:2');
+    await session.finish();
+  });
+
+  test('stops in a module imported through a sys.path entry with ".."', async () => {
+    const files = {
+      'app/main.py': py`
+        import os, sys
+        sys.path.append(os.path.join(os.path.dirname(__file__), ".."))
+        import rates
+      `,
+      'rates.py': 'VAT = 19',
+    };
+    const breakpoints = [{ path: 'rates.py', line: 1 }];
+    const session = await openSession(python, files, { mode: 'debug', breakpoints }, 'app/main.py');
+    expect((await session.next('paused')).frames[0]).toMatchObject({ path: 'rates.py', line: 1 });
+    await session.finish();
+  });
+
+  test('assigns a global from a module frame that is inside a comprehension', async () => {
+    const source = 'rate = 1\ndef scale(n):\n  return n * rate\nprint([scale(n) for n in [3]])';
+    const session = await debug(source, at(3));
+    await session.next('paused');
+    await session.execute('rate = 5', 1);
+    await session.finish();
+    expect(session.job.stdout).toContain('[15]');
+  });
+
+  test('shows a named tuple by its field names', async () => {
+    const source = 'import collections\npoint = collections.namedtuple("Point", "x y")(1, 2)\npass';
+    const session = await debug(source, at(3));
+    await session.next('paused');
+    expect(await session.variables(0, 'locals')).toEqual({ point: 'Point(x=1, y=2)' });
+    expect(await session.variables(0, 'locals', 'point')).toEqual({ x: '1', y: '2' });
+    await session.finish();
+  });
+
   test('steps over a recursive call as one step', async () => {
     const source = 'def fact(n):\n  r = n * fact(n - 1) if n else 1\n  return r\nfact(9)';
     const session = await debug(source, at(2, 'n == 8'));

@@ -16,6 +16,15 @@ export function packagesContract(python: TestPython) {
     expect(second.stderr).toContain("No module named 'greet'");
     expect(second.system).toMatch(/named greet.*wheel.*Packages/);
   });
+
+  test('two packages share a namespace package', async () => {
+    const job = await python.run({
+      'main.py': 'from acme import gears, springs\nprint(gears.COUNT + springs.COUNT)',
+      '.packages/acme-gears/acme/gears.py': 'COUNT = 1',
+      '.packages/acme-springs/acme/springs/__init__.py': 'COUNT = 2',
+    });
+    expect(job.stdout).toBe('3\n');
+  });
 }
 
 export function unitTestsContract(python: TestPython) {

@@ -48,6 +48,21 @@ export function promptContract(python: TestPython) {
     },
   );
 
+  test('a pip command is answered with how to add a package', async () => {
+    const prompt = await openPrompt();
+    await prompt.execute('pip install requests');
+    expect(prompt.job.system).toMatch(/no pip.*wheel.*Packages/);
+    await prompt.stop();
+  });
+
+  test('imports a package that was added after the prompt opened', async () => {
+    const prompt = await openPrompt();
+    await prompt.execute('import greet');
+    python.project({ '.packages/greet/greet.py': 'WORD = "hello"' }, prompt.job.folder);
+    expect(await prompt.execute('import greet; greet.WORD')).toBe("'hello'\n");
+    await prompt.stop();
+  });
+
   test('completes from live objects, and runs none of their code', async () => {
     const prompt = await openPrompt();
     await prompt.execute(py`

@@ -25,7 +25,7 @@ def prepare(job: Job) -> None:
         else:
             report_failure(job, error)
 
-    packages.add_installed(job)
+    packages.add_installed_packages(job)
     sys.meta_path.insert(0, TurtleFinder(job))
     sys.breakpointhook = debugger.break_here
     job.on_uncaught = on_uncaught

@@ -18,7 +18,8 @@ import _coilpad_host as host
 from .. import channel, console
 from ..job import Job
 from ..stopping import Halt, state
-from . import breakpoints, statements
+from . import statements
+from .breakpoints import resolve_breakpoints
 from .stack import Stack
 from .summaries import summarize
 from .tracer import Tracer
@@ -37,7 +38,7 @@ class Debugger:
         self.is_attached = False
         self._job = job
         self._tracer = Tracer(job, self._stop_at)
-        self._wanted = job.options.get("breakpoints") or []
+        self._requested_breakpoints = job.options.get("breakpoints") or []
         self._script_handler: Any = signal.default_int_handler
         self._one_pause = Lock()
         self._paused_thread: int | None = None
@@ -61,7 +62,7 @@ class Debugger:
         if self.is_attached:
             return
         self._tracer.start()
-        self._tracer.set_breakpoints(breakpoints.locate(self._job, self._wanted))
+        self._set_breakpoints(self._requested_breakpoints)
         self._script_handler = _set_handler(signal.SIGINT, self._on_interrupt)
         vars(signal)["signal"] = self._set_script_handler
         self.is_attached = True
@@ -110,9 +111,9 @@ class Debugger:
                 self._interrupt_script(frame)
         return wants_pause
 
-    def _set_breakpoints(self, wanted: list[dict[str, Any]]) -> None:
-        self._wanted = wanted
-        self._tracer.set_breakpoints(breakpoints.locate(self._job, wanted))
+    def _set_breakpoints(self, requested: list[dict[str, Any]]) -> None:
+        self._requested_breakpoints = requested
+        self._tracer.set_breakpoints(resolve_breakpoints(self._job, requested))
 
     def _stop_at(self, frame: FrameType, reason: str, detail: str | None) -> None:
         self._pause(Stack(self._job, walk_stack(frame)), reason, detail)

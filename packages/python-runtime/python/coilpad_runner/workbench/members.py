@@ -53,6 +53,14 @@ def class_attributes(kind: type) -> dict[str, Any]:
     }
 
 
+def get_field_names(value: object) -> tuple[str, ...]:
+    """The field names of a named tuple. Empty for any other value."""
+    names = class_attributes(type(value)).get("_fields") if issubclass(type(value), tuple) else None
+    if type(names) is not tuple or len(names) != item_count(value):
+        return ()
+    return names if all(type(name) is str for name in names) else ()
+
+
 def own_attributes(value: Any) -> dict[str, Any]:
     """What the object's `__dict__` and `__slots__` hold."""
     found: dict[str, Any] = {}

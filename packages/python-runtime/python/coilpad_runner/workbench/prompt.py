@@ -8,6 +8,7 @@ from ..job import Job
 from ..stopping import Halt
 from . import statements
 from .debugger import Debugger
+from .packages import add_installed_packages
 
 
 def _run_script(job: Job) -> None:
@@ -21,11 +22,13 @@ def _run_script(job: Job) -> None:
             console.note(f"The script exited with {request.code!r}.")
 
 
-def _serve_statement(namespace: dict[str, object]) -> None:
+def _serve_statement(job: Job, namespace: dict[str, object]) -> None:
     channel.send({"type": "ready"})
     while (command := channel.wait_for_command())["type"] != "execute":
         if command["type"] == "complete":
             statements.complete(command["word"], namespace)
+    # The user may have added a package since the previous statement.
+    add_installed_packages(job)
     statements.execute(command["source"], namespace)
 
 
@@ -40,5 +43,5 @@ def run(job: Job, debugger: Debugger) -> None:
     while not channel.stop_requested():
         with suppress(KeyboardInterrupt):
             debugger.detach()
-            _serve_statement(namespace)
+            _serve_statement(job, namespace)
     raise SystemExit(128 + SIGINT)

@@ -5,6 +5,7 @@ from collections.abc import Iterable, Iterator
 from contextlib import suppress
 from itertools import chain, islice
 from linecache import getline
+from os.path import normpath
 from traceback import walk_tb
 from types import BuiltinFunctionType, FrameType, FunctionType, MethodType, ModuleType
 from typing import Any, Self
@@ -31,15 +32,25 @@ def is_debuggable(job: Job, filename: str) -> bool:
     )
 
 
+def get_project_path(job: Job, filename: str) -> str:
+    """`filename` relative to the project, without the ".." that a `sys.path` entry may add."""
+    return job.relative(normpath(filename))
+
+
+def is_module_frame(frame: FrameType) -> bool:
+    """`f_locals is f_globals` does not tell: it is false while a comprehension runs."""
+    return frame.f_code.co_name == "<module>"
+
+
 def _attributes(value: object) -> dict[str, object]:
     found = members.own_attributes(value)
     return {name: found[name] for name in found if not members.is_special(name)}
 
 
-def _scope(frame: FrameType, scope: str) -> dict[str, object]:
-    """A file's imports and definitions are left out, as they would bury its data."""
+def _read_scope(frame: FrameType, scope: str) -> dict[str, object]:
+    """`scope` is "locals" or "globals". A module's imports and definitions are omitted."""
     names = frame.f_locals if scope == "locals" else frame.f_globals
-    hidden = _DEFINITIONS if names is frame.f_globals else ()
+    hidden = _DEFINITIONS if scope == "globals" or is_module_frame(frame) else ()
     return {
         name: value
         for name, value in list(members.items_of(names))
@@ -61,10 +72,13 @@ def _variable(key: str | int, name: str, value: object) -> dict[str, object]:
     }
 
 
-def _item_variables(collection: object) -> Iterator[dict[str, object]]:
+def _describe_items(collection: object) -> Iterator[dict[str, object]]:
+    field_names = members.get_field_names(collection)
     for index, item in enumerate(members.items_of(collection)):
         if members.is_mapping(collection):
             yield _variable(index, summarize(item[0]), item[1])
+        elif field_names:
+            yield _variable(index, field_names[index], item)
         else:
             yield _variable(index, str(index), item)
 
@@ -91,7 +105,7 @@ class Stack:
         line = line or code.co_firstlineno
         return {
             "name": code.co_qualname,
-            "path": self._job.relative(code.co_filename),
+            "path": get_project_path(self._job, code.co_filename),
             "line": line,
             "source": getline(code.co_filename, line).strip()[:_LONGEST_SOURCE],
         }
@@ -100,14 +114,14 @@ class Stack:
         """Empty for a path that leads nowhere, as one from an earlier pause may."""
         index, scope, *keys = path
         value: object = None
-        named = _scope(self.frames[index], scope) if index < len(self.frames) else {}
+        named = _read_scope(self.frames[index], scope) if index < len(self.frames) else {}
         variables: list[dict[str, object]] = []
         with suppress(RuntimeError):  # Another thread is changing the collection.
             for key in keys:
                 value = named.get(key) if isinstance(key, str) else _item_at(value, key)
                 named = _attributes(value)
             attributes = (_variable(name, name, member) for name, member in named.items())
-            variables += islice(chain(attributes, _item_variables(value)), count)
+            variables += islice(chain(attributes, _describe_items(value)), count)
         total = len(named) + members.item_count(value)
         return {"path": path, "total": total, "variables": variables}
 

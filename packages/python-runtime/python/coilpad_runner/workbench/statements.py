@@ -12,7 +12,8 @@ import _coilpad_host as host
 
 from .. import channel, console
 from . import members
-from .packages import explain_failed_import
+from .packages import explain_failed_import, explain_pip_command
+from .stack import is_module_frame
 
 # More than anyone scrolls through before typing another letter.
 _MOST_COMPLETIONS = 60
@@ -45,6 +46,7 @@ def execute(source: str, namespace: dict[str, Any]) -> None:
     echo = ">>> " + source.replace("\n", "\n... ") + "\n"
     host.write(console.STDOUT, echo.encode(errors="replace"))
     showing_errors(run)
+    explain_pip_command(source)
 
 
 def names_in(frame: FrameType) -> dict[str, Any]:
@@ -52,19 +54,25 @@ def names_in(frame: FrameType) -> dict[str, Any]:
 
 
 def execute_in_frame(source: str, frame: FrameType) -> None:
-    """What it assigns, the frame sees."""
+    """Runs `source` with the frame's variables, and writes its assignments back to the frame."""
     if frame.f_locals is frame.f_globals:
         return execute(source, frame.f_globals)
     # One namespace, or a lambda or generator in the source would not see the frame's locals.
     before = names_in(frame)
     after = dict(before)
     execute(source, after)
+    assigned = {
+        name: value
+        for name, value in after.items()
+        if name not in before or before[name] is not value
+    }
+    if is_module_frame(frame):
+        return frame.f_globals.update(assigned)
     code, frame_locals = frame.f_code, frame.f_locals
     local_names = {*frame_locals, *code.co_varnames, *code.co_cellvars}
-    for name, value in after.items():
-        if name not in before or before[name] is not value:
-            is_global = name in frame.f_globals and name not in local_names
-            (frame.f_globals if is_global else frame_locals)[name] = value
+    for name, value in assigned.items():
+        is_global = name in frame.f_globals and name not in local_names
+        (frame.f_globals if is_global else frame_locals)[name] = value
     # In Python 3.12, `f_locals` is a copy.
     write_back = pythonapi["PyFrame_LocalsToFast"]
     write_back.restype = None

@@ -95,6 +95,9 @@ def _describe(value: Any, room: int, parents: tuple[object, ...]) -> str:
     if any(value is parent for parent in parents):
         return "…"
     name = members.name_of(type(value))
+    if field_names := members.get_field_names(value):
+        fields = zip(field_names, members.items_of(value), strict=True)
+        return f"{name}({_join(fields, field, room)})"
     if base := members.collection_base(value):
         inside = _join(members.items_of(value), entry if members.is_mapping(value) else part, room)
         if base is not type(value) or base not in _BRACKETS or (base is set and not inside):

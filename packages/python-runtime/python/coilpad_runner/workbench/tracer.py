@@ -8,6 +8,7 @@ instruction. So a function reports instructions instead, until it first reaches 
 """
 
 from collections.abc import Callable, Sequence
+from os.path import normpath
 from sys import _current_frames, _getframe, monitoring
 from threading import get_ident
 from traceback import walk_stack
@@ -23,6 +24,14 @@ _TOOL = monitoring.DEBUGGER_ID
 _EVENTS = monitoring.events
 _INSTRUCTION_BYTES = 2
 _RETURN_CONSTANT = (lambda: None).__code__.co_code[-_INSTRUCTION_BYTES]
+
+
+def _is_called_from_own_line(frame: FrameType, line: int) -> bool:
+    """True for a lambda or generator expression that runs as part of the statement on `line`."""
+    code, caller = frame.f_code, frame.f_back
+    if caller is None or code.co_name not in ("<lambda>", "<genexpr>"):
+        return False
+    return caller.f_lineno == line and caller.f_code.co_filename == code.co_filename
 
 
 class Tracer:
@@ -83,8 +92,12 @@ class Tracer:
     def _is_stepping_in(self, code: CodeType) -> bool:
         return self._entering_thread is not None or id(code) in self._target_code
 
+    def _get_file_breakpoints(self, code: CodeType) -> dict[int, str]:
+        # `co_filename` keeps any ".." of the `sys.path` entry that the module was imported from.
+        return self._breakpoints.get(normpath(code.co_filename), {})
+
     def _breakpoint_offsets(self, code: CodeType) -> dict[int, int]:
-        lines = self._breakpoints.get(code.co_filename, {})
+        lines = self._get_file_breakpoints(code)
         return {
             offset: line
             for start, end, line in (code.co_lines() if lines else ())
@@ -132,11 +145,12 @@ class Tracer:
 
     def _reach_line(self, frame: FrameType, line: int) -> object:
         code = frame.f_code
-        condition = self._breakpoints.get(code.co_filename, {}).get(line)
+        condition = self._get_file_breakpoints(code).get(line)
         if frame in self._targets or self._entering_thread == get_ident():
             self._stop(frame, "step", None)
         elif condition is not None:
-            self._stop_if(condition or "True", frame)
+            if not _is_called_from_own_line(frame, line):
+                self._stop_if(condition or "True", frame)
         elif not self._is_stepping_in(code):
             return monitoring.DISABLE
         return None

@@ -18,7 +18,7 @@ from ..job import Job
 from ..stopping import Halt
 from ..tracebacks import format_exception
 from .packages import explain_failed_import
-from .stack import Stack, is_debuggable
+from .stack import Stack, get_project_path, is_debuggable
 
 _TEST_FILE_NAME = re.compile(r"test.*|.*_tests?\.py", re.IGNORECASE)
 _MAY_HOLD_TESTS = re.compile(rb"\bclass\s|\bload_tests\b")
@@ -68,12 +68,12 @@ class _Reporter(unittest.TestResult):
     def report(self, name: str, outcome: str, message: str, place: tuple[str, int]) -> None:
         self.outcomes[outcome] += 1
         filename, line = place
-        is_ours = is_debuggable(self._job, filename)
+        location = {"path": get_project_path(self._job, filename), "line": line}
         result = {
             "name": name[:_LONGEST_MESSAGE],
             "outcome": outcome,
             "message": message[:_LONGEST_MESSAGE],
-            "place": {"path": self._job.relative(filename), "line": line} if is_ours else None,
+            "place": location if is_debuggable(self._job, filename) else None,
         }
         channel.send({"type": "test-result", "result": result})
 
