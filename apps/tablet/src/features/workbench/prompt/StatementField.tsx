@@ -13,7 +13,7 @@ import { KeyRow, symbolKeys, type RowKey } from '../../editor';
 import { interruptJob, sendJobCommand } from '../../jobs';
 import { takesStatements, type Session } from '../session';
 import { Completions } from './Completions';
-import { afterTyping, INDENT, insert, outdent, withCompletion, wordAtCursor } from './draft';
+import { applyTextChange, INDENT, insert, outdent, withCompletion, wordAtCursor } from './draft';
 import { useDraft } from './use-draft';
 
 /** Points that the field grows to before it scrolls, which is about seven lines. */
@@ -64,7 +64,7 @@ export function StatementField({ session, projectId, children }: StatementFieldP
   }
 
   function onChangeText(text: string): void {
-    const next = afterTyping(draft, text);
+    const next = applyTextChange(draft, text, names[0]);
     if (!next) submit();
     else if (next.text === text) follow(next);
     else edit(next);
@@ -72,7 +72,8 @@ export function StatementField({ session, projectId, children }: StatementFieldP
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
     const { key } = event.nativeEvent;
-    if (key === 'Tab' && names[0]) edit(withCompletion(draft, names[0]));
+    // A Tab that cannot be cancelled reaches `onChangeText`.
+    if (key === 'Tab' && event.cancelable && names[0]) edit(withCompletion(draft, names[0]));
     else if (key === 'ArrowUp' && !draft.text.slice(0, draft.start).includes('\n')) recall(1);
     else if (key === 'ArrowDown' && !draft.text.slice(draft.end).includes('\n')) recall(-1);
     else return;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { afterTyping, insert, outdent, sourceOf, withCompletion, wordAtCursor } from './draft';
+import { applyTextChange, insert, outdent, sourceOf, withCompletion, wordAtCursor } from './draft';
 import type { Draft } from './draft';
 
 /** `|` marks the cursor, which is otherwise at the end. */
@@ -9,7 +9,7 @@ function at(marked: string): Draft {
 }
 
 const shown = (draft: Draft | null) => draft && insert(draft, '|').text;
-const enter = (marked: string) => shown(afterTyping(at(marked), insert(at(marked), '\n').text));
+const enter = (marked: string) => shown(applyTextChange(at(marked), insert(at(marked), '\n').text));
 
 test.each([
   '1 + 1',
@@ -44,7 +44,7 @@ test('typing anything else leaves the text as typed, with the cursor after it', 
   fc.assert(
     fc.property(text, text, text, (before, after, typed) => {
       const expected = insert(at(`${before}|${after}`), `${typed}a`);
-      expect(afterTyping(at(`${before}|${after}`), expected.text)).toEqual(expected);
+      expect(applyTextChange(at(`${before}|${after}`), expected.text)).toEqual(expected);
     }),
     { seed: 1 },
   );
@@ -64,4 +64,12 @@ test('completing, outdenting and sending keep the rest of the text', () => {
   expect(shown(outdent(at('if a:\n      b|')))).toBe('if a:\n  b|');
   expect(sourceOf(at('\r\n  if a:\r\n    b\r\n  '))).toBe('if a:\n  b');
   expect(sourceOf(at('  \n'))).toBe('');
+});
+
+test('a typed tab accepts the completion', () => {
+  expect(applyTextChange(at('math.sq'), 'math.sq\t', 'sqrt')).toEqual(at('math.sqrt'));
+});
+
+test('a typed tab indents with spaces when there is no completion', () => {
+  expect(applyTextChange(at('if x:\n'), 'if x:\n\t')).toEqual(at('if x:\n    '));
 });

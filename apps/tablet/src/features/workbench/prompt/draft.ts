@@ -65,9 +65,10 @@ function afterEnter(draft: Draft): Draft | null {
 
 /**
  * The draft once the field holds `text`, or null if it should run. Not every keyboard reports a
- * key for Enter in a field of many lines, so it is known by what it adds.
+ * cancelable key event for Enter or Tab, so each is detected by the character that it inserts.
  */
-export function afterTyping(draft: Draft, text: string): Draft | null {
+export function applyTextChange(draft: Draft, text: string, completion?: string): Draft | null {
+  if (text === insert(draft, '\t').text) return applyTab(draft, completion);
   let differsAt = 0;
   while (differsAt < text.length && text[differsAt] === draft.text[differsAt]) differsAt++;
   for (const cursor of [draft.start, differsAt]) {
@@ -98,6 +99,11 @@ export function wordAtCursor({ text, start }: Draft): string {
 export function withCompletion(draft: Draft, name: string): Draft {
   const typed = wordAtCursor(draft).split('.').at(-1) ?? '';
   return insert({ ...draft, start: draft.start - typed.length }, name);
+}
+
+/** Tab accepts `completion`, or indents if there is none. */
+function applyTab(draft: Draft, completion: string | undefined): Draft {
+  return completion ? withCompletion(draft, completion) : insert(draft, INDENT);
 }
 
 /** What is sent to Python. Code pasted from inside a block loses its shared indentation. */
