@@ -225,6 +225,11 @@ test('counts the changed and the deleted files', async () => {
   expect(await project.getChanges()).toMatchObject({ fileCount: 2, deletedCount: 1 });
 });
 
+test('counts the files of a renamed directory', async () => {
+  await diverge({ 'Lib/a': 'a', 'Lib/b': 'b' }, {}, { Lib: null, 'lib/a': 'a', 'lib/b': 'b' });
+  expect(await project.getChanges()).toMatchObject({ fileCount: 2, deletedCount: 0 });
+});
+
 test('uses the baseline of a merged topic branch as the merge base', async () => {
   await project.edit({ 'a.py': '1' });
   await project.push();

@@ -10,9 +10,10 @@ import {
   type Destination,
 } from './baselines';
 import { createDownload, downloadOne } from './downloads';
-import { planIncoming, type Difference } from './incoming-plan';
+import { planIncoming, type Difference, type IncomingPlan } from './incoming-plan';
 import { mergeText, type TextMerge } from './merge-text';
 import type { SkippedFile } from './push-plan';
+import { listPathAndAncestors } from './sides';
 
 /** A merge holds five copies of a file in memory. For a larger one the user picks a whole side. */
 const MAX_MERGE_BYTES = 2 * 1024 * 1024;
@@ -69,6 +70,17 @@ async function mergeEdits(
   return mergeText(baseBytes, await files.read(mine.source), await files.read(theirs.source));
 }
 
+/** Counts each file whose content or path `plan` changes, including those in a renamed directory. */
+function countChangedFiles({ differences, renames, localSnapshot }: IncomingPlan): number {
+  const renamedPaths = new Set(renames.map(({ from }) => from));
+  const changedPaths = new Set(differences.map(({ localPath }) => localPath));
+  for (const { kind, path } of localSnapshot.values()) {
+    const isRenamed = listPathAndAncestors(path).some((prefix) => renamedPaths.has(prefix));
+    if (kind === 'file' && isRenamed) changedPaths.add(path);
+  }
+  return changedPaths.size;
+}
+
 /** Merges the branch into the project. Returns null, with no file changed, if the user cancels. */
 export async function getChanges(
   projectId: string,
@@ -81,7 +93,7 @@ export async function getChanges(
   if (!head) throw new Error(`There is no branch “${branch}” in ${repo}.`);
   const mergeBase = await findMergeBase(projectId, destination, head.commit);
   const plan = await planIncoming(projectId, mergeBase?.files ?? [], head);
-  const { differences, renames, skipped, baselineFiles } = plan;
+  const { differences, skipped, baselineFiles } = plan;
 
   return inScratchFolder(async (tempDirectory) => {
     const remoteFiles = differences.flatMap(({ theirs }) => theirs ?? []);
@@ -104,10 +116,6 @@ export async function getChanges(
     const deletedCount = await applyIncomingChanges(projectId, plan, changes, resolutions);
     // The baseline is saved last, so that a retry after an interruption applies the rest.
     await saveBaseline(projectId, { repo, branch, commit: head.commit, files: baselineFiles });
-    const changedPaths = new Set([
-      ...changes.map(({ localPath }) => localPath),
-      ...renames.map(({ from }) => from),
-    ]);
-    return { fileCount: changedPaths.size, deletedCount, skipped };
+    return { fileCount: countChangedFiles(plan), deletedCount, skipped };
   });
 }
