@@ -3,7 +3,7 @@ import { reportError } from '../../components';
 import { describeError, getServices, projectFolder } from '../../services';
 import { finishedJobs, useJobExtensions, workbenchEvents } from './extensions';
 import { placeInputs } from './inputs';
-import { advance, type ChangedFile, type Job, type JobStep } from './job';
+import { advance, isFinished, type ChangedFile, type Job, type JobStep } from './job';
 import { closeLog, openLog } from './job-output';
 import { publishJob, storeJob, updateActivity, useJobStore } from './job-store';
 import type { OutputLog } from './output/output-log';
@@ -63,7 +63,7 @@ export class JobRun {
 
   /** Asks a job that is executing to stop. */
   stop(): void {
-    if (this.stopRequested) return;
+    if (this.stopRequested || isFinished(this.job)) return;
     this.stopRequested = true;
     if (this.inPython) getServices().python.stop(this.job.id);
     this.stopTimer = setTimeout(() => this.take({ type: 'stop' }), STOP_DEADLINE_MS);

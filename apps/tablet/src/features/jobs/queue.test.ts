@@ -274,6 +274,18 @@ test('a launch reads no history, and a damaged record hides no other', async () 
   expect([...useJobStore.getState().jobs.keys()]).toEqual([job.id]);
 });
 
+test('a job that is deleted just after its exit is not published again', async () => {
+  const job = await start('loop.py');
+  const walkSlowly = () => new Promise<never[]>((resolve) => setTimeout(resolve, 100, []));
+  jest.spyOn(services.files, 'walk').mockImplementationOnce(walkSlowly);
+  python.emit({ exitCode: 0 });
+  await wait();
+  const deletion = deleteJob(job);
+  await wait(4000);
+  await deletion;
+  expect(getJob(job.id)).toBeUndefined();
+});
+
 test('deleting a job or its project stops it and leaves no record', async () => {
   await deleteJob(await start('ok.py'));
   expect(await services.files.list(`${projectDataFolder('p')}/jobs`)).toEqual([]);
