@@ -20,12 +20,13 @@ const DECORATION_CODES: Partial<Record<Anser.DecorationName, number>> = {
   strikethrough: 9,
 };
 
-/** Changes of style that are remembered. Most programs repeat a handful; a gradient never does. */
-const MOST_REMEMBERED = 2000;
+/** Size limit of `transitionCache`. Most programs repeat a few styles; a gradient repeats none. */
+const MAX_CACHED_TRANSITIONS = 2000;
+const SGR_RESET = '0';
 
 const anser = new Anser();
-const changes = new Map<Style, Map<string, Style>>();
-let changeCount = 0;
+const transitionCache = new Map<Style, Map<string, Style>>();
+let cacheMissCount = 0;
 
 function read(parameters: string): Anser.AnserJsonEntry {
   return anser.processChunkJson(`0;${parameters}m`, {}, true);
@@ -49,16 +50,18 @@ function decodeColor(rgb: string | null): AnsiColor | null {
   return index < 0 ? `rgb(${rgb})` : index;
 }
 
-/** The style after a colour code with these parameters. */
+/** Returns `style` after an SGR sequence with `parameters`. */
 export function changeStyle(style: Style, parameters: string): Style {
-  const remembered = changes.get(style)?.get(parameters);
-  if (remembered !== undefined) return remembered;
+  if (parameters === SGR_RESET) return '';
+  const cachedStyle = transitionCache.get(style)?.get(parameters);
+  if (cachedStyle !== undefined) return cachedStyle;
   const { fg, bg, decorations } = read(`${style};${parameters}`);
   const codes = decorations.flatMap((name) => DECORATION_CODES[name] ?? []);
-  const changed = [...encodeColor(38, fg), ...encodeColor(48, bg), ...codes].join(';');
-  if (++changeCount % MOST_REMEMBERED === 0) changes.clear();
-  changes.set(style, (changes.get(style) ?? new Map<string, Style>()).set(parameters, changed));
-  return changed;
+  const nextStyle = [...encodeColor(38, fg), ...encodeColor(48, bg), ...codes].join(';');
+  if (++cacheMissCount % MAX_CACHED_TRANSITIONS === 0) transitionCache.clear();
+  const transitions = transitionCache.get(style) ?? new Map<string, Style>();
+  transitionCache.set(style, transitions.set(parameters, nextStyle));
+  return nextStyle;
 }
 
 export function decodeStyle(style: Style): AnsiLook {

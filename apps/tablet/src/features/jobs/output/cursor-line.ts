@@ -1,65 +1,65 @@
-import { appendText, characterBoundary, joinSpans, plainText, type Span } from './span';
+import { appendText, characterBoundary, joinSpans, plainText, splitSpans, type Span } from './span';
 
-/** Characters that a carriage return can go back over. Longer lines wrap, as on a terminal. */
-const LINE_WIDTH = 1000;
+/** UTF-16 code units that the cursor can move back over. Text before them is committed. */
+const MAX_LINE_LENGTH = 1000;
 
-/** Splits spans after `count` characters. */
-function splitSpans(spans: readonly Span[], count: number): [Span[], Span[]] {
-  const left: Span[] = [];
-  const right: Span[] = [];
-  let remaining = count;
-  for (const span of spans) {
-    let offset = 0;
-    for (; remaining > 0 && offset < span.text.length; remaining--) {
-      offset = characterBoundary(span.text, offset + 1);
-    }
-    appendText(left, span, span.text.slice(0, offset));
-    appendText(right, span, span.text.slice(offset));
-  }
-  return [left, right];
-}
-
-function countCharacters(text: string): number {
+function countColumns(text: string): number {
   return Array.from(text).length;
 }
 
-/** The last line of output, which a script can still overwrite. */
+/** Splits `spans` after `column` code points, or at their end if they hold fewer. */
+function splitAtColumn(spans: readonly Span[], column: number): [Span[], Span[]] {
+  const text = plainText(spans);
+  let offset = 0;
+  for (let index = 0; index < column && offset < text.length; index++) {
+    offset = characterBoundary(text, offset + 1);
+  }
+  return splitSpans(spans, offset);
+}
+
+/** The line that the cursor is on. */
 export class CursorLine {
   private beforeCursor: Span[] = [];
   private afterCursor: Span[] = [];
   private lengthBeforeCursor = 0;
+  /** Columns between the end of the text and the cursor. The next write fills them with spaces. */
+  private paddingColumns = 0;
 
-  /** `commit` takes the text that can no longer change. */
+  /** `commit` receives each span that leaves the line. */
   constructor(private readonly commit: (span: Span) => void) {}
 
-  spans(): Span[] {
+  getSpans(): Span[] {
     return joinSpans(this.beforeCursor, this.afterCursor);
   }
 
-  column(): number {
-    return countCharacters(plainText(this.beforeCursor));
+  getColumn(): number {
+    return countColumns(plainText(this.beforeCursor)) + this.paddingColumns;
   }
 
-  /** Writes text with no line end over whatever is at the cursor. */
+  /** Overwrites the text at the cursor. `span.text` must not contain a line feed. */
   write(span: Span): void {
-    const { text } = span;
-    for (let start = 0; start < text.length;) {
-      if (this.lengthBeforeCursor >= LINE_WIDTH) this.commitBeforeCursor();
-      const end = characterBoundary(text, start + LINE_WIDTH - this.lengthBeforeCursor);
-      const piece = text.slice(start, end);
-      appendText(this.beforeCursor, span, piece);
-      this.lengthBeforeCursor += piece.length;
-      if (this.afterCursor.length > 0) {
-        [, this.afterCursor] = splitSpans(this.afterCursor, countCharacters(piece));
-      }
-      start = end;
+    if (this.paddingColumns > 0) {
+      this.overwrite({ ...span, text: ' '.repeat(this.paddingColumns), style: '' });
+      this.paddingColumns = 0;
     }
+    this.overwrite(span);
   }
 
-  /** The cursor stays within the line's text. */
-  moveTo(column: number): void {
-    [this.beforeCursor, this.afterCursor] = splitSpans(this.spans(), column);
-    this.lengthBeforeCursor = plainText(this.beforeCursor).length;
+  /** `column` is zero-based, and is clamped to the range from 0 to `MAX_LINE_LENGTH`. */
+  moveToColumn(column: number): void {
+    const targetColumn = Math.min(Math.max(column, 0), MAX_LINE_LENGTH);
+    [this.beforeCursor, this.afterCursor] = splitAtColumn(this.getSpans(), targetColumn);
+    const textBeforeCursor = plainText(this.beforeCursor);
+    this.lengthBeforeCursor = textBeforeCursor.length;
+    this.paddingColumns = targetColumn - countColumns(textBeforeCursor);
+  }
+
+  /** Replaces the line's content with `spans`, and moves the cursor to column 0. */
+  setSpans(spans: Span[]): void {
+    this.beforeCursor = [];
+    this.afterCursor = spans;
+    this.lengthBeforeCursor = 0;
+    this.paddingColumns = 0;
   }
 
   eraseAfterCursor(): void {
@@ -67,10 +67,25 @@ export class CursorLine {
   }
 
   /** Commits the whole line, and starts an empty one. */
-  finish(): void {
+  commitLine(): void {
     this.commitBeforeCursor();
     this.afterCursor.forEach(this.commit);
-    this.afterCursor = [];
+    this.setSpans([]);
+  }
+
+  private overwrite(span: Span): void {
+    const { text } = span;
+    for (let start = 0; start < text.length;) {
+      if (this.lengthBeforeCursor >= MAX_LINE_LENGTH) this.commitBeforeCursor();
+      const end = characterBoundary(text, start + MAX_LINE_LENGTH - this.lengthBeforeCursor);
+      const segment = text.slice(start, end);
+      appendText(this.beforeCursor, span, segment);
+      this.lengthBeforeCursor += segment.length;
+      if (this.afterCursor.length > 0) {
+        [, this.afterCursor] = splitAtColumn(this.afterCursor, countColumns(segment));
+      }
+      start = end;
+    }
   }
 
   private commitBeforeCursor(): void {

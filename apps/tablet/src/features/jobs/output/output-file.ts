@@ -13,7 +13,7 @@ const entrySchema = v.object({
   truncated: v.boolean(),
   /** Continues the entries before it. */
   spans: v.array(spanSchema),
-  /** The unfinished line, which the next entry replaces. */
+  /** The cursor's line and any below it, which the next entry replaces. */
   line: v.array(spanSchema),
 });
 const lineSchema = v.pipe(v.string(), v.parseJson(), entrySchema);
@@ -53,6 +53,6 @@ export async function readOutputFile(path: string): Promise<Output> {
       scrollback.add({ stream: 'system', text: notice, t: 0, style: '' });
     }
   }
-  const output = scrollback.tail(line);
+  const output = scrollback.getTail(line);
   return { ...output, truncated: truncated || output.truncated };
 }

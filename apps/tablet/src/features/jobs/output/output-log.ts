@@ -7,7 +7,7 @@ import { Terminal } from './terminal';
 
 /** Milliseconds between saves, and so of output that a sudden end of the app can lose. */
 const SAVE_DELAY_MS = 250;
-/** The same during a flood, when each save rewrites the whole file. */
+/** Milliseconds from a save that rewrote the whole file to the next save. */
 const REWRITE_DELAY_MS = 2000;
 
 /** A job's output while it arrives: the tail in memory, and the same in its file soon after. */
@@ -17,37 +17,37 @@ export class OutputLog {
   /** The script has ended or waits for an answer, so what it printed should show at once. */
   readonly pauses = createSignal<void>();
 
-  private readonly scrollback = new Scrollback();
-  private readonly terminal = new Terminal((span) => this.keep(span));
+  private readonly scrollback = new Scrollback({
+    onAppend: (span) => this.bufferSpan(span),
+    onRemove: () => this.requireRewrite(),
+  });
+  private readonly terminal = new Terminal(this.scrollback);
   private readonly inOrder = createSerialQueue();
   private unsaved: Span[] = [];
   private unsavedLength = 0;
-  /** Added to the file since it was last written whole. */
+  /** Bytes appended to the file since it was last rewritten. */
   private appendedBytes = 0;
+  /** True when appending cannot bring the file up to date within the cap. */
+  private needsRewrite = false;
   private nextSaveAt = 0;
   private saveTimer: ReturnType<typeof setTimeout> | undefined;
-  private lastStream: OutputStream = 'system';
 
   constructor(private readonly path: string) {}
 
   write(stream: OutputStream, text: string, t: number): void {
-    if (stream === 'system' && this.lastStream !== 'system' && this.terminal.line().length > 0) {
-      this.terminal.write(stream, '\n', t);
-    }
-    this.lastStream = stream;
     this.terminal.write(stream, text, t);
     this.changes.emit(text.length);
     this.saveTimer ??= setTimeout(
       () => {
-        // A failed save is made good by the next one, and `close` reports what stays unsaved.
-        this.inOrder(() => this.save(this.outgrewFile())).catch(() => undefined);
+        // After a failure the next save rewrites the file, and `close` rejects if that fails too.
+        this.inOrder(() => this.save(this.needsRewrite)).catch(() => undefined);
       },
       Math.min(Math.max(this.nextSaveAt - Date.now(), 0), REWRITE_DELAY_MS),
     );
   }
 
   read(): Output {
-    return this.scrollback.tail(this.terminal.line());
+    return this.scrollback.getTail(this.terminal.getActiveSpans());
   }
 
   /** Leaves the file holding the tail and nothing more. */
@@ -57,26 +57,28 @@ export class OutputLog {
     return this.inOrder(() => this.save(true));
   }
 
-  private keep(span: Span): void {
-    this.scrollback.add(span);
+  private bufferSpan(span: Span): void {
+    if (this.needsRewrite) return;
+    appendText(this.unsaved, span, span.text);
     this.unsavedLength += span.text.length;
-    if (this.outgrewFile()) this.unsaved.length = 0;
-    else appendText(this.unsaved, span, span.text);
+    if (this.appendedBytes + this.unsavedLength > OUTPUT_CAP_BYTES) this.requireRewrite();
   }
 
-  private outgrewFile(): boolean {
-    return this.appendedBytes + this.unsavedLength > OUTPUT_CAP_BYTES;
+  private requireRewrite(): void {
+    this.needsRewrite = true;
+    this.unsaved = [];
   }
 
-  private async save(whole: boolean): Promise<void> {
-    const entry = { truncated: false, spans: this.unsaved, line: this.terminal.line() };
+  private async save(rewrite: boolean): Promise<void> {
+    const entry = { truncated: false, spans: this.unsaved, line: this.terminal.getActiveSpans() };
     this.unsaved = [];
     this.unsavedLength = 0;
+    this.needsRewrite = false;
     this.saveTimer = undefined;
-    this.nextSaveAt = Date.now() + (whole ? REWRITE_DELAY_MS : SAVE_DELAY_MS);
+    this.nextSaveAt = Date.now() + (rewrite ? REWRITE_DELAY_MS : SAVE_DELAY_MS);
     try {
-      if (whole) {
-        const { blocks, truncated } = this.scrollback.tail([]);
+      if (rewrite) {
+        const { blocks, truncated } = this.scrollback.getTail([]);
         const spans = blocks.flatMap((block) => block.spans);
         this.appendedBytes = 0;
         await replaceOutputFile(this.path, { ...entry, truncated, spans });
@@ -85,7 +87,7 @@ export class OutputLog {
         this.appendedBytes += added;
       }
     } catch (error) {
-      this.appendedBytes = Infinity;
+      this.requireRewrite();
       throw error;
     }
   }

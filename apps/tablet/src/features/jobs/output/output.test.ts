@@ -9,16 +9,16 @@ import { plainText } from './span';
 import { Terminal } from './terminal';
 import { findTraceback, splitAtFrames } from './traceback';
 
-type Chunk = string | ['stdout' | 'stderr', string];
+type Chunk = string | ['stdout' | 'stderr' | 'system', string];
 
 function show(...chunks: Chunk[]): Output {
   const scrollback = new Scrollback();
-  const terminal = new Terminal((span) => scrollback.add(span));
+  const terminal = new Terminal(scrollback);
   for (const chunk of chunks) {
     if (typeof chunk === 'string') terminal.write('stdout', chunk, 0);
     else terminal.write(...chunk, 0);
   }
-  return scrollback.tail(terminal.line());
+  return scrollback.getTail(terminal.getActiveSpans());
 }
 
 const spansOf = (output: Output) => output.blocks.flatMap((block) => block.spans);
@@ -41,8 +41,17 @@ describe('the terminal', () => {
     ['a backspace turns a spinner', 'wait |\b/\b-', 'wait -'],
     ['an emoji is overwritten whole', '🙂🙂\rx', 'x🙂'],
     ['the rest of a line can be erased', 'loading…\r\x1b[Kdone', 'done'],
-    ['a whole line can be erased', 'loading…\x1b[2K\x1b[1Gdone', 'done    '],
-    ['cursor and screen codes are dropped', '\x1b[?25l\x1b[2J\x1b(Ba\x07\x1b[?25h', 'a'],
+    ['a whole line can be erased', 'loading…\x1b[2K\x1b[1Gdone', 'done'],
+    ['ESC[2J clears the screen', 'old\nmenu\x1b[2J\x1b[Hnew\n', 'new\n'],
+    ['a full reset clears the screen', 'old\n\x1bcnew', 'new'],
+    ['ESC[H ESC[J clears the scrollback too', `${'old\n'.repeat(500)}\x1b[H\x1b[Jnew`, 'new'],
+    ['cursor up overwrites earlier lines', 'a 1%\nb 1%\n\x1b[2Aa 2\nb 3\nend', 'a 2%\nb 3%\nend'],
+    ['lines below the cursor are preserved', 'one\ntwo\nthree\x1b[2F1', '1ne\ntwo\nthree'],
+    ['ESC[J erases the lines below the cursor', 'one\ntwo\nthree\x1b[F\x1b[J2', 'one\n2'],
+    ['absolute positioning pads with spaces', '\x1b[3;4H@\x1b[1;2H*\x1b[Bv', ' *\n  v\n   @'],
+    ['a saved cursor is restored', '0\nlog\x1b7\x1b[H9\x1b8 on', '9\nlog on'],
+    ['cursor up is clamped to row 0', `${'x\n'.repeat(101)}\x1b[999Ay\x1b[J\x1b[9Az`, 'x\nx\nyz'],
+    ['unsupported sequences are dropped', '\x1b[?25l\x1b[6n\x1b(Ba\x07\x1b[?25h', 'a'],
     ['a link keeps its text', '\x1b]8;;https://example.com\x1b\\site\x1b]8;;\x07', 'site'],
     ['a stray escape swallows nothing', 'a\x1b\nb\x1b]c\nd', 'a\nb]c\nd'],
   ])('%s', (_title, written, shown) => expect(textOf(show(written))).toBe(shown));
@@ -56,11 +65,32 @@ describe('the terminal', () => {
     ]);
   });
 
+  test('stderr is appended below lines that stdout is overwriting', () => {
+    expect(textOf(show('####\n####\x1b[H.', ['stderr', 'Error\n']))).toBe('.###\n####\nError\n');
+  });
+
+  test('a system message starts on its own line', () => {
+    expect(textOf(show('50%', ['system', 'Stopped\n']))).toBe('50%\nStopped\n');
+  });
+
+  test('moving the cursor up and back preserves the text and the block boundaries', () => {
+    const anyLine = fc.constantFrom('', 'a', '🙂é', 'x'.repeat(900), 'y'.repeat(5000));
+    const anyLines = fc.array(anyLine, { maxLength: 150, size: 'max' });
+    fc.assert(
+      fc.property(anyLines, fc.nat(120), (lines, rowCount) => {
+        const text = lines.map((line) => `${line}\n`).join('');
+        expect(show(`${text}\x1b7\x1b[${rowCount}A\x1b8end`)).toEqual(show(`${text}end`));
+      }),
+      { seed: 5, numRuns: 60 },
+    );
+  });
+
   test('any chunking gives the same result', () => {
     const piece = fc.oneof(
       fc.constantFrom('\n', '\r', '\r\n', '\b', '\t', '\x1b', '\x1b[', '[', 'm', '\\', '\x07'),
       fc.constantFrom('\x1b[32m', '\x1b[0m', '\x1b[1;4m', '\x1b[38;2;1;2;3m', '\x1b]0;title'),
       fc.constantFrom('\x1b[K', '\x1b[1K', '\x1b[2K', '\x1b[3D', '\x1b[2C', '\x1b[5G'),
+      fc.constantFrom('\x1b[A', '\x1b[30F', '\x1b[2B', '\x1b[H', '\x1b[3;4H', '\x1b[J', '\x1bc'),
       fc.constantFrom('x'.repeat(999), '🙂'.repeat(1700), 'é\n'.repeat(30)),
       fc.string({ unit: 'grapheme', maxLength: 6 }),
     );
@@ -138,6 +168,16 @@ describe('the output file', () => {
     }
     await getServices().files.append(path, Uint8Array.from(Buffer.from('{"version":1,"spa')));
     expect(textOf(await readOutputFile(path))).toBe('ok\n3%\nName: ');
+  });
+
+  test('is rewritten when saved lines are overwritten or cleared', async () => {
+    const log = new OutputLog(path);
+    for (const text of ['a 1\nb 1\n', '\x1b[2Aa 2', '\nb 2\n', '\x1b[2Jonly\n', 'more\n']) {
+      log.write('stdout', text, 0);
+      await jest.runAllTimersAsync();
+      expect(await readOutputFile(path)).toEqual(log.read());
+    }
+    expect(textOf(log.read())).toBe('only\nmore\n');
   });
 
   test('stays bounded in a flood, and ends as the tail', async () => {

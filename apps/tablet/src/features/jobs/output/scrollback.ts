@@ -1,4 +1,12 @@
-import { appendText, byteLength, characterBoundary, joinSpans, type Span } from './span';
+import {
+  appendText,
+  countSpanBytes,
+  characterBoundary,
+  joinSpans,
+  plainText,
+  splitSpans,
+  type Span,
+} from './span';
 
 /** Bytes of UTF-8 that a job keeps. Beyond it, the oldest blocks go. */
 export const OUTPUT_CAP_BYTES = 1024 * 1024;
@@ -23,8 +31,21 @@ export interface Output {
   truncated: boolean;
 }
 
-/** Output that can no longer change, cut into blocks at places that depend on the text alone. */
+function endsWithLineFeed(spans: readonly Span[]): boolean {
+  return spans.at(-1)?.text.endsWith('\n') ?? false;
+}
+
+interface ScrollbackListener {
+  onAppend(span: Span): void;
+  /** Called when `popLine` or `clear` removes text that `onAppend` has reported. */
+  onRemove(): void;
+}
+
+/** The output above the cursor, split into blocks at offsets that depend on the text alone. */
 export class Scrollback {
+  /** Line feeds since the last `clear`, including those in blocks that the cap has dropped. */
+  lineCount = 0;
+
   private blocks: Block[] = [];
   /** Blocks before this index are past the cap, and are freed many at a time. */
   private firstKept = 0;
@@ -34,7 +55,10 @@ export class Scrollback {
   private openLines = 0;
   private openLength = 0;
 
+  constructor(private readonly listener?: ScrollbackListener) {}
+
   add(span: Span): void {
+    this.listener?.onAppend(span);
     const { text } = span;
     let start = 0;
     let lineEnd = text.indexOf('\n');
@@ -44,6 +68,7 @@ export class Scrollback {
       while (lineEnd >= 0 && lineEnd < end) {
         const nextLine = lineEnd + 1;
         lineEnd = text.indexOf('\n', nextLine);
+        this.lineCount += 1;
         this.openLines += 1;
         if (this.openLines >= BLOCK_LINES || this.openLength + nextLine - start >= BLOCK_LENGTH) {
           end = nextLine;
@@ -57,17 +82,60 @@ export class Scrollback {
     }
   }
 
-  /** The newest blocks that fit the cap together with `line`, the unfinished last line. */
-  tail(line: readonly Span[]): Output {
-    const spans = joinSpans(this.open, line);
-    const last: Block = { id: this.nextId, spans, bytes: byteLength(spans) };
+  /**
+   * Removes the last line and returns it without its line feed. Returns null, and removes nothing,
+   * unless that line is complete and lies within one block.
+   */
+  popLine(): Span[] | null {
+    const blockIndex = this.open.length > 0 ? this.blocks.length : this.blocks.length - 1;
+    if (blockIndex < this.firstKept) return null;
+    const sealedBlock = this.blocks[blockIndex];
+    const spans = sealedBlock?.spans ?? this.open;
+    if (!endsWithLineFeed(spans)) return null;
+
+    const text = plainText(spans).slice(0, -1);
+    const lineStart = text.lastIndexOf('\n') + 1;
+    const previousBlock = this.blocks[blockIndex - 1];
+    if (lineStart === 0 && previousBlock && !endsWithLineFeed(previousBlock.spans)) return null;
+
+    if (sealedBlock) {
+      this.blocks.pop();
+      this.keptBytes -= sealedBlock.bytes;
+      this.nextId -= 1;
+    }
+    const [spansWithoutLineFeed] = splitSpans(spans, text.length);
+    const [remainingSpans, line] = splitSpans(spansWithoutLineFeed, lineStart);
+    this.open = remainingSpans;
+    this.openLines = text.split('\n').length - 1;
+    this.openLength = lineStart;
+    this.lineCount -= 1;
+    this.listener?.onRemove();
+    return line;
+  }
+
+  clear(): void {
+    this.lineCount = 0;
+    this.blocks = [];
+    this.firstKept = 0;
+    this.keptBytes = 0;
+    this.nextId = 0;
+    this.open = [];
+    this.openLines = 0;
+    this.openLength = 0;
+    this.listener?.onRemove();
+  }
+
+  /** The newest blocks that fit the cap together with `activeSpans`, which follow them. */
+  getTail(activeSpans: readonly Span[]): Output {
+    const spans = joinSpans(this.open, activeSpans);
+    const last: Block = { id: this.nextId, spans, bytes: countSpanBytes(spans) };
     const blocks = this.blocks.slice(this.fit(last.bytes).first);
     if (spans.length > 0) blocks.push(last);
     return { blocks, truncated: (blocks[0]?.id ?? 0) > 0 };
   }
 
   private seal(): void {
-    const bytes = byteLength(this.open);
+    const bytes = countSpanBytes(this.open);
     this.blocks.push({ id: this.nextId++, spans: this.open, bytes });
     this.keptBytes += bytes;
     this.open = [];

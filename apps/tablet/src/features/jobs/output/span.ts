@@ -1,5 +1,5 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import * as v from 'valibot';
+import { countUtf8Bytes } from './utf8-length';
 
 export const spanSchema = v.object({
   stream: v.picklist(['stdout', 'stderr', 'system']),
@@ -13,6 +13,9 @@ export const spanSchema = v.object({
 
 /** A stretch of output with one look. */
 export type Span = Readonly<v.InferOutput<typeof spanSchema>>;
+
+/** Every field of a span except its text. */
+export type SpanAttributes = Omit<Span, 'text'>;
 
 function withText({ stream, t, style }: Span, text: string): Span {
   return { stream, text, t, style };
@@ -35,16 +38,26 @@ export function joinSpans(first: readonly Span[], second: readonly Span[]): Span
   return spans;
 }
 
+/** Splits `spans` at `offset`, in UTF-16 code units of their concatenated text. */
+export function splitSpans(spans: readonly Span[], offset: number): [Span[], Span[]] {
+  const left: Span[] = [];
+  const right: Span[] = [];
+  let remaining = offset;
+  for (const span of spans) {
+    appendText(left, span, span.text.slice(0, remaining));
+    appendText(right, span, span.text.slice(remaining));
+    remaining = Math.max(remaining - span.text.length, 0);
+  }
+  return [left, right];
+}
+
 export function plainText(spans: readonly Span[]): string {
   return spans.map((span) => span.text).join('');
 }
 
-const BEYOND_ASCII = /[\u0080-\uffff]/;
-
-/** The size of the text as UTF-8, with its colour codes, which can outweigh it many times. */
-export function byteLength(spans: readonly Span[]): number {
-  const text = plainText(spans);
-  const textBytes = BEYOND_ASCII.test(text) ? utf8fromStringLoose(text).length : text.length;
+/** The UTF-8 size of the text plus that of its styles, which can be many times larger. */
+export function countSpanBytes(spans: readonly Span[]): number {
+  const textBytes = countUtf8Bytes(plainText(spans));
   return spans.reduce((bytes, { style }) => bytes + style.length, textBytes);
 }
 

@@ -1,110 +1,168 @@
-/* eslint-disable no-control-regex -- Control characters are what this file reads. */
+/* eslint-disable no-control-regex -- This file parses control characters. */
 import type { OutputStream } from '@coilpad/contracts';
 import { changeStyle, type Style } from './ansi-style';
-import { CursorLine } from './cursor-line';
-import type { Span } from './span';
+import { ScreenBuffer } from './screen-buffer';
+import type { Scrollback } from './scrollback';
+import type { Span, SpanAttributes } from './span';
 
-/** Every control character but tab, line feed and the start of a colour code. */
+/** Every control character except tab, line feed and the ESC of an SGR (colour) sequence. */
 const CONTROL = /[\x00-\x08\x0b-\x1f\x7f](?!(?<=\x1b)\[[\d;]{0,64}m)/g;
 
 /**
- * A control sequence, a title or link, or a short escape. The bounds keep a stray escape
- * character from swallowing the output that follows it.
+ * A CSI sequence, an OSC sequence (title or link), or a short escape sequence. The length limits
+ * keep a stray ESC from consuming the output that follows it.
  */
 const ESCAPE =
   /\x1b(?:\[([0-?]{0,64})[ -/]{0,2}([@-~])|\][^\x00-\x1f]{0,2048}(?:\x07|\x1b\\)|[ -/]{1,2}[0-~]|[0-Z\\^-~])/y;
 
-/** The start of an `ESCAPE` whose rest has not arrived. */
-const UNFINISHED_ESCAPE =
+/** A prefix of `ESCAPE` that reaches the end of the chunk. */
+const INCOMPLETE_ESCAPE =
   /\x1b(?:\[[0-?]{0,64}[ -/]{0,2}|\][^\x00-\x1f]{0,2048}\x1b?|[ -/]{0,2})$/y;
 
+/** The parameter of the erase commands `J` and `K`. */
+const ERASE_MODE = { toEnd: 0, toStart: 1, all: 2 };
+
 /**
- * Reads output as a one-line terminal would: colours, and moving or erasing within the line.
- * Other codes are dropped. The result is the same wherever the text was cut into chunks.
+ * Parses output as a terminal does: colours, cursor movement and erasure. Other sequences are
+ * dropped. The result does not depend on how the text is split into chunks.
  */
 export class Terminal {
-  private readonly cursorLine: CursorLine;
+  private readonly screen: ScreenBuffer;
   private style: Style = '';
-  private readonly heldBack: Record<OutputStream, string> = { stdout: '', stderr: '', system: '' };
+  private lastStream: OutputStream = 'system';
+  private savedCursor = { row: 0, column: 0 };
+  private readonly incompleteEscapes = { stdout: '', stderr: '', system: '' };
 
-  /** `commit` takes the text that can no longer change. */
-  constructor(private readonly commit: (span: Span) => void) {
-    this.cursorLine = new CursorLine(commit);
+  constructor(private readonly scrollback: Scrollback) {
+    this.screen = new ScreenBuffer(scrollback);
   }
 
-  /** The text after the last line end. */
-  line(): Span[] {
-    return this.cursorLine.spans();
+  /** The spans that are not in the scrollback: the cursor's line and the lines below it. */
+  getActiveSpans(): Span[] {
+    return this.screen.getActiveSpans();
   }
 
   write(stream: OutputStream, chunk: string, t: number): void {
-    const text = this.heldBack[stream] + chunk;
-    const look = { stream, text: '', t, style: '' };
-    this.heldBack[stream] = '';
+    if (!chunk) return;
+    const attributes = { stream, t, style: '' };
+    if (stream !== this.lastStream) this.switchStream(attributes);
+    const text = this.incompleteEscapes[stream] + chunk;
+    this.incompleteEscapes[stream] = '';
     for (let start = 0; start < text.length;) {
       CONTROL.lastIndex = start;
-      const control = CONTROL.exec(text)?.index ?? text.length;
-      if (control > start) this.print(text.slice(start, control), look);
-      start = control < text.length ? control + this.obey(text, control, look) : control;
+      const controlOffset = CONTROL.exec(text)?.index ?? text.length;
+      if (controlOffset > start) this.printText(text.slice(start, controlOffset), attributes);
+      if (controlOffset === text.length) return;
+      start = controlOffset + this.executeControl(text, controlOffset, attributes);
     }
   }
 
-  /** Whole lines skip the cursor, which is what makes a flood of output cheap. */
-  private print(text: string, look: Span): void {
-    const atCursor = (span: Span): void => this.cursorLine.write(span);
-    const firstEnd = text.indexOf('\n');
-    const lastLine = text.lastIndexOf('\n') + 1;
-    if (firstEnd >= 0) {
-      this.paint(text.slice(0, firstEnd), look, atCursor);
-      this.cursorLine.finish();
-      this.paint(text.slice(firstEnd, lastLine), look, this.commit);
+  /** A system message starts on its own line, and no stream overwrites another's earlier lines. */
+  private switchStream(attributes: SpanAttributes): void {
+    this.lastStream = attributes.stream;
+    if (attributes.stream === 'system' || !this.screen.isCursorOnLastLine()) {
+      this.screen.moveToEmptyLastLine(attributes);
     }
-    this.paint(text.slice(lastLine), look, atCursor);
   }
 
-  /** Cuts text into spans at its colour codes. The app's own lines are never coloured. */
-  private paint(text: string, { stream, t }: Span, take: (span: Span) => void): void {
+  /** `text` holds no control characters except tabs, line feeds and SGR sequences. */
+  private printText(text: string, attributes: SpanAttributes): void {
+    const { screen, scrollback } = this;
+    const writeAtCursor = (span: Span): void => screen.cursorLine.write(span);
+    const lastLineStart = text.lastIndexOf('\n') + 1;
+    for (let start = 0; start < lastLineStart;) {
+      const lineEnd = text.indexOf('\n', start);
+      this.emitSpans(text.slice(start, lineEnd), attributes, writeAtCursor);
+      if (screen.isCursorOnLastLine()) {
+        // Fast path: the remaining complete lines overwrite nothing, so they bypass the cursor.
+        screen.cursorLine.commitLine();
+        const completeLines = text.slice(lineEnd, lastLineStart);
+        this.emitSpans(completeLines, attributes, (span) => scrollback.add(span));
+        break;
+      }
+      screen.moveToNextLine(attributes);
+      start = lineEnd + 1;
+    }
+    this.emitSpans(text.slice(lastLineStart), attributes, writeAtCursor);
+  }
+
+  /** Splits `text` into spans at its SGR sequences. The `system` stream is never styled. */
+  private emitSpans(text: string, { stream, t }: SpanAttributes, emit: (span: Span) => void): void {
     for (let start = 0; start < text.length;) {
-      const code = text.indexOf('\x1b', start);
-      const piece = text.slice(start, code < 0 ? undefined : code);
-      if (piece) take({ stream, text: piece, t, style: stream === 'system' ? '' : this.style });
-      if (code < 0) return;
-      start = text.indexOf('m', code) + 1;
-      this.style = changeStyle(this.style, text.slice(code + 2, start - 1));
+      const escapeOffset = text.indexOf('\x1b', start);
+      const segment = text.slice(start, escapeOffset < 0 ? text.length : escapeOffset);
+      if (segment) emit({ stream, text: segment, t, style: stream === 'system' ? '' : this.style });
+      if (escapeOffset < 0) return;
+      start = text.indexOf('m', escapeOffset) + 1;
+      this.style = changeStyle(this.style, text.slice(escapeOffset + 2, start - 1));
     }
   }
 
-  /** Acts on the control character at `offset`, and returns how much text that used. */
-  private obey(text: string, offset: number, look: Span): number {
+  /** Executes the control character at `offset`. Returns the number of code units consumed. */
+  private executeControl(text: string, offset: number, attributes: SpanAttributes): number {
     const control = text[offset];
-    if (control === '\r') this.cursorLine.moveTo(0);
-    if (control === '\b') this.cursorLine.moveTo(this.cursorLine.column() - 1);
+    const { cursorLine } = this.screen;
+    if (control === '\r') cursorLine.moveToColumn(0);
+    if (control === '\b') cursorLine.moveToColumn(cursorLine.getColumn() - 1);
     if (control !== '\x1b') return 1;
 
     ESCAPE.lastIndex = offset;
     const match = ESCAPE.exec(text);
     if (match) {
-      this.obeySequence(match, look);
-      return match[0].length;
+      const [sequence, parameters = '', finalByte] = match;
+      this.executeCommand(finalByte ?? sequence, parameters, attributes);
+      return sequence.length;
     }
-    UNFINISHED_ESCAPE.lastIndex = offset;
-    if (!UNFINISHED_ESCAPE.test(text)) return 1;
-    this.heldBack[look.stream] = text.slice(offset);
+    INCOMPLETE_ESCAPE.lastIndex = offset;
+    if (!INCOMPLETE_ESCAPE.test(text)) return 1;
+    this.incompleteEscapes[attributes.stream] = text.slice(offset);
     return text.length - offset;
   }
 
-  private obeySequence([, parameters = '', command]: RegExpExecArray, look: Span): void {
-    const line = this.cursorLine;
-    const count = Number(parameters) || 1;
-    if (command === 'G') line.moveTo(count - 1);
-    if (command === 'C') line.moveTo(line.column() + count);
-    if (command === 'D') line.moveTo(line.column() - count);
-    if (command !== 'K') return;
-    if (parameters !== '1') line.eraseAfterCursor();
-    if (parameters === '1' || parameters === '2') {
-      const blanks = ' '.repeat(line.column());
-      line.moveTo(0);
-      line.write({ ...look, text: blanks });
+  /** `command` is the final byte of a CSI sequence, or the whole of any other escape sequence. */
+  private executeCommand(command: string, parameters: string, attributes: SpanAttributes): void {
+    const { screen } = this;
+    const row = screen.getCursorRow();
+    const column = screen.cursorLine.getColumn();
+    const [firstParameter, secondParameter] = parameters.split(';').map(Number);
+    const count = firstParameter || 1;
+    switch (command) {
+      case 'A': // Cursor up
+        return screen.moveCursor(row - count, column, attributes);
+      case 'B': // Cursor down
+        return screen.moveCursor(row + count, column, attributes);
+      case 'C': // Cursor forward
+        return screen.moveCursor(row, column + count, attributes);
+      case 'D': // Cursor back
+        return screen.moveCursor(row, column - count, attributes);
+      case 'E': // Next line
+        return screen.moveCursor(row + count, 0, attributes);
+      case 'F': // Previous line
+        return screen.moveCursor(row - count, 0, attributes);
+      case 'G': // Absolute column, one-based
+        return screen.moveCursor(row, count - 1, attributes);
+      case 'H': // Absolute row and column, one-based
+      case 'f':
+        return screen.moveCursor(count - 1, (secondParameter || 1) - 1, attributes);
+      case 's': // Save cursor
+      case '\x1b7':
+        this.savedCursor = { row, column };
+        return;
+      case 'u': // Restore cursor
+      case '\x1b8':
+        return screen.moveCursor(this.savedCursor.row, this.savedCursor.column, attributes);
+      case 'J': // Erase in display
+        if (firstParameter === ERASE_MODE.toEnd) screen.eraseToScreenEnd();
+        if (firstParameter === ERASE_MODE.all) screen.clear();
+        return;
+      case 'K': // Erase in line
+        if (firstParameter === ERASE_MODE.toEnd) screen.cursorLine.eraseAfterCursor();
+        if (firstParameter === ERASE_MODE.toStart) screen.eraseToLineStart(attributes);
+        if (firstParameter === ERASE_MODE.all) screen.eraseLine();
+        return;
+      case '\x1bc': // Full reset
+        this.style = '';
+        return screen.clear();
     }
   }
 }
