@@ -3,53 +3,64 @@ import type { Job } from './job';
 import { getOpenLog, readOutput } from './job-output';
 import type { Output } from './output/scrollback';
 
-const FRAME_MS = 16;
-const SCREENFUL_LENGTH = 4000;
-const SCREENFUL_REDRAW_MS = 100;
-const TORRENT_LENGTH = 10 * SCREENFUL_LENGTH;
-const TORRENT_REDRAW_MS = 500;
+const FRAME_INTERVAL_MS = 16;
+/** Characters between two renders above which each longer interval applies. */
+const MEDIUM_RATE_THRESHOLD = 4000;
+const HIGH_RATE_THRESHOLD = 40_000;
+const MEDIUM_RATE_INTERVAL_MS = 100;
+const HIGH_RATE_INTERVAL_MS = 500;
 
 /**
- * Milliseconds until the next redraw, given the characters that the last one took in. Output that
- * passes faster than anyone reads is drawn less often, which leaves the thread free for Stop.
+ * Milliseconds until the next render, given the `characterCount` that the last one added. Faster
+ * output is rendered less often, which keeps the JavaScript thread free to handle Stop.
  */
-function redrawDelay(characters: number): number {
-  if (characters > TORRENT_LENGTH) return TORRENT_REDRAW_MS;
-  return characters > SCREENFUL_LENGTH ? SCREENFUL_REDRAW_MS : FRAME_MS;
+function getRenderInterval(characterCount: number): number {
+  if (characterCount > HIGH_RATE_THRESHOLD) return HIGH_RATE_INTERVAL_MS;
+  return characterCount > MEDIUM_RATE_THRESHOLD ? MEDIUM_RATE_INTERVAL_MS : FRAME_INTERVAL_MS;
 }
 
-/** The job's output, null until it is read. A component shows one job: key it by the job's id. */
-export function useJobOutput({ id, projectId }: Job): { output: Output | null; error: unknown } {
+interface JobOutputState {
+  /** Null until the first read resolves. */
+  output: Output | null;
+  error: unknown;
+  retry(): void;
+}
+
+/** The state is not reset when `id` changes, so key the calling component by the job's id. */
+export function useJobOutput({ id, projectId }: Job): JobOutputState {
   const [output, setOutput] = useState<Output | null>(null);
   const [error, setError] = useState<unknown>(null);
 
   useEffect(() => {
-    readOutput({ id, projectId }).then(setOutput, setError);
+    if (error === null) readOutput({ id, projectId }).then(setOutput, setError);
+  }, [id, projectId, error]);
+
+  useEffect(() => {
     const log = getOpenLog(id);
     if (!log) return undefined;
 
     let timer: ReturnType<typeof setTimeout> | undefined;
-    let arrived = 0;
-    let delay = FRAME_MS;
-    const redraw = (): void => {
+    let characterCount = 0;
+    let intervalMs = FRAME_INTERVAL_MS;
+    const publishOutput = (): void => {
       clearTimeout(timer);
       timer = undefined;
-      delay = redrawDelay(arrived);
-      arrived = 0;
+      intervalMs = getRenderInterval(characterCount);
+      characterCount = 0;
       setOutput(log.read());
     };
     const subscriptions = [
       log.changes.subscribe((length) => {
-        arrived += length;
-        timer ??= setTimeout(redraw, delay);
+        characterCount += length;
+        timer ??= setTimeout(publishOutput, intervalMs);
       }),
-      log.pauses.subscribe(redraw),
+      log.pauses.subscribe(publishOutput),
     ];
     return () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       clearTimeout(timer);
     };
-  }, [id, projectId]);
+  }, [id]);
 
-  return { output, error };
+  return { output, error, retry: () => setError(null) };
 }
