@@ -3,7 +3,7 @@ import type { AppDriver } from '../app-driver';
 import { EditorDriver } from '../editor/editor-driver';
 
 /** Milliseconds. Python's first start alone can take many seconds on a busy machine. */
-const PATIENCE = { timeout: 90_000 };
+const PYTHON_TIMEOUT = { timeout: 90_000 };
 
 /** Runs scripts by touch, and reads Job detail. */
 export function driveJobs(app: AppDriver) {
@@ -37,12 +37,13 @@ export function driveJobs(app: AppDriver) {
       await expect(async () => {
         if (await jobs.sheet.isHidden()) await editor.tool('Run').tap({ timeout: 5000 });
         await expect(jobs.sheet).toBeVisible({ timeout: 500 });
-      }).toPass(PATIENCE);
+      }).toPass(PYTHON_TIMEOUT);
       await jobs.start();
     },
 
-    expectStatus: (status: string) => expect(jobs.status).toHaveText(status, PATIENCE),
-    expectOutput: (text: string | RegExp) => expect(jobs.console).toContainText(text, PATIENCE),
+    expectStatus: (status: string) => expect(jobs.status).toHaveText(status, PYTHON_TIMEOUT),
+    expectOutput: (text: string | RegExp) =>
+      expect(jobs.console).toContainText(text, PYTHON_TIMEOUT),
 
     /** Taps Stop, and gives the milliseconds until the status changed, by the page's own clock. */
     async stop() {
