@@ -180,6 +180,19 @@ describe('in one process', () => {
     },
   );
 
+  test.each([
+    ['socket', 'reader, writer = socket.socketpair(); file = writer.makefile("wb")'],
+    ['pipe', 'reader, writer = os.pipe(); file = open(writer, "wb")'],
+  ])('a job can exit while its daemon thread is blocked writing to a %s', async (_name, setup) => {
+    const job = await python.run(py`
+      import os, select, socket, threading
+      ${setup}
+      threading.Thread(target=file.write, args=[bytes(10_000_000)], daemon=True).start()
+      select.select([reader], [], [])
+    `);
+    expect(job.exit).toEqual({ jobId: job.id, exitCode: 0 });
+  });
+
   test('a SQLite connection with a user-defined function releases its lock', async () => {
     const first = await python.run(py`
       import sqlite3

@@ -8,6 +8,7 @@ from contextlib import contextmanager, suppress
 from gc import get_referrers
 from io import BufferedRandom, BufferedWriter, FileIO, TextIOWrapper
 from os import close, fstat
+from stat import S_ISREG
 from typing import Any
 from weakref import WeakSet
 
@@ -58,31 +59,27 @@ def install() -> None:
         original(fd)
 
 
-def _find_file_objects() -> list[Any]:
-    """Returns the job's file objects. Older ones are frozen, so `get_referrers` skips them."""
-    referrers = get_referrers(*_FILE_TYPES)
-    return [value for file_type in _FILE_TYPES for value in referrers if type(value) is file_type]
+def _is_regular_file(file: Any) -> bool:
+    try:
+        return S_ISREG(fstat(file.fileno()).st_mode)
+    except Exception:  # It is closed or detached, or wraps an object with no descriptor.
+        return False
 
 
-def _is_disk_file(file: Any) -> bool:
-    with suppress(ValueError):  # The script detached it.
-        while type(file) in _FILE_TYPES:
-            if type(file) is FileIO:
-                return True
-            file = file.buffer if type(file) is TextIOWrapper else file.raw
-    return False
+def _find_open_files() -> list[Any]:
+    """Returns the job's file objects. Older ones are frozen, so `get_referrers` skips them.
 
-
-def _flush_files() -> list[Any]:
-    """Flushes every file object, and returns those that are backed by a `FileIO`.
-
-    The garbage collector closes a file's layers in any order, which loses an outer layer's buffer.
+    Pipes and sockets are excluded, since a blocked daemon thread may hold their buffer's lock.
     """
-    files = _find_file_objects()
+    referrers = get_referrers(*_FILE_TYPES)
+    files = [value for file_type in _FILE_TYPES for value in referrers if type(value) is file_type]
+    return [file for file in files if _is_regular_file(file)]
+
+
+def _flush_files(files: list[Any]) -> None:
     for file in files:
-        with suppress(Exception):
+        with suppress(Exception):  # `_close_files` reports a write error.
             file.flush()
-    return [file for file in files if _is_disk_file(file)]
 
 
 def _close_files(files: list[Any]) -> None:
@@ -116,8 +113,10 @@ def _close_sockets() -> None:
 @contextmanager
 def close_on_exit() -> Iterator[None]:
     """Keeps files open inside the block, so that a collected `GzipFile` can write its trailer."""
-    disk_files = _flush_files()
+    files = _find_open_files()
+    # The garbage collector closes a file's layers in any order, which would lose buffered data.
+    _flush_files(files)
     yield
-    _close_files(disk_files)
+    _close_files(files)
     _close_descriptors()
     _close_sockets()
