@@ -81,6 +81,16 @@ export const LIBRARY_SCRIPTS: Record<string, string> = {
         db.execute("vacuum into 'copy.db'")
         print(dict(db.execute("select twice(n) as n from t").fetchone()), type(db))
   `,
+  'a finalizer that uses a younger object': py`
+    import gc
+    class Database:
+        def __del__(self): print("database closed")
+    class Store:
+        def __del__(self): print("store saved")
+    store = Store()
+    gc.collect(0)
+    store.database = Database()
+  `,
   'dates and zones': py`
     from datetime import datetime
     from zoneinfo import ZoneInfo

@@ -95,6 +95,8 @@ class Baseline:
             asyncio._current_tasks.clear()
         if events := self._modules.get("asyncio.events"):
             vars(events)["_event_loop_policy"] = None
+        # As in `Py_FinalizeEx`. It reorders objects so that an owner is finalized before its parts.
+        gc.collect()
         for name in list(self._modules):
             source = _source_of(self._modules.get(name))
             if name == "__main__" or (source and not is_library_file(source)):
