@@ -91,6 +91,11 @@ describeRuntimes((python) => {
     expect(job.stderr).toContain('File "shared.py", line 1');
   });
 
+  test.each(['clear', 'cls'])('os.system("%s") clears the console', async (command) => {
+    const job = await python.run(`import os; print(os.system("${command}"))`);
+    expect(job.stdout).toBe('\x1b[2J\x1b[H0\n');
+  });
+
   test('/dev/stdin reads from the console', async () => {
     const job = await python.start('print(open("/dev/stdin").readline(), end="")');
     python.runtime.sendInput(job.id, 'Zoë\n');

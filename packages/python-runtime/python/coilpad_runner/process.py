@@ -13,6 +13,7 @@ from typing import Any, NoReturn
 
 import _coilpad_host as host
 
+from .console import STDOUT
 from .patching import wraps_builtin
 from .stopping import FORCE_SIGNAL, halt
 
@@ -25,6 +26,7 @@ NO_PROCESSES = (
 _MIN_THREAD_STACK_BYTES = 8 * 1024 * 1024
 # Their stacks take 4 GB of address space, which leaves the app room for threads of its own.
 _MAX_THREADS = 500
+_CLEAR_SCREEN_SEQUENCE = b"\x1b[2J\x1b[H"
 _IGNORED_BY_DEFAULT = (0, signal.SIGCHLD, signal.SIGCONT, signal.SIGWINCH)
 # The host needs these to stop a job and to contain its crash, so a script cannot change them.
 _RESERVED_SIGNALS = {FORCE_SIGNAL, signal.SIGSEGV, signal.SIGBUS}
@@ -49,6 +51,14 @@ _SAFE_DEFAULTS: dict[int, object] = {
 
 def refuse_process(*_args: object, **_kwargs: object) -> NoReturn:
     raise OSError(ENOTSUP, NO_PROCESSES)
+
+
+def _run_shell_command(command: str) -> int:
+    """Emulates `clear` and `cls`, which many console programs use, and refuses other commands."""
+    if command not in ("clear", "cls"):
+        refuse_process()
+    host.write(STDOUT, _CLEAR_SCREEN_SEQUENCE)
+    return 0
 
 
 def _refuse_control(*_args: object, **_kwargs: object) -> NoReturn:
@@ -135,8 +145,8 @@ def install() -> None:
     wraps_builtin("abort", os, posix)(lambda _original: halt(128 + signal.SIGABRT))
     # Nothing forks, and a handler, which cannot be removed, would keep its module in memory.
     wraps_builtin("register_at_fork", os, posix)(lambda _original, **_handlers: None)
-    # Python for iOS is built without it.
-    vars(os).setdefault("system", refuse_process)
+    # Not `wraps_builtin`, since Python for iOS is built without `os.system`.
+    vars(os)["system"] = _run_shell_command
 
     signal.signal(signal.SIGINT, _ignore)
     for number in _SAFE_DEFAULTS:
