@@ -37,15 +37,11 @@ describe('in the app’s own process', () => {
     'list(range(10**9))',
     'import sys\nsys.setrecursionlimit(10**9)\ndef f(): f()\nf()',
     'kept = []\nwhile True:\n try: kept.append(bytearray(1_000_000))\n except MemoryError: pass',
-  ])(
-    'the memory ceiling stops: %s',
-    async (script) => {
-      const job = await python.run(script);
-      expect(job.system).toBe('The script reached the memory limit of 64 MB.\n');
-      expect(job.exit?.exitCode).toBeGreaterThan(0);
-    },
-    20_000,
-  );
+  ])('the memory ceiling stops: %s', async (script) => {
+    const job = await python.run(script);
+    expect(job.system).toBe('The script reached the memory limit of 64 MB.\n');
+    expect(job.exit?.exitCode).toBeGreaterThan(0);
+  });
 
   test('a small threading.stack_size does not turn RecursionError into a crash', async () => {
     const job = await python.run(py`
