@@ -18,5 +18,4 @@ export {
   showProjectList,
   startProjects,
   useEditorShown,
-  useOpenProjectId,
 } from './session-store';
