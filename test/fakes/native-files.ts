@@ -1,5 +1,6 @@
 import * as fs from 'node:fs';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 /** Which platform's habits the modules have, and how much space is free. */
 export const disk = { platform: 'ios' as 'ios' | 'android', freeBytes: 2 ** 32 };
@@ -16,6 +17,11 @@ function requireSpace() {
   if (disk.freeBytes === 0) throw Object.assign(new Error('no such file'), { code: 'ENOENT' });
 }
 
+/** On Android, react-native-fs treats a stream's `path` as a URI if it contains a colon. */
+function resolveStreamPath(path: string) {
+  return disk.platform === 'android' && path.includes(':') ? fileURLToPath(path) : path;
+}
+
 /** The native halves of react-native-fs and DeviceExtras on a real folder, as their sources behave. */
 export function createNativeFiles(sandbox: string) {
   const constants = {
@@ -28,24 +34,25 @@ export function createNativeFiles(sandbox: string) {
   const ReactNativeFs = {
     getConstants: () => constants,
     getFSInfo: async () => ({ freeSpace: disk.freeBytes }),
-    readFile: async (path: string) => fs.readFileSync(path, 'base64'),
+    readFile: async (path: string) => fs.readFileSync(resolveStreamPath(path), 'base64'),
     async read(path: string, length: number, position: number) {
-      const rest = fs.readFileSync(path).subarray(position);
+      const rest = fs.readFileSync(resolveStreamPath(path)).subarray(position);
       if (disk.platform === 'ios') return rest.subarray(0, length || undefined).toString('base64');
       if (length > 0 && rest.length === 0) throw new Error('Negative array size');
       return rest.subarray(0, length).toString('base64');
     },
     async writeFile(path: string, base64: string) {
       requireSpace();
-      fs.writeFileSync(path, base64, 'base64');
+      fs.writeFileSync(resolveStreamPath(path), base64, 'base64');
     },
     async appendFile(path: string, base64: string) {
       requireSpace();
-      fs.appendFileSync(path, base64, 'base64');
+      fs.appendFileSync(resolveStreamPath(path), base64, 'base64');
     },
     async copyFile(source: string, target: string) {
       requireSpace();
-      fs.copyFileSync(source, target, disk.platform === 'ios' ? fs.constants.COPYFILE_EXCL : 0);
+      const mode = disk.platform === 'ios' ? fs.constants.COPYFILE_EXCL : 0;
+      fs.copyFileSync(resolveStreamPath(source), resolveStreamPath(target), mode);
     },
     async mkdir(path: string) {
       if (disk.platform === 'android' && fs.existsSync(path)) return;

@@ -3,6 +3,7 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { Platform } from 'react-native';
 import { explained, fileError } from './file-failure';
+import { fileUrl } from './file-url';
 import DeviceExtras from './NativeDeviceExtras';
 
 /**
@@ -11,6 +12,15 @@ import DeviceExtras from './NativeDeviceExtras';
  */
 const CACHE_DIRECTORY =
   Platform.OS === 'android' ? `${fs.DocumentDirectoryPath}/tmp` : fs.CachesDirectoryPath;
+
+/**
+ * On Android, react-native-fs opens streams through `Uri.parse`, which reads everything before a
+ * colon as a scheme. Such a `path` is passed as a `file:/` URI, since the library strips `file://`.
+ */
+function toStreamPath(path: string): string {
+  if (Platform.OS !== 'android' || !path.includes(':')) return path;
+  return fileUrl(path).replace('file://', 'file:');
+}
 
 async function stat(path: string): Promise<FileStat | null> {
   const entry = (await DeviceExtras.stat(path)) as FileEntry | null | undefined;
@@ -24,9 +34,9 @@ function scan(folder: string, deep: boolean): Promise<FileEntry[]> {
 async function readRange(path: string, { offset, length }: ByteRange): Promise<string> {
   const file = await stat(path);
   if (!file) throw fileError('not-found', path);
-  // Asked for no bytes, the library reads the whole file on iOS; past the end, it fails on Android.
-  const available = Math.min(length, file.size - offset);
-  return available > 0 ? fs.read(path, available, offset, 'base64') : '';
+  // A length of 0 reads the whole file on iOS, and an offset past the end fails on Android.
+  const byteCount = Math.min(length, file.size - offset);
+  return byteCount > 0 ? fs.read(toStreamPath(path), byteCount, offset, 'base64') : '';
 }
 
 async function requireFree(path: string): Promise<void> {
@@ -50,12 +60,16 @@ export const files: FileSystem = {
   walk: (folder) => scan(folder, true),
   async read(source, range) {
     return fromBase64(
-      await explained({ source }, range ? readRange(source, range) : fs.readFile(source, 'base64')),
+      await explained(
+        { source },
+        range ? readRange(source, range) : fs.readFile(toStreamPath(source), 'base64'),
+      ),
     );
   },
-  write: (target, bytes) => explained({ target }, fs.writeFile(target, toBase64(bytes), 'base64')),
+  write: (target, bytes) =>
+    explained({ target }, fs.writeFile(toStreamPath(target), toBase64(bytes), 'base64')),
   append: (target, bytes) =>
-    explained({ target }, fs.appendFile(target, toBase64(bytes), 'base64')),
+    explained({ target }, fs.appendFile(toStreamPath(target), toBase64(bytes), 'base64')),
   replace: (source, target) =>
     explained({ source, target }, DeviceExtras.rename(source, target, true)),
   async move(source, target) {
@@ -64,7 +78,7 @@ export const files: FileSystem = {
   },
   async copy(source, target) {
     await requireFree(target);
-    await explained({ source, target }, fs.copyFile(source, target));
+    await explained({ source, target }, fs.copyFile(toStreamPath(source), toStreamPath(target)));
   },
   makeFolder,
   async remove(source) {
