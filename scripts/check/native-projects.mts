@@ -47,6 +47,13 @@ function filesOutsideXcodeBuild(): string[] {
     .map((name) => `No Xcode build phase takes ${name}.`);
 }
 
+/** React Native cannot disable the OpenType `calt` feature, so the code fonts must not have it. */
+function findLigatureFonts(): string[] {
+  return [fonts.mono, fonts.monoBold]
+    .filter((font) => read(`assets/fonts/${font}.ttf`).includes('calt'))
+    .map((font) => `${font}.ttf has a calt feature. Remove it as in assets/fonts/README.md.`);
+}
+
 /** Both app projects must take every source file, font and page, and agree on name and version. */
 export async function checkProjects(): Promise<void> {
   const { version } = JSON.parse(read('package.json')) as { version: string };
@@ -66,6 +73,7 @@ export async function checkProjects(): Promise<void> {
       ...mustExist(`apps/tablet/assets/fonts/${font}.ttf`),
       ...mustHold('ios/Coilpad/Info.plist', `${font}.ttf`),
     ]),
+    ...findLigatureFonts(),
     ...['editor', 'preview']
       .map((page) => `packages/${page}-page/generated/${page}`)
       .flatMap((folder) => [...mustExist(`${folder}/index.html`), ...inBothBuilds(folder)]),
