@@ -67,7 +67,7 @@ test('Mod-Enter opens the Run sheet and inserts no line', async ({ app }) => {
 test('Mod-Shift-Enter runs the script with its last arguments', async ({ app, page }) => {
   const jobs = await openScript(app, SUCCEEDING);
   await jobs.editor.tool('Run').tap();
-  await jobs.argumentsField.fill('--verbose');
+  await jobs.argumentsField.fill('--top 5 "Zoë B"');
   await jobs.start();
   await jobs.expectStatus('Succeeded');
 
@@ -76,7 +76,8 @@ test('Mod-Shift-Enter runs the script with its last arguments', async ({ app, pa
     page.evaluate(() =>
       (window.coilpad.services.python as ScriptedRuntime).starts.map(({ args }) => args),
     );
-  await expect.poll(readArgumentsOfRuns).toEqual([['--verbose'], ['--verbose']]);
+  const expectedArguments = ['--top', '5', 'Zoë B'];
+  await expect.poll(readArgumentsOfRuns).toEqual([expectedArguments, expectedArguments]);
 });
 
 test('Mod-. stops the running job', async ({ app }) => {

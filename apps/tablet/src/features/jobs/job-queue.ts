@@ -1,5 +1,5 @@
 import type { OutputStream, WorkbenchCommand } from '@coilpad/contracts';
-import { reportError } from '../../components';
+import { reportError, toast } from '../../components';
 import { getServices } from '../../services';
 import { saveAll } from '../editor';
 import type { Job } from './job';
@@ -22,7 +22,7 @@ async function workThroughQueue(): Promise<void> {
     useJobStore.setState({
       activity: { jobId: run.job.id, waiting: null, stopping: false, holdsRuntime: false },
     });
-    active = { run, ended: takeTurn(run).catch(reportError) };
+    active = { run, ended: executeRun(run).catch(reportError) };
     await active.ended;
   }
   active = null;
@@ -30,12 +30,14 @@ async function workThroughQueue(): Promise<void> {
   device.keepAwake(false);
 }
 
-async function takeTurn(run: JobRun): Promise<void> {
+async function executeRun(run: JobRun): Promise<void> {
   if (useJobStore.getState().needsRestart) {
     return run.cancel('This job did not run, because Python needed a restart.');
   }
   await run.execute();
-  if (useJobStore.getState().needsRestart) await saveAll();
+  if (useJobStore.getState().needsRestart && !(await saveAll())) {
+    toast('An open file could not be saved. Sort that out before you close Coilpad.', 'error');
+  }
 }
 
 /** Stops a running job or cancels a queued one. Resolves once it has ended. */

@@ -9,7 +9,7 @@ import { publishJob, storeJob, updateActivity, useJobStore } from './job-store';
 import type { OutputLog } from './output/output-log';
 import { findTraceback } from './output/traceback';
 import { watchProject } from './project-watch';
-import { checkReadyToRun, NEEDS_RESTART } from './readiness';
+import { checkReadyToRun } from './readiness';
 
 /** Milliseconds after Stop at which the job shows as stopped, just ahead of the kill at 3 s. */
 const STOP_DEADLINE_MS = 2700;
@@ -50,7 +50,7 @@ export class JobRun {
       this.echo('system', `This job could not start. ${describeError(error)}\n`);
     }
     if (exit?.needsRestart) {
-      this.echo('system', `${NEEDS_RESTART}\n`);
+      this.echo('system', 'This script would not stop, so Python was halted.\n');
       useJobStore.setState({ needsRestart: true });
     }
     const stopped = this.stopRequested || exit?.stopped;

@@ -7,7 +7,7 @@ import {
   type ScriptedRuntime,
 } from '../../../../../test/fakes/scripted-runtime';
 import { installTestServices } from '../../../../../test/fakes/services';
-import { confirm, reportError } from '../../components';
+import { confirm, reportError, toast } from '../../components';
 import { projectDataFolder, projectFolder } from '../../services';
 import { saveAll } from '../editor';
 import { fileChanges, writeFile } from '../files';
@@ -27,6 +27,7 @@ jest.mock('../../components', () => ({
   confirm: jest.fn(),
   reportError: jest.fn(),
   textVariants: {},
+  toast: jest.fn(),
 }));
 jest.mock('../editor', () => ({ saveAll: jest.fn() }));
 jest.mock('../unlock', () => ({
@@ -140,6 +141,14 @@ test('once Python needs a restart, queued jobs stop and new ones are refused', a
   expect(await readOutputText(next)).toMatch(/needed a restart/);
   await expect(start('ok.py')).rejects.toThrow(/needs a restart/);
   expect(mockCount).toHaveBeenCalledTimes(2);
+});
+
+test('a failed save is reported when Python needs a restart', async () => {
+  const job = await start('stuck.py');
+  jest.mocked(saveAll).mockResolvedValue(false);
+  void stopJob(job.id);
+  await wait(3100);
+  expect(toast).toHaveBeenCalledWith(expect.stringContaining('could not be saved'), 'error');
 });
 
 test('a job that holds the runtime is stopped for a new one only if the user agrees', async () => {

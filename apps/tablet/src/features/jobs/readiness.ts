@@ -3,7 +3,7 @@ import { extensionOf, statEntry } from '../files';
 import type { Job } from './job';
 
 export const NEEDS_RESTART =
-  'Python needs a restart, because a script would not stop. Your work is saved. ' +
+  'Python needs a restart, because a script would not stop. ' +
   'Close Coilpad in the app switcher and open it again.';
 
 /** Saves every open file. Rejects with the cause if the job would not run the code on screen. */

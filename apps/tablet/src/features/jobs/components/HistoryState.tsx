@@ -1,6 +1,6 @@
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { column, EmptyState, ErrorState, Skeleton } from '../../../components';
 import type { History } from '../use-history';
 
@@ -11,7 +11,7 @@ interface HistoryStateProps {
   children?: ReactNode;
 }
 
-/** Stands where jobs would: while they load, if they cannot be read, and if there are none. */
+/** The loading, error or empty state of the job history. */
 export function HistoryState({ history, ...empty }: HistoryStateProps): ReactNode {
   if (history.loaded) return <EmptyState icon={SquareTerminal} {...empty} />;
   if (history.error) {
@@ -20,8 +20,12 @@ export function HistoryState({ history, ...empty }: HistoryStateProps): ReactNod
     );
   }
   return (
-    <View style={column}>
+    <View style={[column, styles.skeleton]}>
       <Skeleton rowHeight={88} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { paddingHorizontal: 0 },
+});

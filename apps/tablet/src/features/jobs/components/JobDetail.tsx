@@ -75,5 +75,12 @@ export function JobDetail({
 
 const useStyles = themedStyles(({ colors }) => ({
   detail: { flex: 1, backgroundColor: colors.page },
-  sections: { flexGrow: 0, maxHeight: '60%' },
+  // With no sections, the negative margin lays this border over the one above it.
+  sections: {
+    flexGrow: 0,
+    maxHeight: '60%',
+    marginTop: -1,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
 }));
