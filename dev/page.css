@@ -37,6 +37,9 @@ body,
 
 #root {
   display: flex;
+  /* As on a tablet, only text with the `selectable` prop can be selected. */
+  -webkit-user-select: none;
+  user-select: none;
 }
 
 /* A covered screen keeps its size. At `display: none` a FlashList's rows measure zero, and it renders them all. */

@@ -1,6 +1,7 @@
 import { useId, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { size, themedStyles } from '../theme';
+import { DOUBLE_TAP_MS } from './double-tap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -9,8 +10,6 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** Takes a double tap as one press, for an action that costs something. */
   once?: boolean;
 }
-
-const DOUBLE_TAP_MS = 400;
 
 let lastPress = { id: '', time: 0 };
 

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../hooks';
 import { radius, size, space, themedStyles } from '../../theme';
+import { useDoubleTapGuard } from '../double-tap';
 import type { Overlay } from './overlay-store';
 
 export function DialogFrame({
@@ -15,6 +16,7 @@ export function DialogFrame({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const isGuarded = useDoubleTapGuard();
   return (
     <View
       style={[styles.scrim, { paddingTop: top, paddingBottom: Math.max(bottom, keyboardHeight) }]}
@@ -23,7 +25,7 @@ export function DialogFrame({
         accessible={false}
         tabIndex={-1}
         style={StyleSheet.absoluteFill}
-        onPress={overlay.dismiss}
+        onPress={isGuarded ? undefined : overlay.dismiss}
       />
       <View style={[styles.card, { maxWidth: overlay.width ?? size.dialog }]}>{children}</View>
     </View>

@@ -1,18 +1,16 @@
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight, useWindowLayout } from '../../hooks';
 import { radius, size, space, themedStyles, useTheme } from '../../theme';
+import { useDoubleTapGuard } from '../double-tap';
 import { removeOverlay, type Overlay } from './overlay-store';
 
 /** Settles in about 250 ms, without a bounce. */
 const OPENING_SPRING = { mass: 1, stiffness: 700, damping: 50, overshootClamping: true };
-
-/** A drag down from the grabber still counts as a press on it. */
-const GRABBER_REACH = { top: 0, left: 0, right: 0, bottom: 2000 };
 
 export function SheetFrame({
   overlay,
@@ -28,6 +26,12 @@ export function SheetFrame({
   const keyboardHeight = useKeyboardHeight();
   const reducedMotion = useReducedMotion();
   const sheet = useRef<ActionSheetRef>(null);
+  const isGuarded = useDoubleTapGuard();
+
+  // ActionSheet recomputes its position only when the sheet's own layout changes. Toggling one
+  // point of height on each layout of the window makes it do so after a rotation or a resize.
+  const [extraHeight, setExtraHeight] = useState(0);
+  const forceSheetLayout = (): void => setExtraHeight(1 - extraHeight);
 
   useEffect(() => {
     void KeyboardController.dismiss();
@@ -40,36 +44,37 @@ export function SheetFrame({
   }, [overlay.closing]);
 
   return (
-    <ActionSheet
-      ref={sheet}
-      isModal={false}
-      animated={!reducedMotion}
-      openAnimationConfig={OPENING_SPRING}
-      closeOnPressBack={false}
-      closeOnTouchBackdrop={false}
-      onTouchBackdrop={overlay.dismiss}
-      onClose={() => removeOverlay(overlay.id)}
-      backdropProps={{ accessible: false, tabIndex: -1 }}
-      overlayColor={colors.scrim}
-      defaultOverlayOpacity={1}
-      disableElevation
-      overdrawEnabled={false}
-      keyboardHandlerEnabled={false}
-      useBottomSafeAreaPadding={false}
-      containerStyle={{ ...styles.sheet, width: Math.min(width, overlay.width ?? size.sheet) }}
-    >
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        pressRetentionOffset={GRABBER_REACH}
-        style={styles.handle}
-        onPress={overlay.dismiss}
+    <View style={StyleSheet.absoluteFill} onLayout={forceSheetLayout}>
+      <ActionSheet
+        ref={sheet}
+        isModal={false}
+        animated={!reducedMotion}
+        openAnimationConfig={OPENING_SPRING}
+        closeOnPressBack={false}
+        closeOnTouchBackdrop={false}
+        onTouchBackdrop={isGuarded ? undefined : overlay.dismiss}
+        onClose={() => removeOverlay(overlay.id)}
+        backdropProps={{ accessible: false, tabIndex: -1 }}
+        overlayColor={colors.scrim}
+        defaultOverlayOpacity={1}
+        disableElevation
+        overdrawEnabled={false}
+        keyboardHandlerEnabled={false}
+        useBottomSafeAreaPadding={false}
+        containerStyle={{ ...styles.sheet, width: Math.min(width, overlay.width ?? size.sheet) }}
       >
-        <View style={styles.grabber} />
-      </Pressable>
-      {children}
-      <View style={{ height: Math.max(bottom, keyboardHeight) }} />
-    </ActionSheet>
+        {/* A responder, unlike a Pressable, is also released at the end of a drag. */}
+        <View
+          style={styles.handle}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={overlay.dismiss}
+        >
+          <View style={styles.grabber} />
+        </View>
+        {children}
+        <View style={{ height: Math.max(bottom, keyboardHeight) + extraHeight }} />
+      </ActionSheet>
+    </View>
   );
 }
 

@@ -1,4 +1,7 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../Button';
+import { useDoubleTapGuard } from '../double-tap';
 import { showSheet } from './overlay-store';
 import { SheetBody } from './SheetBody';
 
@@ -9,6 +12,17 @@ interface ConfirmOptions {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+}
+
+/** It can appear under the menu item that opened it, so a double tap there must not press it. */
+function DestructiveButton({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+  const isGuarded = useDoubleTapGuard();
+  return (
+    <View>
+      <Button label={label} variant="danger" onPress={onPress} />
+      {isGuarded && <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />}
+    </View>
+  );
 }
 
 export async function confirm({
@@ -25,11 +39,11 @@ export async function confirm({
         message={message}
         footer={
           <>
-            <Button
-              label={confirmLabel}
-              variant={destructive ? 'danger' : 'primary'}
-              onPress={() => close(true)}
-            />
+            {destructive ? (
+              <DestructiveButton label={confirmLabel} onPress={() => close(true)} />
+            ) : (
+              <Button label={confirmLabel} onPress={() => close(true)} />
+            )}
             <Button label={cancelLabel} variant="plain" onPress={() => close()} />
           </>
         }
