@@ -28,16 +28,11 @@ async function waitForIdleCpu(processId: number) {
 const python = useCore('ios');
 afterEach(() => python.close());
 
-async function startUntilReady(script: string) {
-  const job = await python.start(script);
-  await job.until(() => job.stdout.includes('ready'));
-  return job;
-}
-
 test.each(ENDLESS_SCRIPTS)(
   'case 11: Stop ends %s within 3 s and leaves the CPU idle',
   async (_name, script, exitCode) => {
-    const job = await startUntilReady(script);
+    const job = await python.start(script);
+    await job.until(() => job.stdout.includes('ready'));
     const stopTime = performance.now();
     python.runtime.stop(job.id);
     expect(await job.ended).toEqual({ jobId: job.id, exitCode, stopped: true });
@@ -47,10 +42,12 @@ test.each(ENDLESS_SCRIPTS)(
 );
 
 test('a parked job leaves the CPU idle', async () => {
-  const job = await startUntilReady(py`
+  const job = await python.start(py`
     import itertools
     sum(itertools.chain(filter(None, map(print, ["ready"])), range(10**15)))
   `);
+  // Until it has written the newline, `print` still checks for signals.
+  await job.until(() => job.stdout === 'ready\n');
   python.runtime.stop(job.id);
   expect(await job.ended).toMatchObject({ stopped: true, needsRestart: true });
   expect(await waitForIdleCpu(python.runtime.processId())).toBe(true);
