@@ -34,6 +34,14 @@ test('the prompt takes blocks, completes, recalls, and gives way to a run', asyn
   await field.fill('wraps '.repeat(20));
   await expect.poll(height).toBeGreaterThan(60);
 
+  await test.step('in a short window the field scrolls and leaves room for the key row', async () => {
+    const viewport = app.page.viewportSize()!;
+    await app.page.setViewportSize({ ...viewport, height: 420 });
+    await field.fill('line\n'.repeat(9));
+    await expect.poll(height).toBeLessThan(80);
+    await app.page.setViewportSize(viewport);
+  });
+
   await workbench.evaluate('while True: pass');
   await expect.poll(height).toBe(44);
   await app.button('Interrupt').tap();

@@ -8,6 +8,7 @@ import Pilcrow from 'lucide-react-native/icons/pilcrow';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View, type TextInputKeyPressEvent } from 'react-native';
 import { IconButton, Text, TextField, textVariants } from '../../../components';
+import { useKeyboardHeight, useWindowLayout } from '../../../hooks';
 import { size, space, themedStyles } from '../../../theme';
 import { KeyRow, symbolKeys, type RowKey } from '../../editor';
 import { interruptJob, sendJobCommand } from '../../jobs';
@@ -17,7 +18,10 @@ import { applyTextChange, INDENT, insert, outdent, withCompletion, wordAtCursor 
 import { useDraft } from './use-draft';
 
 /** Points that the field grows to before it scrolls, which is about seven lines. */
-const GREATEST_HEIGHT = 164;
+const MAX_FIELD_HEIGHT = 164;
+
+/** Points above the keyboard that the bars, the smallest console and the key row take. */
+const SURROUNDING_HEIGHT = 352;
 
 interface StatementFieldProps {
   session: Session;
@@ -31,10 +35,11 @@ function placeholderFor({ debugging, phase }: Session): string {
   return phase === 'starting' ? 'Python is starting…' : 'Type Python';
 }
 
-/** `measured` allows for wrapped lines and large text, but lags behind text that the app sets. */
-function heightOf(text: string, measured: number): number {
+/** `contentHeight` allows for wrapping and large text, but lags behind text that the app sets. */
+function getFieldHeight(text: string, contentHeight: number, availableHeight: number): number {
   const unwrapped = size.target + (text.split('\n').length - 1) * textVariants.mono.lineHeight;
-  return Math.min(Math.max(unwrapped, text ? measured : 0), GREATEST_HEIGHT);
+  const textHeight = Math.max(unwrapped, text ? contentHeight : 0);
+  return Math.max(size.target, Math.min(textHeight, availableHeight, MAX_FIELD_HEIGHT));
 }
 
 /** Where Python is typed, at the prompt and in a paused frame. */
@@ -44,6 +49,7 @@ export function StatementField({ session, projectId, children }: StatementFieldP
   // The debugger needs the room, so there the keys come out only once the field is used.
   const [showsKeys, setShowsKeys] = useState(session.isPrompt);
   const [contentHeight, setContentHeight] = useState(0);
+  const availableHeight = useWindowLayout().height - useKeyboardHeight() - SURROUNDING_HEIGHT;
   const { jobId, frame, phase, revision, completions } = session;
   const accepting = takesStatements(session);
   const word = accepting && phase === 'ready' ? wordAtCursor(draft) : '';
@@ -109,7 +115,7 @@ export function StatementField({ session, projectId, children }: StatementFieldP
             placeholder={placeholderFor(session)}
             value={draft.text}
             selection={placesCursor ? { start: draft.start, end: draft.end } : undefined}
-            style={{ height: heightOf(draft.text, contentHeight) }}
+            style={{ height: getFieldHeight(draft.text, contentHeight, availableHeight) }}
             onContentSizeChange={({ nativeEvent }) =>
               setContentHeight(nativeEvent.contentSize.height)
             }
