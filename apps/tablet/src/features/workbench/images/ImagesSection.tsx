@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceChips, ErrorBoundary, Notice } from '../../../components';
 import { useWindowLayout } from '../../../hooks';
 import { space } from '../../../theme';
-import { extensionOf, FileViewer, statEntry, useFileQuery, viewKindOf } from '../../files';
+import { FileViewer, statEntry, useFileQuery, viewKindOf } from '../../files';
 import type { JobPartProps } from '../../jobs';
 import { Panel } from '../Panel';
-import { SvgImage } from './SvgImage';
 
 /** A share of the window's height. */
 const HEIGHT = 0.34;
@@ -14,8 +13,9 @@ const HEIGHT = 0.34;
 /** Milliseconds by which a job's last write may reach the disk after its end. */
 const WRITE_LAG_MS = 1000;
 
-function isSvg(path: string): boolean {
-  return extensionOf(path) === 'svg';
+function isImage(path: string): boolean {
+  const kind = viewKindOf(path);
+  return kind === 'image' || kind === 'svg';
 }
 
 function WrittenImage({ job, path }: JobPartProps & { path: string }): ReactNode {
@@ -23,7 +23,6 @@ function WrittenImage({ job, path }: JobPartProps & { path: string }): ReactNode
   const { height } = useWindowLayout();
   const { data: file } = useFileQuery([projectId, path, 'stat'], () => statEntry(projectId, path));
   if (file === null) return <Notice strip message={`“${path}” is not in the project now.`} />;
-  const Viewer = isSvg(path) ? SvgImage : FileViewer;
   return (
     <>
       {file && endedAt !== null && file.modifiedAt > endedAt + WRITE_LAG_MS && (
@@ -31,7 +30,7 @@ function WrittenImage({ job, path }: JobPartProps & { path: string }): ReactNode
       )}
       <View style={{ height: height * HEIGHT }}>
         <ErrorBoundary name="This image">
-          <Viewer projectId={projectId} path={path} />
+          <FileViewer projectId={projectId} path={path} />
         </ErrorBoundary>
       </View>
     </>
@@ -41,9 +40,7 @@ function WrittenImage({ job, path }: JobPartProps & { path: string }): ReactNode
 /** The images that the job's script wrote, one at a time. */
 export function ImagesSection({ job }: JobPartProps): ReactNode {
   const [chosen, setChosen] = useState('');
-  const paths = job.changedFiles
-    .map(({ path }) => path)
-    .filter((path) => viewKindOf(path) === 'image' || isSvg(path));
+  const paths = job.changedFiles.map(({ path }) => path).filter(isImage);
   const shown = paths.includes(chosen) ? chosen : paths[0];
   if (!shown) return null;
   return (
