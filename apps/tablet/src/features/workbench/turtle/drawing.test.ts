@@ -54,6 +54,15 @@ test('joined lines of one style are one path, and a dot has a length', () => {
   ]);
 });
 
+test('path coordinates fit a 32-bit float', () => {
+  const farLine: Mark = ['line', 1, '#000000', 1, [0, 0, 1e60, -1e60]];
+  const farFill: Mark = ['polygon', 2, 'none', 0, [0, 0, 1e60, 0, 0, 1], '#000000'];
+  expect(exactElements([farLine, farFill])).toMatchObject([
+    { d: 'M0 0L1e+30 -1e+30' },
+    { d: 'M0 0 1e+30 0 0 1Z' },
+  ]);
+});
+
 test('a thousand colours make few paths, with every line kept', () => {
   const color = (id: number) => `#${((id * 2654435761) % 2 ** 24).toString(16).padStart(6, '0')}`;
   const elements = boundedElements(Array.from({ length: 1000 }, (_, id) => line(id, color(id))));

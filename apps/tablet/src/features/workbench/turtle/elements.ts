@@ -25,22 +25,29 @@ const MOST_PATHS = 48;
 /** Bits of each colour channel that are kept, in the order tried. */
 const PRECISIONS = [8, 5, 4, 3, 2];
 
-function pathData(points: number[], from: number[] | undefined): string {
-  const [x, y, endX, endY] = points;
+/** On Android, react-native-svg throws for path data that overflows a 32-bit float. */
+const MAX_COORDINATE = 1e30;
+
+function clampCoordinate(coordinate: number): number {
+  return Math.max(-MAX_COORDINATE, Math.min(coordinate, MAX_COORDINATE));
+}
+
+function formatLine(points: number[], from: number[] | undefined): string {
+  const [x, y, endX, endY] = points.map(clampCoordinate);
   // Some renderers draw no cap on a line of no length.
   if (x === endX && y === endY) return `M${x} ${y}h.01`;
   return from?.[2] === x && from?.[3] === y ? `L${endX} ${endY}` : `M${x} ${y}L${endX} ${endY}`;
 }
 
-function elementOf(mark: Mark): Element {
+function createElement(mark: Mark): Element {
   const [, , color, size, points] = mark;
   if (mark[0] === 'text') {
     return { kind: 'text', x: points[0] ?? 0, y: points[1] ?? 0, size, fill: color, ...mark[5] };
   }
   const outline = { kind: 'path', stroke: color, strokeWidth: size } as const;
   return mark[0] === 'polygon'
-    ? { ...outline, d: `M${points.join(' ')}Z`, fill: mark[5] }
-    : { ...outline, d: pathData(points, undefined), fill: 'none' };
+    ? { ...outline, d: `M${points.map(clampCoordinate).join(' ')}Z`, fill: mark[5] }
+    : { ...outline, d: formatLine(points, undefined), fill: 'none' };
 }
 
 /**
@@ -54,11 +61,11 @@ function merge(marks: Mark[], styleOf: (line: Mark) => string, reorder: boolean)
     const style = mark[0] === 'line' ? styleOf(mark) : null;
     const joined = style === null ? undefined : open.get(style);
     if (joined) {
-      joined.path.d += pathData(mark[4], joined.last);
+      joined.path.d += formatLine(mark[4], joined.last);
       joined.last = mark[4];
       continue;
     }
-    const element = elementOf(mark);
+    const element = createElement(mark);
     elements.push(element);
     if (style === null || !reorder) open.clear();
     if (style !== null && element.kind === 'path')
