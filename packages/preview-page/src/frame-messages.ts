@@ -34,6 +34,8 @@ export interface PageSetup {
   html: LinkedText;
   /** The index in `html` before which the frame adds its own head elements. */
   headIndex: number;
+  /** The position of each inline event handler in the page's file, by its compiled code. */
+  handlerSources: Map<string, PreviewEntry['source']>;
   /** Every asset the page may use. The frame forgets the others that it was sent. */
   keys: string[];
   address: string;

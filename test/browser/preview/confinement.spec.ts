@@ -44,19 +44,24 @@ test('no navigation leaves the project', async ({ app, preview, outside }) => {
       <button onclick="location.href = '${address}/assign'">assign</button>
       <button onclick="window.open('${address}/window')">window</button>
       <button onclick="top.location = '${address}/top'">top</button>
-      <button onclick="window['loc' + 'ation'] = '${address}/computed'">computed</button>`,
+      <button onclick="window['loc' + 'ation'] = '${address}/computed'">computed</button>
+      <button onclick="(window.opener || window).location = '${address}/expression'">expression</button>
+      <button onclick="const { location: url } = window; url.href = '${address}/destructured'">destructured</button>
+      <button onclick="this.outerHTML = '<iframe src=${address}/embedded></iframe>'">embedded</button>
+      <button onclick="Reflect.set(window, 'location', '${address}/reflected')">reflected</button>`,
   };
   await app.launch({ projects: { site } });
   await preview.open('site');
   await expect(preview.console).toContainText(`${address}/refresh was blocked`);
-  for (const name of ['link', 'form', 'assign', 'window', 'top']) {
+  const names = 'link form assign window top computed expression destructured embedded';
+  for (const name of names.split(' ')) {
     await preview.site.getByText(name).tap();
     await expect(preview.console).toContainText(`${address}/${name} was blocked`);
   }
   expect(outside.connections()).toBe(0);
 
   // The resolver cannot see this one, so it is the shell's policy that refuses it.
-  await preview.site.getByText('computed').tap();
+  await preview.site.getByText('reflected').tap();
   await expect(preview.console).toContainText(`${address} was blocked`);
   await app.button('Refresh').tap();
   await expect(preview.site.getByText('link')).toBeVisible();

@@ -228,3 +228,19 @@ test('case 26: a logged object is readable, and an error opens its line', async 
   await editor.setText('// Fixed');
   await expect(row(/unknown is not defined/)).toHaveCount(0);
 });
+
+test('an error in an inline handler names the line of its attribute', async ({ app, preview }) => {
+  const site = {
+    'index.html': `<!doctype html>
+      <button onclick="sayHello()">Misspelled</button>
+      <button onclick="alert('Hello'">Unclosed</button>`,
+  };
+  await app.launch({ projects: { site } });
+  await preview.open('site');
+  await preview.site.getByText('Misspelled').tap();
+  await preview.site.getByText('Unclosed').tap();
+  await expect(preview.console.getByRole('button')).toHaveText([
+    /sayHello is not defined.*index\.html:2/,
+    /SyntaxError.*index\.html:3/,
+  ]);
+});

@@ -107,6 +107,30 @@ export const sites: Record<string, SeedFiles> = {
       [...'abcdefgh'].map((name, index) => [`img/${name}.bmp`, bitmap(10 + index, 10 + index)]),
     ),
   },
+  shop: {
+    'index.html': `<!doctype html><div id="products"></div><script>
+      for (const name of ['a', 'b']) products.innerHTML += '<img src="' + name + '.bmp">';
+      const badge = new Image(); badge.src = 'c.bmp'; products.append(badge.cloneNode());
+      onload = () => { console.log([...document.images].map((image) => image.naturalWidth).join(), products.innerHTML); console.log('done') }</script>`,
+    'a.bmp': bitmap(1, 1),
+    'b.bmp': bitmap(2, 2),
+    'c.bmp': bitmap(3, 3),
+  },
+  game: {
+    'index.html': `<!doctype html><canvas id="board"></canvas><script>
+      var bird = new Image(); bird.src = 'bird.bmp';
+      window.onload = function () {
+        var context = board.getContext('2d'); context.drawImage(bird, 0, 0);
+        console.log(bird.width, context.getImageData(0, 0, 1, 1).data[0]);
+      };
+      window.onpageshow = function () { console.log('done') }</script>`,
+    'bird.bmp': bitmap(5, 5),
+  },
+  calculator: {
+    'index.html': `<!doctype html><form action="javascript:add()"><input name="amount" value="2"><button>Add</button></form><script>
+      function add() { console.log(Number(document.forms[0].amount.value) + 1); console.log('done') }
+      onload = () => document.querySelector('button').click()</script>`,
+  },
   drawing: {
     'index.html': `<!doctype html><img src="shapes.svg"><svg width="90" height="90">
       <defs><linearGradient id="fade"/><circle id="dot" r="4"/></defs><rect width="5" height="5" fill="url(#fade)"/>

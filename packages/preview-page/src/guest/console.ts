@@ -1,6 +1,7 @@
 import type { PreviewEntry } from '@coilpad/contracts';
 import { locate } from '../resolver/address';
 import { isHalted } from './guard';
+import { takeHandlerFailure } from './inline-handlers';
 import { formatValues } from './inspect';
 import { listen } from './patch';
 import { report, sourceIn } from './report';
@@ -63,11 +64,19 @@ function replaceConsole(): void {
   } satisfies Partial<Console>);
 }
 
-function reportUncaught(event: Event, prefix: string, thrown: unknown, place = ''): void {
+function findThrowSite(thrown: unknown): PreviewEntry['source'] {
+  return thrown instanceof Error ? sourceIn(thrown.stack) : null;
+}
+
+function reportUncaught(
+  event: Event,
+  prefix: string,
+  thrown: unknown,
+  source = findThrowSite(thrown),
+): void {
   event.preventDefault();
   // A halted page throws from every function, and its one note has said why.
   if (isHalted()) return event.stopImmediatePropagation();
-  const source = sourceIn(place) ?? sourceIn(thrown instanceof Error ? thrown.stack : '');
   report('error', `${prefix} ${formatValues([thrown])}`, source);
 }
 
@@ -76,7 +85,10 @@ export function installConsole(): void {
   listen('error', (event) => {
     if (!(event instanceof ErrorEvent)) return;
     const { error, message, filename, lineno } = event;
-    reportUncaught(event, 'Uncaught', error ?? message, `${filename}:${lineno}`);
+    const failure = takeHandlerFailure();
+    const thrown: unknown = error ?? failure?.error ?? message;
+    const source = sourceIn(`${filename}:${lineno}`) ?? findThrowSite(thrown) ?? failure?.source;
+    reportUncaught(event, 'Uncaught', thrown, source);
   });
   listen('unhandledrejection', (event: PromiseRejectionEvent) =>
     reportUncaught(event, 'Uncaught (in promise)', event.reason),

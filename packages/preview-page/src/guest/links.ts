@@ -22,6 +22,14 @@ function replaceDefault(event: Event, action: () => void): void {
   setTimeout(() => path.forEach((target) => target.removeEventListener(event.type, finish)));
 }
 
+/** Returns false, and runs nothing, if `url` is not a `javascript:` URL. */
+function runScriptUrl(url: string): boolean {
+  const script = /^\s*javascript:(.*)/is.exec(url)?.[1];
+  if (script === undefined) return false;
+  window.eval(compileSnippet(decodeAddress(script)));
+  return true;
+}
+
 function followLink(event: Event): void {
   const link = event
     .composedPath()
@@ -29,9 +37,8 @@ function followLink(event: Event): void {
   if (!(link instanceof Element)) return;
   replaceDefault(event, () => {
     const written = link.getAttribute('href') ?? link.getAttribute('xlink:href') ?? '';
-    const script = /^\s*javascript:(.*)/is.exec(written)?.[1];
-    if (script !== undefined) window.eval(compileSnippet(decodeAddress(script)));
-    else if (link.hasAttribute('download')) report('note', 'Preview does not download files.');
+    if (runScriptUrl(written)) return;
+    if (link.hasAttribute('download')) report('note', 'Preview does not download files.');
     else navigate(written);
   });
 }
@@ -45,7 +52,9 @@ function closesDialog(form: HTMLFormElement, button: HTMLElement | null): boolea
 }
 
 function submit(form: HTMLFormElement, button: HTMLElement | null): void {
-  const action = new URL(formSetting(form, button, 'action') || document.URL, document.baseURI);
+  const written = formSetting(form, button, 'action');
+  if (runScriptUrl(written)) return;
+  const action = new URL(written || document.URL, document.baseURI);
   if (locate(action.href).place === 'outside') return navigate(action);
   if (formSetting(form, button, 'method').toLowerCase() === 'post') {
     return report('note', 'The form was not sent: Preview has no server to post to.');

@@ -102,11 +102,16 @@ const locationOwner = {
   },
 };
 
+/** The key of an accessor on `window` and `document` that replaces their `location`. */
+const LOCATION_KEY = Symbol('location');
+
 /** Compiled scripts pass whatever is called `location` through these. Only the real one changes. */
 export const locationRoutes = {
   read: (value: unknown): unknown => (value === window.location ? pageLocation : value),
   owner: (value: unknown): unknown =>
     value === window || value === document || value === window.top ? locationOwner : value,
+  mapKey: (owner: unknown, key: unknown): unknown =>
+    key === 'location' && (owner === window || owner === document) ? LOCATION_KEY : key,
   assign(variable: unknown, value: unknown): unknown {
     if (variable !== window.location) return value;
     navigate(value);
@@ -116,6 +121,9 @@ export const locationRoutes = {
 };
 
 export function installLocation(): void {
+  for (const owner of [window, document]) {
+    Object.defineProperty(owner, LOCATION_KEY, { get: () => pageLocation, set: navigate });
+  }
   for (const name of ['pushState', 'replaceState']) {
     patchMethod(history, name, (_, _original, state, _title, written) => {
       const { href } = written ? new URL(String(written), document.baseURI) : current;

@@ -2,7 +2,9 @@ import { receiveAnswer, receiveAssets } from './assets';
 import { confine } from './confine';
 import { installConsole } from './console';
 import { installGuard } from './guard';
+import { installInlineHandlers } from './inline-handlers';
 import { installLinks } from './links';
+import { installLoadEvent } from './load-event';
 import { installLocation, traverse } from './location';
 import { installMarkup } from './markup';
 import { leave, render } from './page';
@@ -23,6 +25,8 @@ installScroll();
 installRequests();
 installSources();
 installMarkup();
+installLoadEvent();
+installInlineHandlers();
 
 listenToShell((message) => {
   switch (message.type) {

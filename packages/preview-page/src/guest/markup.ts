@@ -2,7 +2,7 @@ import { compileCss } from '../resolver/css';
 import { compileWritten } from '../resolver/script';
 import { asWritten, fill } from './assets';
 import { attachListeners, patchMethod, patchProperty } from './patch';
-import { reviewAttribute } from './sources';
+import { PENDING_PREFIX, reviewAttribute } from './sources';
 
 const WATCHED: MutationObserverInit = {
   subtree: true,
@@ -11,6 +11,8 @@ const WATCHED: MutationObserverInit = {
 };
 /** These open a connection the moment they are parsed, and no security policy covers them. */
 const CONNECTION_HINT = /(<link\b[^<>]*?)\b(?:preconnect|dns-prefetch)\b/gi;
+/** A frame starts to navigate on insertion, before its `src` can be reviewed. */
+const FRAME_SOURCE = /(<i?frame\s(?:[^<>]*?\s)?)(?=src\s*=)/gi;
 
 const observer = new MutationObserver(reviewChanges);
 
@@ -43,10 +45,15 @@ function reviewChanges(changes: MutationRecord[]): void {
   }
 }
 
+/** Rewrites the attributes in `markup` that open a connection as soon as they are inserted. */
+function sanitizeMarkup(markup: string): string {
+  return markup.replace(CONNECTION_HINT, '$1').replace(FRAME_SOURCE, `$1${PENDING_PREFIX}`);
+}
+
 /** Images start loading when the running script ends, so new markup is reviewed before that. */
 function addMarkup(root: ParentNode | null, markup: unknown, add: (markup: unknown) => void): void {
-  if (typeof markup !== 'string') return add(markup);
-  add(markup.replace(CONNECTION_HINT, '$1'));
+  if (typeof markup !== 'string' || root instanceof HTMLTextAreaElement) return add(markup);
+  add(sanitizeMarkup(markup));
   if (!/src|href|poster|\son/i.test(markup)) return;
   reviewChanges(observer.takeRecords());
   if (root?.isConnected !== false) return;
@@ -101,6 +108,12 @@ export function installMarkup(): void {
   });
   patchMethod(Element.prototype, 'insertAdjacentHTML', (element, insert, where, markup) =>
     addMarkup(element.parentNode ?? element, markup, (text) => insert(where, text)),
+  );
+  patchMethod(Range.prototype, 'createContextualFragment', (_, parse, markup) =>
+    parse(sanitizeMarkup(String(markup))),
+  );
+  patchMethod(DOMParser.prototype, 'parseFromString', (_, parse, markup, type) =>
+    parse(type === 'text/html' ? sanitizeMarkup(String(markup)) : markup, type),
   );
   patchMethod(Element.prototype, 'attachShadow', (_, attach, options) => {
     const root = attach(options) as ShadowRoot;

@@ -2,6 +2,8 @@ import type { PageSetup } from '../frame-messages';
 import { escapeAttribute } from '../resolver/attributes';
 import { keepAssets, takeImportMap, textOf } from './assets';
 import { bePatient, halt } from './guard';
+import { setHandlerSources } from './inline-handlers';
+import { waitForPageLoad } from './load-event';
 import { startAt } from './location';
 import { watchDocument } from './markup';
 import { attachListeners } from './patch';
@@ -31,12 +33,13 @@ export async function render(setup: PageSetup): Promise<void> {
   keepAssets(setup.keys);
   if (!finishPreparing()) return tellShell({ type: 'go', steps: 0 });
   installStorage(setup.storage);
+  setHandlerSources(setup.handlerSources);
   startAt(setup.address, setup.state, setup.base !== null);
 
   document.open();
   attachListeners();
   watchDocument();
-  const loaded = new Promise((resume) => window.addEventListener('pageshow', resume));
+  const loaded = waitForPageLoad();
   write.call(document, markupOf(setup));
   document.close();
 

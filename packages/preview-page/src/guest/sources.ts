@@ -1,6 +1,7 @@
 import { locate } from '../resolver/address';
 import { compileAttribute, frameNote, loadsFrame } from '../resolver/attributes';
 import { asWritten, declareLateCycles, fill } from './assets';
+import { delayLoadEvent } from './load-event';
 import { patchConstructor, patchMethod, patchProperty } from './patch';
 import { report } from './report';
 
@@ -23,6 +24,12 @@ const ADDRESS_PROPERTIES: [prototype: Element, ...names: string[]][] = [
   [HTMLObjectElement.prototype, 'data'],
 ];
 
+/**
+ * An attribute's unresolved value is kept under its name with this prefix, so that `cloneNode()`
+ * and `innerHTML +=` copy it while the file is pending.
+ */
+export const PENDING_PREFIX = 'data-coilpad-pending-';
+
 const { getAttribute, removeAttribute, setAttribute, setAttributeNS } = Element.prototype;
 /** Attributes whose file is on its way from the shell. */
 const waiting = new WeakMap<Element, Map<string, Waiting>>();
@@ -38,21 +45,34 @@ function write(element: Element, name: string, value: string): void {
   }
 }
 
+function clearPending(element: Element, name: string): void {
+  waiting.get(element)?.delete(name);
+  removeAttribute.call(element, PENDING_PREFIX + name);
+}
+
+/** WebKit fires `error` for an unresolved URL in parsed markup even after the attribute is removed. */
+function suppressErrorWhilePending(event: Event): void {
+  if (waiting.get(event.target as Element)?.size) event.stopImmediatePropagation();
+}
+
 function writeLater(element: Element, name: string, written: string, value: Promise<string>): void {
   const attributes = waiting.get(element) ?? new Map<string, Waiting>();
   const done = value.then((text) => {
     if (attributes.get(name)?.done !== done) return;
-    attributes.delete(name);
+    clearPending(element, name);
     write(element, name, text);
     // A player does not notice that one of its sources changed.
     const player = element.localName === 'source' ? element.parentElement : null;
     if (player instanceof HTMLMediaElement && player.readyState === 0) player.load();
   });
   waiting.set(element, attributes.set(name, { written, done }));
-  // Markup arrives with the address already in place, where the browser would fail on it.
-  if (name !== 'style' && getAttribute.call(element, name) === written) {
-    removeAttribute.call(element, name);
-  }
+  if (name === 'style') return;
+  delayLoadEvent(element, done);
+  setAttribute.call(element, PENDING_PREFIX + name, written);
+  // Parsed markup already has the unresolved URL, which the browser would fail to load.
+  if (getAttribute.call(element, name) !== written) return;
+  removeAttribute.call(element, name);
+  element.addEventListener('error', suppressErrorWhilePending, true);
 }
 
 function fillScript(script: Element, written: string): Promise<string> {
@@ -67,7 +87,7 @@ function fillScript(script: Element, written: string): Promise<string> {
 
 /** Sets an attribute that needs the resolver. False, with nothing done, for any other. */
 function assign(element: Element, name: string, value: string): boolean {
-  waiting.get(element)?.delete(name);
+  clearPending(element, name);
   if (loadsFrame(element, name, value)) {
     report('note', frameNote(name, value));
     write(element, name, '');
@@ -82,8 +102,19 @@ function assign(element: Element, name: string, value: string): boolean {
   return true;
 }
 
+/** Resolves attribute `name` of an element that was copied from one whose file was pending. */
+function resumePending(element: Element, name: string): void {
+  const written = getAttribute.call(element, PENDING_PREFIX + name);
+  if (written === null || waiting.get(element)?.has(name)) return;
+  removeAttribute.call(element, PENDING_PREFIX + name);
+  element.setAttribute(name, written);
+}
+
 /** Resolves an attribute that reached the element without passing a setter. */
 export function reviewAttribute(element: Element, name: string): void {
+  if (name.startsWith(PENDING_PREFIX)) {
+    return resumePending(element, name.slice(PENDING_PREFIX.length));
+  }
   const value = getAttribute.call(element, name);
   const pending = waiting.get(element)?.get(name);
   // While a file is on its way the attribute keeps its last value, but a style can still change.
@@ -131,7 +162,7 @@ export function installSources(): void {
       waiting.get(element)?.get(name)?.written ?? asWritten(original(name)),
   );
   patchMethod(prototype, 'removeAttribute', (element, original, name: string) => {
-    waiting.get(element)?.delete(name);
+    clearPending(element, name);
     original(name);
   });
 

@@ -28,6 +28,8 @@ export interface PageTemplate {
   base: string | null;
   importMap: string | null;
   notes: { text: string; line: number }[];
+  /** The first line on which each inline event handler appears, by its compiled code. */
+  handlerLines: Map<string, number>;
 }
 
 function* elementsOf(root: Tree.ParentNode): Generator<Tree.Element> {
@@ -44,7 +46,13 @@ function* elementsOf(root: Tree.ParentNode): Generator<Tree.Element> {
 export function compileHtml(source: string): PageTemplate {
   const document = parse(source, { sourceCodeLocationInfo: true });
   const doctype = document.childNodes.find((node) => node.nodeName === '#documentType');
-  const page: PageTemplate = { parts: [], base: null, importMap: null, notes: [] };
+  const page: PageTemplate = {
+    parts: [],
+    base: null,
+    importMap: null,
+    notes: [],
+    handlerLines: new Map(),
+  };
   const edits: Edit<Hole>[] = [];
   let headStart = doctype?.sourceCodeLocation?.endOffset ?? 0;
 
@@ -61,6 +69,10 @@ export function compileHtml(source: string): PageTemplate {
         page.notes.push({ text: frameNote(name, value), line });
         replaceAttribute(element, name, []);
         continue;
+      }
+      if (name.startsWith('on')) {
+        const code = compileSnippet(value);
+        if (!page.handlerLines.has(code)) page.handlerLines.set(code, line);
       }
       const parts = compileAttribute(tag, name, value, line)?.map((part) =>
         typeof part === 'string' ? escapeAttribute(part) : part,

@@ -101,6 +101,7 @@ describe('scripts', () => {
       refuel,
       read: same,
       owner: same,
+      mapKey: (_: unknown, key: unknown) => key,
       code: compileSnippet,
       assign: (_: unknown, value: unknown) => value,
     };
@@ -119,6 +120,10 @@ describe('scripts', () => {
         'location++;',
         'n+=({location}).location;',
         'box.location=n;',
+        '(n++,box).location=n;',
+        'n+=typeof(box).location0.location;',
+        'n+=box.none?.a().location??1;',
+        '{const window=box;window[n++,"location"]=n;const{location:a=5}=window;n+=a}',
         'n+=new box.location0().size;',
         'n+=(()=>()=>location)()();',
         'n+=(a=>({a}))(1).a;',

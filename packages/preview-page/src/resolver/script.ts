@@ -1,4 +1,10 @@
-import { parse, type AnyNode, type Function as FunctionNode, type Program } from 'acorn';
+import {
+  parse,
+  type AnyNode,
+  type Function as FunctionNode,
+  type Identifier,
+  type Program,
+} from 'acorn';
 import { fullAncestor } from 'acorn-walk';
 import { needsResolving } from './address';
 import { compileCss } from './css';
@@ -18,6 +24,8 @@ export const RUNTIME = '__coilpad';
 export const GUARD = `--${RUNTIME}.fuel<0&&${RUNTIME}.refuel()`;
 
 const SCRIPT_ADDRESS = /<script\b[^<>]*?\ssrc=["']?([^"'\s<>]+)/gi;
+/** Globals whose `location` property is the frame's native one. */
+const LOCATION_OWNERS = new Set(['document', 'window']);
 
 interface ScriptOptions {
   module?: boolean;
@@ -33,12 +41,15 @@ function stringIn(node: AnyNode | null | undefined): string | null {
 const isName = (node: AnyNode, name: string): boolean =>
   node.type === 'Identifier' && node.name === name;
 
-/** Such as `window` or `this.frame.document`, which can be wrapped without changing its meaning. */
-function isPlainChain(node: AnyNode): boolean {
-  if (node.type === 'MemberExpression') {
-    return !node.optional && node.start === node.object.start && isPlainChain(node.object);
-  }
-  return node.type === 'Identifier' || node.type === 'ThisExpression';
+/** False for `super` and for part of an optional chain, whose meaning a wrapping call would change. */
+function canWrap(node: AnyNode): boolean {
+  if (node.type === 'MemberExpression') return !node.optional && canWrap(node.object);
+  if (node.type === 'CallExpression') return !node.optional && canWrap(node.callee);
+  return node.type !== 'Super';
+}
+
+function isLocationOwner(node: AnyNode | null | undefined): node is Identifier {
+  return node?.type === 'Identifier' && LOCATION_OWNERS.has(node.name);
 }
 
 /** Finds the scripts in markup for `document.write`, which start to load as they are written. */
@@ -190,15 +201,22 @@ export function compileScript(source: string, options: ScriptOptions = {}): Temp
           routeLocationName(node, ancestors.at(-2));
         }
         break;
-      case 'MemberExpression':
-        if (
-          node.computed
-            ? stringIn(node.property) !== 'location'
-            : !isName(node.property, 'location')
-        )
-          break;
-        if (isPlainChain(node.object) && !isConstructed()) {
-          wrap(node.object, `${RUNTIME}.owner(`, ')');
+      case 'MemberExpression': {
+        const { object, property, computed } = node;
+        if (computed ? stringIn(property) === 'location' : isName(property, 'location')) {
+          // The space separates the call from a keyword, as in `return(a).b.location`.
+          if (canWrap(object) && !isConstructed()) wrap(object, ` ${RUNTIME}.owner((`, '))');
+        } else if (computed && isLocationOwner(object)) {
+          wrap(property, `${RUNTIME}.mapKey(${object.name},(`, '))');
+        }
+        break;
+      }
+      case 'VariableDeclarator':
+        if (node.id.type !== 'ObjectPattern' || !isLocationOwner(node.init)) break;
+        for (const property of node.id.properties) {
+          if (property.type !== 'Property' || property.shorthand || property.computed) continue;
+          if (!isName(property.key, 'location')) continue;
+          wrap(property.key, `[${RUNTIME}.mapKey(${node.init.name},"`, '")]');
         }
     }
   });
@@ -207,7 +225,8 @@ export function compileScript(source: string, options: ScriptOptions = {}): Temp
   return { parts: applyEdits(source, [...closers, ...openers.reverse(), ...replacements]), hints };
 }
 
-const MAY_NEED_COMPILING = /\b(for|while|function|location|import|eval)\b|=>/;
+const MAY_NEED_COMPILING =
+  /\b(for|while|function|location|import|eval)\b|=>|\b(document|window)\s*\[/;
 
 /** Compiles a handler attribute or a string given to `eval`. Compiling twice changes nothing. */
 export function compileSnippet(source: string): string {

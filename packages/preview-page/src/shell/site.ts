@@ -64,7 +64,7 @@ export class Site {
   async gather(
     address: string,
     earlier: Site | null,
-  ): Promise<Pick<PageSetup, 'html' | 'headIndex' | 'base'>> {
+  ): Promise<Pick<PageSetup, 'html' | 'headIndex' | 'base' | 'handlerSources'>> {
     const { path } = this;
     this.paths.add(path);
     const file = await readFile(path);
@@ -100,7 +100,10 @@ export class Site {
         ),
       );
     }
-    return { html, headIndex, base };
+    const handlerSources = new Map(
+      [...page.handlerLines].map(([code, line]) => [code, { path, line }]),
+    );
+    return { html, headIndex, base, handlerSources };
   }
 
   /** Resolves an address that a script made, once all that it leads to is gathered. */
