@@ -70,6 +70,7 @@ export function createNativeFiles(sandbox: string) {
         .map((path) => entryAt(join(folder, path), path)),
     rename: async (source: string, target: string) => fs.renameSync(source, target),
     keepAwake: () => undefined,
+    terminateWebRenderer: () => undefined,
   };
 
   return { ReactNativeFs, DeviceExtras };

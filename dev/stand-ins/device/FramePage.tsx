@@ -20,7 +20,6 @@ export function FramePage({
   onTerminated,
 }: WebPageProps): ReactNode {
   const frame = useRef<HTMLIFrameElement>(null);
-  const reload = (): void => frame.current?.contentWindow?.location.reload();
 
   useImperativeHandle(
     ref,
@@ -31,7 +30,6 @@ export function FramePage({
           frame.current?.contentWindow?.dispatchEvent(new MessageEvent('message', { data })),
         ),
       focus: () => frame.current?.focus(),
-      reload,
     }),
     [],
   );
@@ -41,7 +39,7 @@ export function FramePage({
   );
   const terminate = useEffectEvent(() => {
     onTerminated();
-    reload();
+    frame.current?.contentWindow?.location.reload();
   });
 
   useLayoutEffect(() => {

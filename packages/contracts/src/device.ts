@@ -44,8 +44,11 @@ export interface WebPageHandle {
   post(message: string): void;
   /** Gives the web view the keyboard, so that the page can focus a field. */
   focus(): void;
-  /** Loads the page afresh. */
-  reload(): void;
+  /**
+   * Terminates the renderer process that Android's web views share, which a hung script keeps busy
+   * even after its view is removed. Every web view then gets `onTerminated`.
+   */
+  terminateRenderer?(): void;
 }
 
 /** A web view that shows one of the app's two bundled pages, and fills its parent. */

@@ -29,6 +29,8 @@ export interface Spec extends TurboModule {
   pickedName(folderUri: string): Promise<string>;
   copyPicked(uri: string, target: string): Promise<void>;
   keepAwake(awake: boolean): void;
+  /** Terminates the web views' shared renderer process. No effect on iOS or before Android 10. */
+  terminateWebRenderer(): void;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('DeviceExtras');

@@ -4,6 +4,7 @@ import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { fileUrl } from './file-url';
+import DeviceExtras from './NativeDeviceExtras';
 
 const PAGES =
   Platform.OS === 'android' ? 'file:///android_asset/pages' : fileUrl(`${MainBundlePath}/pages`);
@@ -37,7 +38,7 @@ export function WebPage({
     () => ({
       post: (message) => view.current?.postMessage(message),
       focus: () => view.current?.requestFocus(),
-      reload: () => view.current?.reload(),
+      terminateRenderer: () => DeviceExtras.terminateWebRenderer(),
     }),
     [],
   );

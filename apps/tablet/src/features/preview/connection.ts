@@ -181,6 +181,8 @@ export function createConnection(projectId: string): PreviewConnection {
     attach: (handle) => void (page = handle),
     back: () => post({ type: 'back' }),
     refresh() {
+      // Only here, not after an edit: an edit proves that the editor's renderer is not hung.
+      if (store.getState().unresponsive) page?.terminateRenderer?.();
       served?.suspect('');
       sendChanges(true);
     },
