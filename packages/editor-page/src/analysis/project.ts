@@ -1,11 +1,16 @@
 import { namesUnder } from './entity';
 import type { Scope } from './scopes';
 
-function moduleNameOf(path: string): string {
-  return path.replace(/\.py$/, '').replaceAll('/', '.');
+/** Each installed distribution's directory is on `sys.path`, as the project's root is. */
+function getImportPath(path: string): string {
+  return path.replace(/^\.packages\/[^/]+\//, '');
 }
 
-/** The project's modules, named by their dotted paths from its root. */
+function getModuleName(path: string): string {
+  return getImportPath(path).replace(/\.py$/, '').replaceAll('/', '.');
+}
+
+/** The project's own and installed modules, by dotted name. */
 export class Project {
   private readonly pathsByName: Map<string, string>;
 
@@ -15,7 +20,7 @@ export class Project {
     private readonly scopesOf: (path: string) => Scope | null,
   ) {
     const sources = paths.filter((path) => path.endsWith('.py'));
-    this.pathsByName = new Map(sources.map((path) => [moduleNameOf(path), path]));
+    this.pathsByName = new Map(sources.map((path) => [getModuleName(path), path]));
   }
 
   /** `prefix` is empty, or a package's name and a dot. */
@@ -27,8 +32,9 @@ export class Project {
   candidates(imported: string, importer: string): string[] {
     const name = imported.replace(/^\.+/, '');
     const levels = imported.length - name.length;
-    const beside = [...importer.split('/').slice(0, -Math.max(levels, 1)), name].join('.');
-    return levels > 0 ? [beside] : [beside, name];
+    const parentPackage = getImportPath(importer).split('/').slice(0, -Math.max(levels, 1));
+    const sibling = [...parentPackage, name].join('.');
+    return levels > 0 ? [sibling] : [sibling, name];
   }
 
   /** The file that holds a module's or a package's own code. */

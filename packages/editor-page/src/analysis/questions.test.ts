@@ -5,6 +5,8 @@ import { inquire } from './questions';
 const library = new Library(index);
 
 const PROJECT = {
+  '.packages/tables-1.0/tables/__init__.py': 'from .grid import render\n',
+  '.packages/tables-1.0/tables/grid.py': 'def render(rows):\n    return ""\n',
   'helper.py':
     'from shop.cart import *\n\ndef greet(name, mark="!, "):\n    """Says hello."""\n    return f"Hi {name}"\n',
   'shop/__init__.py': 'from . import cart\nCURRENCY = "EUR"\n',
@@ -47,6 +49,8 @@ test.each([
   ['import urllib.¦', 'parse'],
   ['import hel¦', 'helper'],
   ['from shop.¦', 'prices'],
+  ['import tab¦', 'tables'],
+  ['import tables\ntables.render([]).¦', 'upper'],
   ['from os im¦', 'import'],
   ['from math import (\n    pi,\n    sq¦', 'sqrt'],
   ['from shop import ¦', 'CURRENCY'],

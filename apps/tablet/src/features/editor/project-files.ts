@@ -1,18 +1,42 @@
 import type { FileEntry } from '@coilpad/contracts';
-import { PACKAGES_FOLDER, readTextFile, walkProject, type UneditableFile } from '../files';
+import {
+  extensionOf,
+  isWithin,
+  PACKAGES_FOLDER,
+  readTextFile,
+  walkProject,
+  type UneditableFile,
+} from '../files';
 import { buffers, textOf } from './documents/buffers';
 import { findTab } from './documents/tabs-store';
 
-/** Folders whose contents tools write, and not the user. */
-const MACHINE_FOLDERS = new Set([PACKAGES_FOLDER, '.git', '__pycache__']);
+/** Directories whose contents tools write, and not the user. */
+const GENERATED_DIRECTORIES = new Set([PACKAGES_FOLDER, '.git', '__pycache__']);
 
-/** The files that search, quick open and completion know, in order of path. */
+function isOwnPath(path: string): boolean {
+  return !path.split('/').some((name) => GENERATED_DIRECTORIES.has(name));
+}
+
+/** The files that search and quick open cover, in order of path. */
 export async function listOwnFiles(projectId: string): Promise<FileEntry[]> {
   const entries = await walkProject(projectId);
   return entries
     .filter(({ kind }) => kind === 'file')
-    .filter(({ path }) => !path.split('/').some((name) => MACHINE_FOLDERS.has(name)))
+    .filter(({ path }) => isOwnPath(path))
     .sort((first, second) => (first.path < second.path ? -1 : 1));
+}
+
+export function isPythonPath(path: string): boolean {
+  return extensionOf(path) === 'py';
+}
+
+/** The importable modules' paths. The project's own come last, as they shadow installed ones. */
+export async function listModulePaths(projectId: string): Promise<string[]> {
+  const entries = await walkProject(projectId);
+  const paths = entries
+    .filter(({ kind, path }) => kind === 'file' && isPythonPath(path))
+    .map(({ path }) => path);
+  return [...paths.filter((path) => isWithin(path, PACKAGES_FOLDER)), ...paths.filter(isOwnPath)];
 }
 
 /** A file's text as the user sees it, saved or not, or why it has none. */

@@ -1,6 +1,5 @@
-import { extensionOf } from '../../files';
 import { useTabs } from '../documents/tabs-store';
-import { listOwnFiles, readCurrentText } from '../project-files';
+import { isPythonPath, listModulePaths, readCurrentText } from '../project-files';
 import { sendState } from './connection';
 
 /** Lets a burst of file changes, or the first paint of a project, pass before the walk. */
@@ -9,21 +8,19 @@ const LISTING_DELAY_MS = 300;
 let outdated = true;
 let timer: ReturnType<typeof setTimeout> | null = null;
 
-const isPython = (path: string): boolean => extensionOf(path) === 'py';
-
 async function sendListing(): Promise<void> {
   timer = null;
   outdated = false;
   const { projectId } = useTabs.getState();
-  // Without a listing, completion offers less. The tree reports what is wrong with the folder.
-  const files = projectId ? await listOwnFiles(projectId).catch(() => []) : [];
+  // Without a listing, completion offers less. The tree reports what is wrong with the directory.
+  const paths = projectId ? await listModulePaths(projectId).catch(() => []) : [];
   if (projectId !== useTabs.getState().projectId) return;
-  sendState({ type: 'projectFiles', paths: files.map(({ path }) => path).filter(isPython) });
+  sendState({ type: 'projectFiles', paths });
 }
 
 /** Tells the page the project's modules. The project is walked only once a Python file is open. */
 export function offerPythonFiles(): void {
-  if (outdated && useTabs.getState().tabs.some(({ path }) => isPython(path))) {
+  if (outdated && useTabs.getState().tabs.some(({ path }) => isPythonPath(path))) {
     timer ??= setTimeout(sendListing, LISTING_DELAY_MS);
   }
 }
