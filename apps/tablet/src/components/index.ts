@@ -19,7 +19,7 @@ export { Notice } from './Notice';
 export { askName } from './overlays/ask-name';
 export { confirm } from './overlays/confirm';
 export { showMenu, type MenuItem } from './overlays/menu';
-export { showDialog, showSheet, useOverlayOpen } from './overlays/overlay-store';
+export { showDialog, showSheet, useOverlayOpen, useOverlays } from './overlays/overlay-store';
 export { OverlayHost } from './overlays/OverlayHost';
 export { SheetBody } from './overlays/SheetBody';
 export { ProgressBar } from './ProgressBar';

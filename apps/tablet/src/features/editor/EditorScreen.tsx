@@ -10,7 +10,7 @@ import { Toolbar } from './components/Toolbar';
 import { selectActiveTab, useTabs } from './documents/tabs-store';
 import type { EditorPane, EditorTool } from './editor-tool';
 import { TREE_WIDTH, treeDocks } from './layout';
-import { listenForShortcuts, sendCommand } from './page/connection';
+import { useShortcutFocus } from './page/use-shortcut-focus';
 import { PaneHost } from './panes/PaneHost';
 import { revealCode, usePanes } from './panes/panes-store';
 import { PROBLEMS_PANE } from './problems/ProblemCount';
@@ -51,10 +51,7 @@ export function EditorScreen({ tools, visible }: EditorScreenProps): ReactNode {
   useBackButton(visible && !window.wide && paneOpen && !codeInFront, revealCode);
   useBackButton(visible && inDrawer, closeDrawer);
   useEffect(closeDrawer, [docks, projectId]);
-  useEffect(() => {
-    if (visible) listenForShortcuts();
-    else sendCommand('blur');
-  }, [visible]);
+  useShortcutFocus(visible);
 
   return (
     <View collapsable={false} style={styles.screen}>

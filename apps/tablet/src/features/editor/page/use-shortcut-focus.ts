@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { useOverlays } from '../../../components';
+import { usePanes } from '../panes/panes-store';
+import { listenForShortcuts, sendCommand } from './connection';
+import { usePageStatus } from './page-status';
+
+function hasOpenOverlay({ stack }: ReturnType<typeof useOverlays.getState>): boolean {
+  return stack.some((overlay) => !overlay.closing);
+}
+
+function restoreWebViewFocus(): void {
+  if (!usePageStatus.getState().focused) listenForShortcuts();
+}
+
+/**
+ * Only a focused web view receives hardware shortcuts, and sheets, dialogs and a pane's fields take
+ * the focus. This returns it when they close. Store subscriptions run before the next render, so a
+ * field that focuses itself in that render keeps the focus.
+ */
+export function useShortcutFocus(editorVisible: boolean): void {
+  useEffect(() => {
+    if (!editorVisible) return sendCommand('blur');
+    listenForShortcuts();
+    const unsubscribeOverlays = useOverlays.subscribe((state, previous) => {
+      if (hasOpenOverlay(previous) && !hasOpenOverlay(state)) restoreWebViewFocus();
+    });
+    const unsubscribePanes = usePanes.subscribe((state, previous) => {
+      if (previous.front !== null && !state.open.includes(previous.front)) restoreWebViewFocus();
+    });
+    return () => {
+      unsubscribeOverlays();
+      unsubscribePanes();
+    };
+  }, [editorVisible]);
+}
