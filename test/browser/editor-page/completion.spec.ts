@@ -49,6 +49,18 @@ test('Python is completed by touch and by keyboard, with the signature of a call
   expect(await editor.request('wordAtCursor', { doc })).toBe('random.randint');
 });
 
+for (const { path, text, label } of [
+  { path: 'main.py', text: 'total = y', label: 'yield' },
+  { path: 'app.js', text: 'rows = reply.data', label: 'dataset' },
+]) {
+  test(`Enter after "${text}" breaks the line`, async ({ editor }) => {
+    await editor.open(path);
+    await editor.type(text);
+    await pressOn(editor, label, 'Enter');
+    expect(await editor.text()).toBe(`${text}\n`);
+  });
+}
+
 test('a long list scrolls to its end, follows the arrows and closes on Escape', async ({
   editor,
   page,

@@ -6,6 +6,9 @@ const SHORTEST_INNER_MATCH = 3;
 /** From the best to the worst. */
 export const FIT = { whole: 0, start: 1, startInOtherCase: 2, loose: 3 };
 
+/** The `type` of a completion that may not exist on its receiver. Enter does not accept it unselected. */
+export const GUESSED_TYPE = 'guessed';
+
 export interface Option {
   completion: Completion;
   /** The text before the cursor that it would replace, and how much after it. */

@@ -4,7 +4,7 @@ import { EditorView, keymap } from '@codemirror/view';
 import { asker } from './asker';
 import { applyOption, suggestionList } from './list';
 import { currentOffer, type Offer, setSelected, shownOffer } from './offer';
-import { FIT } from './ranking';
+import { FIT, GUESSED_TYPE, type Option } from './ranking';
 
 /** Nobody reacts faster, so Enter or an arrow within this time of the list was meant for the text. */
 const REACTION_MS = 150;
@@ -30,13 +30,19 @@ export function acceptSuggestion(view: EditorView): boolean {
   return option !== undefined;
 }
 
-/** Enter takes a suggestion that the user chose or has begun. After a whole word it breaks the line. */
+/** Whether the typed text is evidently the start of `option`, and not a whole name of its own. */
+function isPartiallyTyped({ completion, typed, fit }: Option): boolean {
+  const isPrefix = fit === FIT.start || fit === FIT.startInOtherCase;
+  // One letter, as in `global s`, is usually a variable that is not defined yet.
+  return isPrefix && typed.length !== 1 && completion.type !== GUESSED_TYPE;
+}
+
+/** Enter accepts an option that the user selected or partially typed. Otherwise it breaks the line. */
 function acceptOnEnter(view: EditorView): boolean {
   const offer = noticedOffer(view);
-  if (!offer) return false;
-  const isBegun =
-    offer.options[0]?.fit === FIT.start || offer.options[0]?.fit === FIT.startInOtherCase;
-  return (isBegun || offer.selected > 0) && acceptSuggestion(view);
+  const option = offer?.options[offer.selected];
+  if (!offer || !option) return false;
+  return (offer.selected > 0 || isPartiallyTyped(option)) && acceptSuggestion(view);
 }
 
 function moveSelection(view: EditorView, step: number): boolean {

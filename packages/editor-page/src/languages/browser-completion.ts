@@ -4,6 +4,7 @@ import {
   javascriptLanguage,
   scopeCompletionSource,
 } from '@codemirror/lang-javascript';
+import { GUESSED_TYPE } from '../completion/ranking';
 
 /** What a script in the preview can use. The page's own globals are left out. */
 const GLOBALS = {
@@ -29,10 +30,11 @@ const COMMON_MEMBERS = [
   Node,
   Element,
   HTMLElement,
+  HTMLInputElement,
   DOMTokenList,
 ]
   .flatMap(({ prototype }) => Object.getOwnPropertyNames(prototype))
-  .map((label) => ({ label, type: 'property', boost: -1 }));
+  .map((label) => ({ label, type: GUESSED_TYPE, boost: -1 }));
 
 /** A variable's type is unknown, so its members are guessed from the commonest types. */
 function completeCommonMember(context: CompletionContext): CompletionResult | null {
