@@ -22,6 +22,7 @@ import type { EditorDocumentId } from '@coilpad/contracts';
 import { identity } from '../document-state';
 import { detectIndentUnit, INDENT_SAMPLE_LINES } from '../editing/indentation';
 import { foldingByIndentation, foldingBySyntax } from '../gutters/folding';
+import { mask } from '../python/scan';
 import { python } from '../python/support';
 import { browserCompletion } from './browser-completion';
 import { paletteHighlighting } from './highlighter';
@@ -59,17 +60,20 @@ const SUPPORT: Record<LanguageName, { usual: Extension; large?: Extension }> = {
 
 const compartment = new Compartment();
 
-function unitOf(path: string, text: Text): string {
-  const sample = text.iterLines(1, Math.min(text.lines, INDENT_SAMPLE_LINES) + 1);
-  const usual = ['python', 'text'].includes(languageOf(path)) ? '    ' : '  ';
-  return detectIndentUnit(sample) ?? usual;
+function getIndentUnit(path: string, text: Text): string {
+  const language = languageOf(path);
+  const sample = text.sliceString(0, text.line(Math.min(text.lines, INDENT_SAMPLE_LINES)).to);
+  // An indented list under `Usage:` in a docstring is not a block.
+  const code = language === 'python' ? mask(sample) : sample;
+  const defaultUnit = ['python', 'text'].includes(language) ? '    ' : '  ';
+  return detectIndentUnit(code.split('\n')) ?? defaultUnit;
 }
 
 function supportFor(doc: EditorDocumentId, path: string, text: Text): Extension {
   const { usual, large = usual } = SUPPORT[languageOf(path)];
   return [
     identity.of({ doc, path }),
-    indentUnit.of(unitOf(path, text)),
+    indentUnit.of(getIndentUnit(path, text)),
     text.length > SYNTAX_TREE_LIMIT ? large : usual,
   ];
 }
@@ -84,7 +88,8 @@ const followText = EditorState.transactionExtender.of((transaction) => {
   const { doc, path } = startState.facet(identity);
   const wasLarge = startState.doc.length > SYNTAX_TREE_LIMIT;
   const isLarge = newDoc.length > SYNTAX_TREE_LIMIT;
-  if (wasLarge === isLarge && unitOf(path, newDoc) === startState.facet(indentUnit)) return null;
+  if (wasLarge === isLarge && getIndentUnit(path, newDoc) === startState.facet(indentUnit))
+    return null;
   return { effects: compartment.reconfigure(supportFor(doc, path, newDoc)) };
 });
 

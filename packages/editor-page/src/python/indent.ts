@@ -4,13 +4,18 @@ import { codeBefore, stretchAt } from './context';
 import { openerBefore, splitStatements, type Statement } from './structure';
 
 /** Typing one of these moves its line to where it belongs. */
-export const REINDENTED_ON_INPUT = /^\s*(?:else:|elif |except[ :]|finally:|[)\]}])$/;
+export const REINDENTED_ON_INPUT = /^\s*(?:else:|elif |except[ :]|finally:|case [^=].*:|[)\]}])$/;
 
-const CONTINUES: Record<string, RegExp> = {
+/** `case` is a soft keyword, so it counts only before a pattern and a colon. */
+const CLAUSE_KEYWORD = /^(?:(?:elif|else|except|finally)\b|case(?= [^=].*:))/;
+
+/** For each clause keyword, the headers that the clause aligns with. */
+const PRECEDING_HEADERS: Record<string, RegExp> = {
   elif: /^(if|elif)\b/,
   else: /^(if|elif|for|async\s+for|while|except)\b/,
   except: /^(try|except)\b/,
   finally: /^(try|except|else)\b/,
+  case: /^case [^=]/,
 };
 const ENDS_BLOCK = /^(return|pass|break|continue|raise)\b/;
 
@@ -51,13 +56,14 @@ function columnFor(context: IndentContext, offset: number): number | null {
     return context.lineIndent(line.from, -1) + (/^[)\]}]/.test(ahead) ? 0 : unit);
   }
 
-  const header = CONTINUES[/^(elif|else|except|finally)\b/.exec(ahead)?.[0] ?? ''];
-  if (header)
+  const text = code.slice(last.from).trimEnd();
+  const header = PRECEDING_HEADERS[CLAUSE_KEYWORD.exec(ahead)?.[0] ?? ''];
+  const isFirstCase = /^match\b[^]*:$/.test(text);
+  if (header && !isFirstCase)
     return headerColumn(context, code, statements, header, context.lineIndent(offset, -1));
 
   const isNewLine = context.simulatedBreak !== null;
   if (!isNewLine || last.to < code.length) return null;
-  const text = code.slice(last.from).trimEnd();
   const column = context.countColumn(last.indent);
   if (text.endsWith(':') || text.endsWith('\\')) return column + unit;
   // A string that began above the excerpt hides how its statement is indented.
