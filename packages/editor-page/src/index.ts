@@ -16,6 +16,7 @@ import {
   stateOf,
   updateDocument,
 } from './documents';
+import { commitComposition } from './editing/composition';
 import { interceptKey, typeText } from './editing/keyboard';
 import { setBreakpoints } from './gutters/breakpoints';
 import { setExecutionPoint } from './gutters/execution-line';
@@ -52,9 +53,11 @@ function receive(message: MessageToEditorPage): void {
       return reveal(message.doc, from, clamp(from + (message.length ?? 0), from, state.doc.length));
     }
     case 'command':
-      if (showsDocument) COMMANDS[message.name](view);
-      return;
+      if (!showsDocument) return;
+      commitComposition(view);
+      return void COMMANDS[message.name](view);
     case 'type':
+      commitComposition(view);
       return typeText(view, message.text);
     case 'breakpoints':
       return updateDocument(message.doc, { effects: setBreakpoints.of(message.breakpoints) });
@@ -74,9 +77,10 @@ function receive(message: MessageToEditorPage): void {
   }
 }
 
-// The app shrinks the page to make room for the on-screen keyboard, which may hide the cursor.
 let lastHeight = window.innerHeight;
-window.addEventListener('resize', () => {
+
+/** The app shrinks the page to make room for the on-screen keyboard, which may hide the cursor. */
+function scrollCursorIntoViewAfterShrink(): void {
   const view = currentView();
   if (view.hasFocus && window.innerHeight < lastHeight) {
     const yMargin = view.defaultLineHeight;
@@ -85,8 +89,11 @@ window.addEventListener('resize', () => {
     });
   }
   lastHeight = window.innerHeight;
-});
+}
 
+// `resize` can fire between a key's DOM mutation and CodeMirror's MutationObserver callback, and a
+// dispatch at that point discards the key. The microtask runs after that callback.
+window.addEventListener('resize', () => queueMicrotask(scrollCursorIntoViewAfterShrink));
 window.addEventListener('keydown', (event) => interceptKey(currentView(), event), {
   capture: true,
 });

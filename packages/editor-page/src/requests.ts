@@ -2,7 +2,7 @@ import type { EditorRequest, EditorRequestName, EditorRequests } from '@coilpad/
 import { send } from './bridge';
 import { version } from './document-state';
 import { currentView, stateOf, updateDocument } from './documents';
-import { outsideComposition } from './editing/composition';
+import { commitComposition, outsideComposition } from './editing/composition';
 import { insertion, replacement } from './editing/whole-edits';
 import { errorMessage } from './error-message';
 import { outlineOf, wordAtCursor } from './languages/navigation';
@@ -19,26 +19,36 @@ type Handlers = {
 
 const projectSearch = createSearchLink();
 
+/** Runs an edit that the user asked for, which must not wait for the next key to end a composition. */
+function runUserEdit<Value>(edit: () => Value): Promise<Value> {
+  commitComposition(currentView());
+  return outsideComposition(currentView(), edit);
+}
+
 const HANDLERS: Handlers = {
   flush: () => null,
   insert: ({ doc, text }, id) =>
-    outsideComposition(currentView(), () => {
+    runUserEdit(() => {
       updateDocument(doc, insertion(stateOf(doc), text, id));
       return null;
     }),
-  replace: ({ doc, text, ifVersion }, id) =>
-    outsideComposition(currentView(), () => {
+  replace({ doc, text, ifVersion }, id) {
+    const replaceText = (): boolean => {
       const state = stateOf(doc);
       if (ifVersion !== undefined && ifVersion !== state.field(version)) return false;
       updateDocument(doc, replacement(state, text, id));
       return true;
-    }),
+    };
+    return ifVersion === undefined
+      ? runUserEdit(replaceText)
+      : outsideComposition(currentView(), replaceText);
+  },
   text: ({ doc }) => ({ text: stateOf(doc).doc.toString(), version: stateOf(doc).field(version) }),
   wordAtCursor: ({ doc }) => wordAtCursor(stateOf(doc)),
   outline: ({ doc }) => outlineOf(stateOf(doc)),
   problems: ({ doc }) => listProblems(stateOf(doc)),
   applyFix: ({ doc, problem }) =>
-    outsideComposition(currentView(), () => {
+    runUserEdit(() => {
       const spec = fixing(stateOf(doc), problem);
       if (spec) updateDocument(doc, spec);
       return spec !== null;

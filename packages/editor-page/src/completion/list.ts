@@ -2,6 +2,7 @@ import { insertCompletionText } from '@codemirror/autocomplete';
 import { EditorView, type PluginValue, ViewPlugin, type ViewUpdate } from '@codemirror/view';
 import { clamp } from '../document-state';
 import { element } from '../dom';
+import { commitComposition } from '../editing/composition';
 import { currentOffer, type Offer, shownOffer } from './offer';
 import { FIT, type Option } from './ranking';
 
@@ -16,6 +17,7 @@ const GAP = 4;
 const VISIBLE_ROWS = 4.5;
 
 export function applyOption(view: EditorView, { completion, typed, ahead }: Option): void {
+  commitComposition(view);
   const { head } = view.state.selection.main;
   const [from, to] = [head - typed.length, head + ahead];
   const { apply = completion.label } = completion;

@@ -29,3 +29,13 @@ export function outsideComposition<Result>(
     if (waiting.length === 1) runWaiting(view);
   });
 }
+
+/**
+ * Ends the active IME composition and keeps its text. Android's keyboards compose ordinary words,
+ * and a tap on a native control does not end that. Cycling the focus is a page's only way to do so.
+ */
+export function commitComposition(view: EditorView): void {
+  if (!view.composing || !view.hasFocus) return;
+  view.contentDOM.blur();
+  view.focus();
+}

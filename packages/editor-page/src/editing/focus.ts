@@ -1,5 +1,6 @@
 import { EditorView } from '@codemirror/view';
 import { send } from '../bridge';
+import { currentView } from '../documents';
 import { forgetFileTexts } from '../python/project-files';
 
 export const focusTracking = EditorView.domEventObservers({
@@ -8,9 +9,11 @@ export const focusTracking = EditorView.domEventObservers({
     forgetFileTexts();
     send({ type: 'focus', focused: true });
   },
-  blur({ relatedTarget }): void {
-    const goesToNextFile = relatedTarget instanceof Element && relatedTarget.matches('.cm-content');
-    if (!goesToNextFile) send({ type: 'focus', focused: false });
+  blur(): void {
+    // `showDocument` and `commitComposition` restore the focus synchronously, which is no blur.
+    queueMicrotask(() => {
+      if (!currentView().hasFocus) send({ type: 'focus', focused: false });
+    });
   },
   mouseup(): void {
     // Soon after gaining focus CodeMirror writes its selection to the page. On a busy tablet that

@@ -3,7 +3,6 @@ import { type EditorView, type PluginValue, ViewPlugin, type ViewUpdate } from '
 import { send } from '../bridge';
 import type { Finding } from '../checks/finding';
 import { identity } from '../document-state';
-import { outsideComposition } from '../editing/composition';
 import { errorMessage } from '../error-message';
 import { CHECKED_LENGTH_LIMIT, checkerFor } from './checkers';
 import { lastCheck, problemsBetween, setProblems } from './problem-state';
@@ -67,19 +66,17 @@ class LiveCheck implements PluginValue {
     const { view } = this;
     if (!isLatest()) return;
     const findings = await findingsOf(view.state);
-    await outsideComposition(view, () => {
-      if (!isLatest()) return;
-      view.dispatch({
-        effects: setProblems.of(findings.map((finding) => ({ ...finding, id: nextProblemId++ }))),
-      });
-      const shown = problemsBetween(view.state);
-      const errors = shown.filter(({ severity }) => severity === 'error').length;
-      send({
-        type: 'checked',
-        doc: view.state.facet(identity).doc,
-        errors,
-        warnings: shown.length - errors,
-      });
+    if (!isLatest()) return;
+    view.dispatch({
+      effects: setProblems.of(findings.map((finding) => ({ ...finding, id: nextProblemId++ }))),
+    });
+    const shown = problemsBetween(view.state);
+    const errors = shown.filter(({ severity }) => severity === 'error').length;
+    send({
+      type: 'checked',
+      doc: view.state.facet(identity).doc,
+      errors,
+      warnings: shown.length - errors,
     });
   }
 }
