@@ -42,6 +42,13 @@ export interface EditorShortcut {
 /** Replaces `from` to `to`. In a list they ascend, and all refer to the text before any of them. */
 export type EditorChange = [from: number, to: number, insert: string];
 
+/** The inverse of one `change` message. */
+export interface EditorUndoEntry {
+  changes: EditorChange[];
+  /** Milliseconds since the epoch. Adjacent entries that are close in time form one undo step. */
+  timestamp: number;
+}
+
 /** The selection's offsets, then the line and column of its head. */
 export type EditorCursor = [anchor: number, head: number, line: number, column: number];
 
@@ -126,14 +133,14 @@ export interface EditorRequests {
   /** Answers at once, also during composition: every earlier `change` has then arrived. */
   flush: { params: null; result: null };
   /**
-   * Puts a block of code in place of the selection, indented to match, as one undo step. Waits for
-   * a composition to end. Its `change` arrives before the response.
+   * Puts a block of code in place of the selection, indented to match, as one undo step. Commits
+   * an active composition first. Its `change` arrives before the response.
    */
   insert: { params: { doc: EditorDocumentId; text: string }; result: null };
   /**
    * Turns the document into `text` by the smallest edits, as one undo step that keeps the cursor.
-   * Waits and reports like `insert`. To reload a file, give `ifVersion`: the result is false, and
-   * nothing changes, if the user has typed since.
+   * Commits and reports like `insert`. To reload a file, give `ifVersion`: the request then waits
+   * for a composition to end, and the result is false, with no change, if the user has typed since.
    */
   replace: {
     params: { doc: EditorDocumentId; text: string; ifVersion?: number };
@@ -177,7 +184,7 @@ export type MessageToEditorPage =
       wordWrap: boolean;
       shortcuts: EditorShortcut[];
     }
-  /** Starts a document with an empty undo history, without showing it. Offsets are clamped. */
+  /** Starts a document without showing it. Offsets are clamped. */
   | {
       type: 'open';
       doc: EditorDocumentId;
@@ -188,6 +195,8 @@ export type MessageToEditorPage =
       /** The offset to put at the top, as `scroll` reported it. */
       top?: number;
       readOnly?: boolean;
+      /** Oldest first; the last entry applies to `text`. It becomes the undo history. */
+      undoEntries?: EditorUndoEntry[];
     }
   /** Shows an open document as it was left, or nothing. It does not take focus. */
   | { type: 'show'; doc: EditorDocumentId | null }
@@ -201,7 +210,7 @@ export type MessageToEditorPage =
   | { type: 'breakpoints'; doc: EditorDocumentId; breakpoints: EditorBreakpoint[] }
   /** Marks the line that the debugger is on. One document has it at a time. */
   | { type: 'executionLine'; at: { doc: EditorDocumentId; line: number } | null }
-  /** The project's Python files, for completing imports and finding definitions. */
+  /** The project's Python files, installed packages first, for completing imports and finding definitions. */
   | { type: 'projectFiles'; paths: string[] }
   /** Answers `readFile`; null when the file cannot be read as text. */
   | { type: 'fileText'; id: number; text: string | null }

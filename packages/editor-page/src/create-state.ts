@@ -1,5 +1,4 @@
 import { closeBrackets } from '@codemirror/autocomplete';
-import { history } from '@codemirror/commands';
 import { indentOnInput } from '@codemirror/language';
 import { EditorState } from '@codemirror/state';
 import { EditorView, highlightActiveLine, highlightSpecialChars } from '@codemirror/view';
@@ -11,6 +10,7 @@ import { clamp, exactText, version } from './document-state';
 import { focusTracking } from './editing/focus';
 import { plainPunctuation, VERBATIM_INPUT } from './editing/keyboard';
 import { pinchToResize } from './editing/pinch';
+import { createUndoHistory } from './editing/undo-history';
 import { breakpoints } from './gutters/breakpoints';
 import { executionPoint } from './gutters/execution-line';
 import { selectingLineNumbers } from './gutters/line-numbers';
@@ -19,13 +19,9 @@ import { liveCheck } from './problems/live-check';
 import { problemCard } from './problems/problem-card';
 import { findAndReplace } from './search/find-panel';
 
-/** Undo steps kept for each open file. */
-const UNDO_DEPTH = 1_000;
-
 /** The caret and the selection are the browser's own: they bring its handles and cost no script. */
 const common = [
   EditorView.contentAttributes.of({ ...VERBATIM_INPUT, 'aria-label': 'Code', tabindex: '0' }),
-  history({ minDepth: UNDO_DEPTH }),
   highlightActiveLine(),
   highlightSpecialChars(),
   selectingLineNumbers,
@@ -53,6 +49,7 @@ export function createState(open: Extract<MessageToEditorPage, { type: 'open' }>
       version.init(() => open.version),
       open.readOnly ? [EditorState.readOnly.of(true), EditorView.editable.of(false)] : [],
       configuration(),
+      createUndoHistory(text, open.undoEntries ?? []),
       common,
       fileSupport(open.doc, open.path, text),
     ],

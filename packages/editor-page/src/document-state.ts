@@ -1,5 +1,12 @@
-import { Annotation, type EditorState, Facet, StateField, Text } from '@codemirror/state';
-import type { EditorDocumentId } from '@coilpad/contracts';
+import {
+  Annotation,
+  type ChangeSpec,
+  type EditorState,
+  Facet,
+  StateField,
+  Text,
+} from '@codemirror/state';
+import type { EditorChange, EditorDocumentId } from '@coilpad/contracts';
 
 interface Identity {
   doc: EditorDocumentId;
@@ -21,6 +28,10 @@ export const requestedBy = Annotation.define<number>();
 /** Splits at LF alone. CodeMirror would also split at a stray CR, and so alter the app's text. */
 export function exactText(text: string): Text {
   return Text.of(text.split('\n'));
+}
+
+export function toChangeSpec(changes: EditorChange[]): ChangeSpec {
+  return changes.map(([from, to, insert]) => ({ from, to, insert: exactText(insert) }));
 }
 
 export function clamp(value: number, lowest: number, highest: number): number {

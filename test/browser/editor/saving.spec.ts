@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './editor-fixture';
 import type { DiskState } from '../harness/overrides/editor';
+import { connectIme } from '../editor-page/ime';
+import { PreviewDriver } from '../preview/preview-driver';
 
 const setDisk = (page: Page, state: DiskState) =>
   page.evaluate((disk) => void (window.disk = disk), state);
@@ -90,25 +92,62 @@ test('case 4: text, tabs and cursor return after the app is ended', async ({
   expect(await app.used('codingSessions')).toBe(1);
 });
 
-test('case 5: a dead web view is rebuilt with the edit that was pending', async ({
+test('case 5: the editor and Preview are rebuilt with the edit that was pending', async ({
   app,
   editor,
   page,
   start,
 }) => {
-  await start({ 'a.txt': 'one' }, { unlocked: false, disk: {} });
-  await editor.open('a.txt');
+  const preview = new PreviewDriver(app);
+  await start({ 'index.html': '<p>one' }, { unlocked: false, disk: {} });
+  await editor.open('index.html');
+  await preview.show();
   await setDisk(page, { writesHeld: true });
   await editor.press('End');
   await editor.type(' two');
-  await editor.terminateWebView();
+  await Promise.all([editor.terminateWebView(), preview.webView.dispatchEvent('page-terminated')]);
 
-  await editor.expectText('one two');
-  expect(await app.readFile('demo', 'a.txt')).toBe('one');
+  await editor.expectText('<p>one two');
+  await expect(preview.site.locator('p')).toHaveText('one two');
+  expect(await app.readFile('demo', 'index.html')).toBe('<p>one');
   await setDisk(page, {});
   await editor.type(' three');
-  await expect.poll(() => app.readFile('demo', 'a.txt')).toBe('one two three');
+  await expect.poll(() => app.readFile('demo', 'index.html')).toBe('<p>one two three');
   expect(await app.used('codingSessions')).toBe(1);
+  expect(await app.used('previews')).toBe(1);
+});
+
+test('undo history survives the termination of the web view', async ({ editor, start }) => {
+  await start({ 'a.txt': 'one\ntwo\nthree' });
+  await editor.open('a.txt');
+  await editor.press('Shift+End', 'Backspace', 'ControlOrMeta+End', '!');
+  await editor.terminateWebView();
+  await editor.expectText('\ntwo\nthree!');
+
+  await editor.press('ControlOrMeta+z');
+  await editor.expectText('\ntwo\nthree');
+  await expect(editor.tool('Line 3, column 6')).toBeVisible();
+  await editor.press('ControlOrMeta+z');
+  await editor.expectText('one\ntwo\nthree');
+});
+
+test('case 9: an autosave in the middle of a composed word leaves exactly the typed text', async ({
+  app,
+  editor,
+  page,
+  start,
+}) => {
+  await start({ 'a.txt': '' });
+  await editor.open('a.txt');
+  await expect(editor.code).toBeFocused();
+  const ime = await connectIme(page);
+  await ime.compose('ㅎ', '하');
+  await expect.poll(() => app.readFile('demo', 'a.txt')).toBe('하');
+
+  await ime.compose('한');
+  await ime.commit('한');
+  await expect.poll(() => app.readFile('demo', 'a.txt')).toBe('한');
+  await editor.expectText('한');
 });
 
 test('case 6: an edit keeps every other byte, and the user names an unknown encoding', async ({

@@ -2,7 +2,7 @@ import { isolateHistory } from '@codemirror/commands';
 import { indentUnit } from '@codemirror/language';
 import type { EditorState, TransactionSpec } from '@codemirror/state';
 import type { EditorChange } from '@coilpad/contracts';
-import { exactText, identity, requestedBy } from '../document-state';
+import { identity, requestedBy, toChangeSpec } from '../document-state';
 import { languageOf } from '../languages/language-name';
 import { linesInsideData } from '../python/scan';
 import { fitBlock } from './indentation';
@@ -11,7 +11,7 @@ import { followCursor, minimalChanges } from './minimal-changes';
 /** Changes that undo together, and apart from the typing around them. */
 export function oneStep(changes: EditorChange[], request?: number): TransactionSpec {
   return {
-    changes: changes.map(([from, to, insert]) => ({ from, to, insert: exactText(insert) })),
+    changes: toChangeSpec(changes),
     annotations: [
       isolateHistory.of('full'),
       ...(request === undefined ? [] : [requestedBy.of(request)]),

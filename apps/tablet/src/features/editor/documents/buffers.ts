@@ -4,6 +4,7 @@ import { createSerialQueue, createSignal } from '../../../services';
 import type { TextFile } from '../../files';
 import { findTab } from './tabs-store';
 import { toRope } from './text-changes';
+import { UndoLog } from './undo-log';
 
 /** The app's own copy of an open text file. A tab that has not loaded has none, so is never saved. */
 export interface TextBuffer {
@@ -11,6 +12,7 @@ export interface TextBuffer {
   rope: Text;
   /** Counts the page's changes. */
   version: number;
+  undoLog: UndoLog;
   /** The file as it was last read or written. */
   file: TextFile;
   /** A reload can wait long for the page, so reloads queue here and do not hold up saves. */
@@ -27,7 +29,14 @@ const flattened = new WeakMap<Text, string>();
 export function createBuffer(id: EditorDocumentId, projectId: string, file: TextFile): void {
   const rope = toRope(file.text);
   flattened.set(rope, file.text);
-  buffers.set(id, { projectId, rope, version: 0, file, inReloadOrder: createSerialQueue() });
+  buffers.set(id, {
+    projectId,
+    rope,
+    version: 0,
+    undoLog: new UndoLog(),
+    file,
+    inReloadOrder: createSerialQueue(),
+  });
 }
 
 export function textOf({ rope }: TextBuffer): string {

@@ -17,6 +17,7 @@ export function openInPage({ id, path }: Tab): void {
     version: buffer.version,
     selection: [anchor, head],
     top,
+    undoEntries: buffer.undoLog.entries,
   });
   sendBreakpoints(path);
 }

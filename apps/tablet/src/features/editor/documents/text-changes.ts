@@ -18,3 +18,13 @@ export function applyChanges(rope: Text, changes: readonly EditorChange[]): Text
   }
   return result;
 }
+
+/** The changes that turn `applyChanges(rope, changes)` back into `rope`. */
+export function invertChanges(rope: Text, changes: readonly EditorChange[]): EditorChange[] {
+  let shift = 0;
+  return changes.map(([from, to, insert]) => {
+    const start = from + shift;
+    shift += insert.length - (to - from);
+    return [start, start + insert.length, rope.sliceString(from, to)];
+  });
+}

@@ -4,12 +4,20 @@ import { askPage } from '../page/connection';
 import { bufferChanges, buffers } from './buffers';
 import { scheduleAutosave } from './saving';
 import { getTab, updateTab } from './tabs-store';
-import { applyChanges, toRope } from './text-changes';
+import { applyChanges, invertChanges, toRope } from './text-changes';
 
-function accept(id: EditorDocumentId, rope: Text, version: number): void {
+/** `changes` lead from the buffer's text to `rope`. Null if they are unknown, which ends undo there. */
+function updateBuffer(
+  id: EditorDocumentId,
+  rope: Text,
+  version: number,
+  changes: EditorChange[] | null,
+): void {
   const tab = getTab(id);
   const buffer = buffers.get(id);
   if (!tab || !buffer || version < buffer.version) return;
+  if (changes) buffer.undoLog.append(invertChanges(buffer.rope, changes));
+  else buffer.undoLog.clear();
   buffer.rope = rope;
   buffer.version = version;
   if (!tab.unsaved) updateTab(id, { unsaved: true });
@@ -29,7 +37,7 @@ export async function receiveChanges(
   const buffer = buffers.get(id);
   if (!buffer) return;
   const rope = version === buffer.version + 1 && applyChanges(buffer.rope, changes);
-  if (rope) return accept(id, rope, version);
+  if (rope) return updateBuffer(id, rope, version, changes);
   const whole = await askPage('text', { doc: id });
-  accept(id, toRope(whole.text), whole.version);
+  updateBuffer(id, toRope(whole.text), whole.version, null);
 }
