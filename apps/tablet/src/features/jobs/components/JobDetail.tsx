@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Header, IconButton, useOverlayOpen } from '../../../components';
-import { useKeyboardHeight } from '../../../hooks';
+import { useKeyboardHeight, useWindowLayout } from '../../../hooks';
 import { themedStyles } from '../../../theme';
 import { useProject } from '../../projects';
 import { jobTitle, type Job } from '../job';
@@ -16,6 +16,9 @@ import { JobControls } from './JobControls';
 import { JobFiles } from './JobFiles';
 import { JobInput } from './JobInput';
 import { JobNotices } from './JobNotices';
+
+/** Points above the keyboard below which the header is hidden, to keep the input row visible. */
+const MIN_HEIGHT_WITH_HEADER = 500;
 
 interface JobDetailProps {
   job: Job;
@@ -38,27 +41,37 @@ export function JobDetail({
 }: JobDetailProps): ReactNode {
   const styles = useStyles();
   const project = useProject(job.projectId);
-  const screenInFront = useIsFocused();
-  const covered = useOverlayOpen();
-  const typing = useKeyboardHeight() > 0;
+  const isScreenFocused = useIsFocused();
+  const isOverlayOpen = useOverlayOpen();
+  const { height } = useWindowLayout();
+  const keyboardHeight = useKeyboardHeight();
+  const isKeyboardVisible = keyboardHeight > 0;
+  const isHeaderVisible = !isKeyboardVisible || height - keyboardHeight >= MIN_HEIGHT_WITH_HEADER;
   return (
     <View style={styles.detail}>
-      <Header title={jobTitle(job)} subtitle={project?.name} onBack={onBack}>
-        <IconButton label="Copy output" icon={Copy} iconSize={18} onPress={() => copyOutput(job)} />
-        <IconButton
-          label="Share output"
-          icon={Share}
-          iconSize={18}
-          onPress={() => shareOutput(job)}
-        />
-        <IconButton
-          label="Delete job"
-          icon={Trash}
-          iconSize={18}
-          onPress={async () => (await askToDeleteJob(job)) && onDeleted()}
-        />
-        {lastAction}
-      </Header>
+      {isHeaderVisible && (
+        <Header title={jobTitle(job)} subtitle={project?.name} onBack={onBack}>
+          <IconButton
+            label="Copy output"
+            icon={Copy}
+            iconSize={18}
+            onPress={() => copyOutput(job)}
+          />
+          <IconButton
+            label="Share output"
+            icon={Share}
+            iconSize={18}
+            onPress={() => shareOutput(job)}
+          />
+          <IconButton
+            label="Delete job"
+            icon={Trash}
+            iconSize={18}
+            onPress={async () => (await askToDeleteJob(job)) && onDeleted()}
+          />
+          {lastAction}
+        </Header>
+      )}
       <JobControls job={job} onShowJob={onShowJob} />
       <JobNotices job={job} onShowJob={onShowJob} />
       <ScrollView keyboardShouldPersistTaps="handled" style={styles.sections}>
@@ -66,9 +79,9 @@ export function JobDetail({
       </ScrollView>
       <Console job={job} />
       {job.status === 'running' && (
-        <JobInput job={job} inView={visible && screenInFront && !covered} />
+        <JobInput job={job} inView={visible && isScreenFocused && !isOverlayOpen} />
       )}
-      {!typing && <JobFiles job={job} />}
+      {!isKeyboardVisible && <JobFiles job={job} />}
     </View>
   );
 }
