@@ -63,10 +63,11 @@ export function SheetFrame({
         useBottomSafeAreaPadding={false}
         containerStyle={{ ...styles.sheet, width: Math.min(width, overlay.width ?? size.sheet) }}
       >
-        {/* A responder, unlike a Pressable, is also released at the end of a drag. */}
+        {/* The handle stays the responder until release, so a tap and a drag both dismiss. */}
         <View
           style={styles.handle}
           onStartShouldSetResponder={() => true}
+          onResponderTerminationRequest={() => false}
           onResponderRelease={overlay.dismiss}
         >
           <View style={styles.grabber} />
