@@ -1,14 +1,23 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+/** In order of preference. The headless shell has no browser UI, so a test uses less CPU in it. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
+
 function findChromium(): string {
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
-  const names = ['chromium', 'chromium-browser', 'google-chrome'];
-  const found =
-    process.env.COILPAD_CHROMIUM ??
-    names.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);
-  if (!found) throw new Error('Chromium is missing. Put chromium on PATH or set COILPAD_CHROMIUM.');
-  return found;
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.COILPAD_CHROMIUM ?? candidatePaths.find(existsSync);
+  if (!executablePath)
+    throw new Error('Chromium is missing. Put chromium on PATH or set COILPAD_CHROMIUM.');
+  return executablePath;
 }
 
 export const launchOptions = {
