@@ -42,7 +42,8 @@ export function Card({
   return (
     <Pressable
       role="button"
-      aria-label={label ?? title}
+      // gesture-handler's native button ignores `aria-label`.
+      accessibilityLabel={label ?? title}
       accessibilityHint={[detail, aside].filter(Boolean).join(', ')}
       style={({ pressed }) => [styles.card, pressed && styles.pressed]}
       onPress={() => reportingErrors(onPress)}

@@ -38,7 +38,7 @@ export function Notice({ message, tone = 'info', strip, style, children }: Notic
         </View>
         <Text
           role={tone === 'error' ? 'alert' : undefined}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="detail"
           style={styles.message}
         >

@@ -39,7 +39,7 @@ export function SwipeRow({ itemId, actions, children }: SwipeRowProps): ReactNod
       <Pressable
         key={label}
         role="button"
-        aria-label={label}
+        accessibilityLabel={label}
         style={({ pressed }) => [
           styles.action,
           destructive && styles.destructive,

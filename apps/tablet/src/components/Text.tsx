@@ -17,8 +17,7 @@ export const textVariants = StyleSheet.create({
     letterSpacing: 0.8,
     textTransform: 'uppercase',
   },
-  // Fira Code's ligatures are contextual alternates. Off, `!=` looks as it was typed.
-  mono: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20, fontVariant: ['no-contextual'] },
+  mono: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20 },
 });
 
 /** How far the system's text size may enlarge text. */

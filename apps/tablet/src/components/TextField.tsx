@@ -1,4 +1,11 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, radius, size, space, themedStyles, useTheme } from '../theme';
 import { MAX_FONT_SCALE, Text, textVariants } from './Text';
@@ -33,11 +40,21 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  ref,
   ...props
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const { colors, mode } = useTheme();
   const [focused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
+
+  // iOS applies `selectTextOnFocus` only in `focus()`, which `autoFocus` does not call.
+  const selectsOnMount = props.autoFocus && props.selectTextOnFocus;
+  useLayoutEffect(() => {
+    if (selectsOnMount) input.current?.focus();
+  }, [selectsOnMount]);
+
   return (
     <View style={styles.field}>
       {!hideLabel && (
@@ -46,6 +63,7 @@ export function TextField({
         </Text>
       )}
       <TextInput
+        ref={input}
         aria-label={label}
         keyboardAppearance={mode}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -14,6 +14,8 @@ function Layer({ overlay, active }: { overlay: Overlay; active: boolean }): Reac
     <View {...reach} style={[StyleSheet.absoluteFill, styles.layer, !active && styles.passive]}>
       <Frame overlay={overlay}>
         <View
+          // A flattened view does not receive `onAccessibilityEscape`.
+          collapsable={false}
           role="dialog"
           aria-modal
           aria-label={overlay.label}

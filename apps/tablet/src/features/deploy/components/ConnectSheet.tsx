@@ -66,7 +66,7 @@ function ConnectSheet({ signal, close }: ConnectSheetProps): ReactNode {
           </Text>
           <View style={styles.waiting}>
             <ActivityIndicator aria-hidden color={colors.detail} />
-            <Text aria-live="polite" variant="detail" tone="detail">
+            <Text accessibilityLiveRegion="polite" variant="detail" tone="detail">
               {code ? 'Waiting for your approval' : 'Asking GitHub for a code'}
             </Text>
           </View>

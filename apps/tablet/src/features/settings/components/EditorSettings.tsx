@@ -42,7 +42,7 @@ export function EditorSettings(): ReactNode {
           disabled={fontSize <= FONT_SIZE.min}
           onPress={() => updateSettings({ fontSize: fontSize - 1 })}
         />
-        <Text variant="mono" aria-live="polite">
+        <Text variant="mono" accessibilityLiveRegion="polite">
           {fontSize} pt
         </Text>
         <IconButton
