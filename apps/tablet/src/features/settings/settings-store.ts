@@ -1,5 +1,6 @@
 import type { EditorPalette, HapticKind } from '@coilpad/contracts';
-import { useColorScheme } from 'react-native';
+import { useEffect } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import * as v from 'valibot';
 import { create } from 'zustand';
 import { reportError } from '../../components';
@@ -51,10 +52,17 @@ export function updateSettings(patch: Partial<Settings>): void {
   );
 }
 
-/** The theme that the user's choice and the system's add up to. */
+/**
+ * Returns the theme for the `appearance` setting. Also applies the setting to native UI: the editor's
+ * keyboard, pickers and Android's navigation bar.
+ */
 export function useChosenTheme(): Theme {
   const appearance = useSettings((settings) => settings.appearance);
   const system = useColorScheme() === 'light' ? 'light' : 'dark';
+  useEffect(() => {
+    // react-native-web does not define `setColorScheme`.
+    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
   return themes[appearance === 'system' ? system : appearance];
 }
 
