@@ -132,6 +132,26 @@ describeRuntimes((python) => {
       expect((await python.run('input_file_text')).stderr).toContain('no input file is attached');
     });
 
+    const BOM_HINT = expect.objectContaining({
+      stream: 'system',
+      text: expect.stringContaining('encoding="utf-8-sig"'),
+    });
+    const READ_FIRST_ROW = 'import csv\nrow = next(csv.DictReader(open(input_files[0])))';
+
+    test.each(['Région', '"Région"'])(
+      'a KeyError for %s after a BOM gets a hint',
+      async (header) => {
+        const job = await attach(`${READ_FIRST_ROW}\nrow["Région"]`, `\ufeff${header},n\r\na,1`);
+        expect(job.events).toContainEqual(BOM_HINT);
+      },
+    );
+
+    test('a KeyError for another key gets no BOM hint', async () => {
+      const job = await attach(`${READ_FIRST_ROW}\nrow["total"]`, '\ufeffRégion,n\r\na,1');
+      expect(job.stderr).toContain("KeyError: 'total'");
+      expect(job.events).not.toContainEqual(BOM_HINT);
+    });
+
     test('case 18: opening one without inputs/ is followed by a hint', async () => {
       const job = await attach('open("Q1 sales.csv")', '1,2');
       expect(job.stderr).toContain('FileNotFoundError');

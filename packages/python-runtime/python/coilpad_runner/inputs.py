@@ -2,7 +2,7 @@
 
 import builtins
 import os
-from codecs import BOM_UTF16_BE, BOM_UTF16_LE
+from codecs import BOM_UTF8, BOM_UTF16_BE, BOM_UTF16_LE
 from types import CodeType
 from unicodedata import normalize
 
@@ -30,6 +30,17 @@ def _comparable_name(path: str) -> str:
     return normalize("NFC", os.path.basename(path)).casefold()
 
 
+def _starts_with_bom_and_key(path: str, key: str) -> bool:
+    """Whether a UTF-8 BOM precedes `key`, quoted or not, at the start of the file."""
+    encoded_key = key.encode(errors="replace")
+    prefixes = (BOM_UTF8 + encoded_key, BOM_UTF8 + b'"' + encoded_key)
+    try:
+        with open(path, "rb") as file:
+            return file.read(max(map(len, prefixes))).startswith(prefixes)
+    except OSError:
+        return False
+
+
 class Inputs:
     def __init__(self, folder: str, paths: list[str]) -> None:
         self._folder = folder
@@ -48,8 +59,9 @@ class Inputs:
             vars(builtins)[_TEXT_NAME] = _read_text(os.path.join(self._folder, path))
         except UnicodeError:
             self._problem = (
-                f"{path} is not UTF-8 text. Read it with open(input_files[0], 'rb'), "
-                "or give open() its encoding"
+                f"{path} is not UTF-8 text. If it came from Excel or Windows, try "
+                'open(input_files[0], encoding="cp1252").read(). '
+                'If it is not text, use open(input_files[0], "rb")'
             )
         except MemoryError:
             self._problem = f"{path} is too large. Read it in parts with open(input_files[0])"
@@ -62,11 +74,26 @@ class Inputs:
             error.args = (f"{_TEXT_NAME} is not set, because {self._problem}",)
             del error.name  # Or Python adds "Did you mean: 'input_files'?".
 
-    def hint(self, error: BaseException) -> str | None:
-        if not isinstance(error, FileNotFoundError) or not isinstance(error.filename, str):
-            return None
-        wanted = _comparable_name(error.filename)
+    def get_hint(self, error: BaseException) -> str | None:
+        """Returns advice if `error` comes from a common mistake with an attached file."""
+        match error:
+            case FileNotFoundError(filename=str(missing_path)):
+                return self._get_path_hint(missing_path)
+            case KeyError(args=[str(key)]) if key:
+                return self._get_bom_hint(key)
+        return None
+
+    def _get_path_hint(self, missing_path: str) -> str | None:
         for path in self._paths:
-            if path != error.filename and _comparable_name(path) == wanted:
+            if path != missing_path and _comparable_name(path) == _comparable_name(missing_path):
                 return f'Attached files are in the inputs folder. Open this one as "{path}".'
+        return None
+
+    def _get_bom_hint(self, key: str) -> str | None:
+        for path in self._paths:
+            if _starts_with_bom_and_key(os.path.join(self._folder, path), key):
+                return (
+                    f"{path} starts with an invisible mark, which becomes part of the first "
+                    'column\'s name unless you open it with encoding="utf-8-sig".'
+                )
         return None

@@ -26,7 +26,7 @@ def set_up(job: Job, inputs: Inputs) -> None:
     def report(_kind: object, error: BaseException, _traceback: object) -> None:
         inputs.explain(error)
         sys.stderr.write(format_exception(job, error))
-        if hint := inputs.hint(error):
+        if hint := inputs.get_hint(error):
             console.note(hint)
 
     def report_from_thread(failure: threading.ExceptHookArgs) -> None:
