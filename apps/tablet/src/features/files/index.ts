@@ -34,7 +34,7 @@ export { askNewEntry } from './entry-actions';
 export { showEntryMenu } from './entry-menu';
 export { FileHistoryScreen } from './keeping/FileHistoryScreen';
 export { RecentlyDeletedScreen } from './keeping/RecentlyDeletedScreen';
-export { shareText } from './sharing';
+export { shareFile, shareText } from './sharing';
 export { pickProjectFiles } from './sheets/pick-project-files';
 export { startFiles } from './start';
 export { useFileQuery } from './use-file-query';

@@ -5,7 +5,8 @@ import type { Project, ProjectAction } from '../projects';
 import { withProgress } from './with-progress';
 import { writeZip } from './zip/write-zip';
 
-async function exportProject({ id, name }: Project): Promise<void> {
+/** Shares the project as a zip. It is never counted. */
+export async function exportProject({ id, name }: Project): Promise<void> {
   // Import strips one top-level directory, so every export has one.
   const wrapper = isSystemLitter(name) ? 'Project' : acceptableName(name, 'Project');
   await giveNotice({ kind: 'read', projectId: id, path: '' });

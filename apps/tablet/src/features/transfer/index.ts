@@ -1,5 +1,5 @@
 export { deviceImportSources } from './device-sources';
-export { transferActions } from './export-project';
+export { exportProject, transferActions } from './export-project';
 export { planImport, type ImportEntry } from './import-plan';
 export { importProject, type ImportRequest } from './import-project';
 export { showSkipped } from './import-reports';

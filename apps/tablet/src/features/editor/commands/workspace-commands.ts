@@ -15,11 +15,14 @@ import ListTree from 'lucide-react-native/icons/list-tree';
 import PanelRightClose from 'lucide-react-native/icons/panel-right-close';
 import Save from 'lucide-react-native/icons/save';
 import Search from 'lucide-react-native/icons/search';
+import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { toast } from '../../../components';
 import { navigate } from '../../../navigation/navigate';
 import { addFilesFromPicker, extensionOf } from '../../files';
+import { getProject } from '../../projects';
+import { exportProject } from '../../transfer';
 import { askBreakpointCondition, toggleBreakpoint } from '../documents/breakpoints';
 import { positionOf } from '../documents/positions';
 import { saveWithin } from '../documents/saving';
@@ -77,6 +80,16 @@ export const workspaceCommands: EditorCommand[] = [
     shortcut: 'Mod-Shift-f',
     placement: 'menu',
     run: showSearch,
+  },
+  {
+    id: 'exportProject',
+    title: 'Export project',
+    icon: Share,
+    placement: 'menu',
+    run: async ({ projectId }) => {
+      const project = getProject(projectId);
+      if (project) await exportProject(project);
+    },
   },
   {
     id: 'outline',

@@ -1,11 +1,12 @@
 import Code from 'lucide-react-native/icons/code';
 import Eye from 'lucide-react-native/icons/eye';
+import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, IconButton, Text, Touchable } from '../../../components';
 import { radius, space, themedStyles } from '../../../theme';
-import { baseName, viewKindOf } from '../../files';
+import { baseName, shareFile, viewKindOf } from '../../files';
 import { activateTab, closeTab, setRendered } from '../documents/tabs';
 import { selectActiveTab, useTabs, type Tab } from '../documents/tabs-store';
 import { ProblemCount } from '../problems/ProblemCount';
@@ -86,6 +87,7 @@ function labelOf({ id, path }: Tab, tabs: Tab[]): string {
 
 export function TabStrip(): ReactNode {
   const styles = useStyles();
+  const projectId = useTabs((state) => state.projectId);
   const tabs = useTabs((state) => state.tabs);
   const active = useTabs(selectActiveTab);
   const scroller = useRef<ScrollView>(null);
@@ -120,6 +122,13 @@ export function TabStrip(): ReactNode {
         ))}
       </ScrollView>
       {active && <ProblemCount doc={active.id} />}
+      {projectId !== null && active?.content === 'text' && active.rendered && (
+        <IconButton
+          label={`Share ${baseName(active.path)}`}
+          icon={Share}
+          onPress={() => shareFile(projectId, active.path)}
+        />
+      )}
       {active && <ViewSwitch tab={active} />}
     </View>
   );
