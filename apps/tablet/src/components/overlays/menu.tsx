@@ -9,6 +9,8 @@ import { SheetBody } from './SheetBody';
 export interface MenuItem {
   label: string;
   detail?: string;
+  /** Short trailing text. */
+  value?: string;
   icon?: LucideIcon;
   destructive?: boolean;
   disabled?: boolean;
@@ -39,6 +41,7 @@ export function showMenu<Item extends MenuItem>({
               key={index}
               label={item.label}
               detail={item.detail}
+              value={item.value}
               icon={item.icon}
               tone={item.destructive ? 'error' : undefined}
               disabled={item.disabled}

@@ -3,5 +3,5 @@ export { QuotaBadge } from './components/QuotaBadge';
 export { UnlockSettings } from './components/UnlockSettings';
 export { runCounted } from './gate';
 export { startUnlock } from './purchase';
-export type { Counter } from './quota';
-export { useRemaining } from './usage-store';
+export { formatRemaining, type Counter } from './quota';
+export { getRemaining, useRemaining } from './usage-store';

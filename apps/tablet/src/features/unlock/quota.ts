@@ -45,3 +45,8 @@ export function remaining(usage: Usage, counter: Counter): number | null {
 export function afterUse(usage: Usage, counter: Counter): Usage {
   return remaining(usage, counter) ? { ...usage, [counter]: usage[counter] + 1 } : usage;
 }
+
+/** The note beside a counted action, or undefined if `remainingCount` is null (no limit). */
+export function formatRemaining(remainingCount: number | null): string | undefined {
+  return remainingCount === null ? undefined : `${remainingCount} left`;
+}

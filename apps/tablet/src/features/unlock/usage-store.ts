@@ -34,6 +34,11 @@ export function useRemaining(counter: Counter): number | null {
   return useUsage((usage) => remaining(usage, counter));
 }
 
+/** Null when unlocked. */
+export function getRemaining(counter: Counter): number | null {
+  return remaining(useUsage.getState(), counter);
+}
+
 export async function loadUsage(): Promise<void> {
   useUsage.setState((await records.read('current')) ?? FRESH_USAGE);
 }

@@ -10,6 +10,7 @@ import {
   showMenu,
   showSheet,
 } from '../../../components';
+import { formatRemaining, getRemaining } from '../../unlock';
 import { getActiveTab, useTabs } from '../documents/tabs-store';
 import type { EditorCommand, EditorContext } from '../editor-tool';
 import { pickOne } from './pick-one';
@@ -48,6 +49,7 @@ export async function showCommandMenu(commands: EditorCommand[]): Promise<void> 
     command,
     label: command.title,
     icon: command.icon,
+    value: command.counter && formatRemaining(getRemaining(command.counter)),
     disabled: !canRun(command),
   }));
   runCommand((await showMenu({ title: 'More', items }))?.command);

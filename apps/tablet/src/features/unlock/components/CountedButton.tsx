@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '../../../components';
-import type { Counter } from '../quota';
+import { formatRemaining, type Counter } from '../quota';
 import { useRemaining } from '../usage-store';
 
 /** A button that says how many free uses are left. Its action still goes through `runCounted`. */
@@ -8,6 +8,6 @@ export function CountedButton({
   counter,
   ...props
 }: ButtonProps & { counter: Counter }): ReactNode {
-  const left = useRemaining(counter);
-  return <Button once note={left === null ? undefined : `${left} left`} {...props} />;
+  const remainingCount = useRemaining(counter);
+  return <Button once note={formatRemaining(remainingCount)} {...props} />;
 }
