@@ -32,6 +32,12 @@ test('New checks the name, and the list keeps the last opened first across a res
   await expect(rows).toHaveText([/Café/, /demo/]);
 });
 
+test('after the unlock, New opens the project', async ({ app }) => {
+  await app.launch({ unlocked: true });
+  await app.createProject('demo');
+  await expect(app.button('Create main.py')).toBeVisible();
+});
+
 test('a swipe renames, and a long press deletes after asking', async ({ app, page }) => {
   await app.launch({ projects: { draft: { 'main.py': 'print(1)' } } });
   await app.swipe(app.button('draft'), -220);

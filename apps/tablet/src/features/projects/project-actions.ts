@@ -2,9 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { askName, confirm, showMenu } from '../../components';
+import { getRemaining } from '../unlock';
 import type { Project } from './project';
 import { createProject, nameProblemFor, updateProject } from './projects-store';
-import { deleteProject } from './session-store';
+import { deleteProject, openProject } from './session-store';
 
 /** A choice in the Import menu. */
 export interface ImportSource {
@@ -23,12 +24,17 @@ export interface ProjectAction {
 }
 
 export async function askNewProject(): Promise<void> {
+  let project: Project | undefined;
   await askName({
     title: 'New project',
     confirmLabel: 'Create',
     validate: (name) => nameProblemFor(null, name),
-    submit: createProject,
+    submit: async (name) => {
+      project = await createProject(name);
+    },
   });
+  // On the free tier, opening costs a coding session, so it takes an explicit tap on the project.
+  if (project && getRemaining('codingSessions') === null) await openProject(project.id);
 }
 
 export async function askImport(sources: ImportSource[]): Promise<void> {
