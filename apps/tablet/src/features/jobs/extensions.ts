@@ -12,6 +12,8 @@ export interface JobPartProps {
 export interface RunMode {
   label: string;
   options: JobOptions;
+  /** A reason to choose this mode, which the Run sheet shows while another is selected. */
+  getHint?(): string | null;
 }
 
 /** What a later feature adds to jobs. A part renders nothing for a job that it does not concern. */

@@ -40,7 +40,7 @@ export async function startJob(
 
 function confirmStop(holder: Job): Promise<boolean> {
   return confirm({
-    title: `Stop ${jobTitle(holder)}?`,
+    title: `Stop “${jobTitle(holder)}”?`,
     message: 'Python runs one job at a time, and this one is waiting for you.',
     confirmLabel: 'Stop and run',
   });

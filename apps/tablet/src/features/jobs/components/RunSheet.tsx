@@ -38,6 +38,10 @@ function RunSheet({ projectId, initial, close }: RunSheetProps): ReactNode {
   const [failure, setFailure] = useState<string | null>(null);
   const [starting, setStarting] = useState(false);
   const modes = Object.values(extensions).flatMap((extension) => extension.runModes ?? []);
+  const modeHint = modes
+    .filter(({ label }) => label !== modeLabel)
+    .map((mode) => mode.getHint?.())
+    .find(Boolean);
   const straightened = straightenPunctuation(settings.argumentText);
 
   const change = (patch: Partial<RunSettings>): void => {
@@ -114,6 +118,7 @@ function RunSheet({ projectId, initial, close }: RunSheetProps): ReactNode {
         inputs={settings.inputs}
         onChange={(inputs) => change({ inputs })}
       />
+      {!!modeHint && <Notice message={modeHint} />}
       {modes.length > 0 && (
         <ChoiceChips<string | null>
           label="Mode"
