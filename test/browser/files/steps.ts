@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import type { FileChooser } from '@playwright/test';
+import type { FileChooser, Locator } from '@playwright/test';
 import { strToU8, zipSync } from 'fflate';
 import type { AppDriver } from '../app-driver';
 import { EditorDriver } from '../editor/editor-driver';
@@ -34,12 +34,16 @@ export async function startImport(app: AppDriver, source: 'Zip file' | 'Folder',
   await chooseAndPick(app, source, picked);
 }
 
-/** The browser's stand-in for the share sheet is a download. */
-export async function chooseAndReceive(app: AppDriver, name: string) {
-  const started = app.page.waitForEvent('download');
-  await choose(app, name);
-  const download = await started;
+/** Resolves to the shared file. The browser's stand-in for the share sheet is a download. */
+export async function tapAndReceiveFile(button: Locator) {
+  const downloadEvent = button.page().waitForEvent('download');
+  await button.tap();
+  const download = await downloadEvent;
   return fileNamed(download.suggestedFilename(), await readFile(await download.path()));
+}
+
+export function chooseAndReceive(app: AppDriver, name: string) {
+  return tapAndReceiveFile(app.dialog().getByRole('button', { name, exact: true }));
 }
 
 export async function showMenuOf(app: AppDriver, entry: string) {
