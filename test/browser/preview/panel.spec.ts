@@ -18,7 +18,9 @@ test('acceptance 6: an edit shows in the open preview, and only that file is sen
   await expect(preview.address).toHaveText('index.html');
   const sentBefore = (await preview.commands()).length;
 
+  const reloadTime = preview.timeNextEdit();
   await editor.setText(`${head}<p>After`);
+  expect(await reloadTime).toBeLessThan(1000);
   await expect(preview.site.locator('p')).toHaveText('After');
   await expect.poll(() => app.readFile('site', 'index.html')).toContain('After');
   // The page's own focus() has not taken the keyboard.
@@ -140,7 +142,9 @@ test('case 24: an unsaved style shows at the same scroll position, with no blank
 
   await editor.open('site.css');
   await expect(editor.code).toContainText('scroll-behavior');
+  const reloadTime = preview.timeNextEdit();
   await editor.setText(rules('blue'));
+  expect(await reloadTime).toBeLessThan(1000);
   await expect(preview.site.locator('#text')).toHaveCSS('color', 'rgb(0, 0, 255)');
   await expect(root).toHaveJSProperty('scrollTop', 900);
   await expect(aside).toHaveJSProperty('scrollTop', 70);

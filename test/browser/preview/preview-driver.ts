@@ -45,6 +45,28 @@ export class PreviewDriver {
     await this.site.locator('html').waitFor({ state: 'attached' });
   }
 
+  /** Milliseconds from the next edit to the end of the first frame that shows the new page. */
+  timeNextEdit() {
+    return this.app.page.evaluate(
+      () =>
+        new Promise<number>((resolve) => {
+          const getDocument = (name: string) =>
+            document.querySelector<HTMLIFrameElement>(`iframe[src*="/${name}/"]`)!.contentDocument!;
+          let editTime = NaN;
+          for (const type of ['keydown', 'paste']) {
+            getDocument('editor').addEventListener(type, () => (editTime = performance.now()), {
+              capture: true,
+              once: true,
+            });
+          }
+          new MutationObserver((_, observer) => {
+            observer.disconnect();
+            requestAnimationFrame(() => setTimeout(() => resolve(performance.now() - editTime)));
+          }).observe(getDocument('preview'), { subtree: true, attributeFilter: ['inert'] });
+        }),
+    );
+  }
+
   /** Starts recording what crosses the bridge, in both directions. */
   watchBridge() {
     return this.app.page.evaluate(() => {

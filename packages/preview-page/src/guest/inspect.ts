@@ -39,7 +39,7 @@ function enclose(open: string, items: string[], close: string): string {
 }
 
 /** Describes any value as readable text. It runs no getter and consumes no iterator. */
-export function inspect(root: unknown): string {
+function inspect(root: unknown): string {
   let budget = MAX_TOTAL_ITEMS;
 
   function list<Item>(
