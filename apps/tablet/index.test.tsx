@@ -2,47 +2,124 @@ import { native } from '../../test/fakes/native-modules';
 
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
-import { AppRegistry } from 'react-native';
+import { Appearance, AppRegistry, TextInput } from 'react-native';
 
 require('@shopify/flash-list/jestSetup');
 configure({ asyncUtilTimeout: 120_000 });
 
-/** With an empty cache, Jest compiles the whole app and its libraries during this test. */
-const COLD_COMPILE_MS = 400_000;
+/** With an empty cache, Jest compiles the whole app and its libraries while this file runs. */
+const COLD_COMPILE_TIMEOUT_MS = 400_000;
+jest.setTimeout(COLD_COMPILE_TIMEOUT_MS);
 
-function removeWhatHermesLacks() {
+const consoleError = jest.spyOn(console, 'error');
+const fetchMock = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('No network.'));
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+
+function removeApisMissingInHermes() {
   for (const name of ['TextDecoder', 'WebAssembly', 'crypto', 'structuredClone'])
     Object.defineProperty(globalThis, name, { value: undefined, writable: true });
   delete Array.prototype.toSorted;
   delete Intl.Segmenter;
 }
 
-test(
-  'the production entry launches, and creates and opens a project',
-  async () => {
-    jest.useFakeTimers({ advanceTimers: true });
-    const complaints = jest.spyOn(console, 'error');
-    const requests = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('No network.'));
-    const register = jest.spyOn(AppRegistry, 'registerComponent');
-    removeWhatHermesLacks();
+async function pressTab(name: string) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
 
-    require('./index');
-    const [name, provideRoot] = register.mock.lastCall;
-    expect(name).toBe('Coilpad');
-    const Root = provideRoot();
-    render(<Root />);
-    await screen.findByText('No projects yet');
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
-    fireEvent.press(screen.getAllByRole('button', { name: 'New' })[0]);
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'demo');
-    fireEvent.press(screen.getByRole('button', { name: 'Create' }));
-    fireEvent.press(await screen.findByText('demo'));
-    await screen.findByRole('button', { name: 'Push' });
+async function createProject(name: string) {
+  await pressButton('New');
+  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  await pressButton('Create');
+  return screen.findByText(name);
+}
 
-    const { DocumentDirectoryPath } = native.ReactNativeFs.getConstants();
-    expect(readdirSync(`${DocumentDirectoryPath}/projects`)).toHaveLength(1);
-    expect(requests).not.toHaveBeenCalled();
-    expect(complaints).not.toHaveBeenCalled();
-  },
-  COLD_COMPILE_MS,
-);
+async function openNewProject(name: string) {
+  fireEvent.press(await createProject(name));
+  await screen.findByText('This project is empty');
+}
+
+/** Returns the strings that have no `Text` parent. A browser draws them and React Native does not. */
+function findStringsOutsideText(nodes = [screen.toJSON()].flat()) {
+  return nodes.flatMap((node) => {
+    if (typeof node === 'string') return node;
+    return node.type === 'Text' ? [] : findStringsOutsideText(node.children ?? []);
+  });
+}
+
+beforeAll(() => {
+  jest.useFakeTimers({ advanceTimers: true });
+  removeApisMissingInHermes();
+  require('./index');
+});
+
+// The stores outlive the root view, as they do when Android recreates the activity.
+beforeEach(async () => {
+  consoleError.mockClear();
+  const [, getRootComponent] = registerComponent.mock.lastCall;
+  const Root = getRootComponent();
+  render(<Root />);
+  await pressTab('Projects');
+  // The second press leaves the editor if a project is open.
+  await pressTab('Projects');
+});
+
+afterEach(() => {
+  expect(consoleError).not.toHaveBeenCalled();
+  expect(fetchMock).not.toHaveBeenCalled();
+});
+
+test('registers the component name that the native projects load', () => {
+  expect(registerComponent).toHaveBeenLastCalledWith('Coilpad', expect.any(Function));
+});
+
+test('creates a project in the documents directory', async () => {
+  await createProject('demo');
+  const { DocumentDirectoryPath } = native.ReactNativeFs.getConstants();
+  expect(readdirSync(`${DocumentDirectoryPath}/projects`)).toHaveLength(1);
+});
+
+// The Library is not listed because it loads with `import()`, which Jest does not run.
+test.each([
+  ['Jobs', 'No runs yet'],
+  ['Settings', '€9.99'],
+])('renders the %s tab', async (tab, expectedText) => {
+  await pressTab(tab);
+  await screen.findByText(expectedText);
+  expect(findStringsOutsideText()).toEqual([]);
+});
+
+test('renders the editor with an open file', async () => {
+  await openNewProject('script');
+  await pressButton('Create main.py');
+  await screen.findByRole('tab', { name: 'main.py' });
+  expect(findStringsOutsideText()).toEqual([]);
+});
+
+test('renders the Deploy screen', async () => {
+  await openNewProject('deploy');
+  await pressButton('Push');
+  await screen.findByText('Push to GitHub');
+  expect(findStringsOutsideText()).toEqual([]);
+});
+
+test('applies the chosen theme to native UI', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await pressTab('Settings');
+  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+test('labels a project card with the prop that its native button reads', async () => {
+  await createProject('labelled');
+  expect(screen.getByLabelText('labelled')).toHaveProp('accessibilityLabel', 'labelled');
+});
+
+test('calls focus() on a name field, which is what selects its text on iOS', async () => {
+  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+  await createProject('focused');
+  expect(focus).toHaveBeenCalledTimes(1);
+});
