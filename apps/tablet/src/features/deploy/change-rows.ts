@@ -1,6 +1,7 @@
 import { countOf } from '../../services';
+import type { SkippedEntry } from '../transfer';
 import type { HoldReason } from './sync/held-files';
-import { chosenUploads, type PushPlan, type SkippedFile, type Upload } from './sync/push-plan';
+import { chosenUploads, type PushPlan, type Upload } from './sync/push-plan';
 
 export type ChangeRow =
   | { kind: 'heading'; title: string; note: string }
@@ -9,7 +10,7 @@ export type ChangeRow =
   | { kind: 'upload'; upload: Upload; order: number }
   | { kind: 'deletion'; path: string }
   | { kind: 'held'; path: string; reason: HoldReason; isTicked: boolean }
-  | ({ kind: 'skipped' } & SkippedFile);
+  | ({ kind: 'skipped' } & SkippedEntry);
 
 function section(title: string, note: string, rows: ChangeRow[]): ChangeRow[] {
   return rows.length === 0 ? [] : [{ kind: 'heading', title, note }, ...rows];

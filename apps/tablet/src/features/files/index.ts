@@ -14,16 +14,19 @@ export {
 export {
   baseName,
   extensionOf,
+  isPythonPath,
   isSystemLitter,
   isWithin,
   joinPath,
+  listPathAndAncestors,
   PACKAGES_FOLDER,
   parentOf,
   pathAfterMove,
 } from './paths';
 export { inScratchFolder } from './scratch';
+export { sumSizes } from './sizes';
 export { sameBytes } from './text/codec';
-export { compareLines } from './text/compare-lines';
+export { compareLines, splitLines } from './text/compare-lines';
 export { ENCODINGS, isTextEncoding, type TextEncoding } from './text/encodings';
 export { readTextFile, SaveConflict, saveTextFile, stillHolds } from './text/text-file';
 export type { TextFile, UneditableFile } from './text/text-file';

@@ -1,7 +1,7 @@
 import type { FileChange } from './changes';
 import { absolutePath, namesIn, statEntry } from './listing';
 import { nameKey } from './names';
-import { baseName, joinPath, parentOf } from './paths';
+import { baseName, joinPath, listPathAndAncestors, parentOf } from './paths';
 
 /** A directory's entry names, by `nameKey`. */
 type NameIndex = Map<string, string>;
@@ -12,7 +12,7 @@ const nameCache = new Map<string, NameIndex>();
 export function updateNameCache(change: FileChange): void {
   if (change.kind === 'written') return;
   if (change.kind !== 'created') return nameCache.clear();
-  for (let path = change.path; path !== ''; path = parentOf(path)) {
+  for (const path of listPathAndAncestors(change.path)) {
     const name = baseName(path);
     nameCache.get(absolutePath(change.projectId, parentOf(path)))?.set(nameKey(name), name);
   }

@@ -22,6 +22,11 @@ export function parentOf(path: string): string {
   return path.slice(0, Math.max(path.lastIndexOf('/'), 0));
 }
 
+/** Returns `['a/b/c', 'a/b', 'a']` for `a/b/c`. */
+export function listPathAndAncestors(path: string): string[] {
+  return path === '' ? [] : [path, ...listPathAndAncestors(parentOf(path))];
+}
+
 export function joinPath(...parts: string[]): string {
   return parts.filter((part) => part !== '').join('/');
 }
@@ -31,6 +36,10 @@ export function extensionOf(path: string): string {
   const name = baseName(path);
   const dot = name.lastIndexOf('.');
   return dot > 0 ? name.slice(dot + 1).toLowerCase() : '';
+}
+
+export function isPythonPath(path: string): boolean {
+  return extensionOf(path) === 'py';
 }
 
 /** Whether `path` is `folder` itself or lies anywhere below it. */

@@ -3,12 +3,12 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { showPane, type EditorTool } from '../editor';
+import { isPythonPath } from '../files';
 import { JobPane } from './components/JobPane';
 import { showRunSheet } from './components/RunSheet';
 import { JOB_PANE, startWithSettings } from './job-actions';
 import { stopJob } from './job-queue';
 import { useJobStore } from './job-store';
-import { isScript } from './readiness';
 import { readRunSettings } from './run-settings';
 
 export const jobsTool: EditorTool = {
@@ -21,7 +21,7 @@ export const jobsTool: EditorTool = {
       shortcut: 'Mod-Enter',
       placement: 'toolbar',
       counter: 'jobs',
-      isAvailable: ({ activePath }) => isScript(activePath ?? ''),
+      isAvailable: ({ activePath }) => isPythonPath(activePath ?? ''),
       async run({ projectId, activePath }) {
         if (activePath) await showRunSheet(projectId, activePath);
       },
@@ -32,7 +32,7 @@ export const jobsTool: EditorTool = {
       icon: FastForward,
       shortcut: 'Mod-Shift-Enter',
       counter: 'jobs',
-      isAvailable: ({ activePath }) => isScript(activePath ?? ''),
+      isAvailable: ({ activePath }) => isPythonPath(activePath ?? ''),
       async run({ projectId, activePath }) {
         if (!activePath) return;
         await startWithSettings(projectId, await readRunSettings(projectId, activePath));

@@ -1,5 +1,5 @@
 import { saveAll } from '../editor';
-import { extensionOf, statEntry } from '../files';
+import { statEntry } from '../files';
 import type { Job } from './job';
 
 export const NEEDS_RESTART =
@@ -16,8 +16,4 @@ export async function checkReadyToRun({ projectId, scriptPath }: Job): Promise<v
   if (scriptPath && (await statEntry(projectId, scriptPath))?.kind !== 'file') {
     throw new Error(`“${scriptPath}” is no longer in this project.`);
   }
-}
-
-export function isScript(path: string): boolean {
-  return extensionOf(path) === 'py';
 }

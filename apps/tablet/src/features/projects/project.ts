@@ -1,10 +1,10 @@
 import * as v from 'valibot';
-import { freeName, nameProblem } from '../files';
+import { acceptableName, freeName, nameProblem } from '../files';
 
 const MAX_NAME_LENGTH = 64;
 
 /** Characters kept free for a suffix such as " 12". */
-const SUFFIX_ROOM = 5;
+const SUFFIX_LENGTH = 5;
 
 export const projectSchema = v.object({
   id: v.string(),
@@ -40,13 +40,9 @@ export function projectNameProblem(name: string, otherNames: readonly string[]):
   return nameProblem(name, otherNames);
 }
 
-/** The nearest valid name that is free, for a name that the user did not type. */
-export function freeProjectName(wanted: string, otherNames: readonly string[]): string {
-  if (!projectNameProblem(wanted, otherNames)) return wanted;
-  const characters = [...wanted.normalize()].slice(0, MAX_NAME_LENGTH - SUFFIX_ROOM);
-  const cleaned = characters
-    .map((character) => (nameProblem(`x${character}`, []) ? '-' : character))
-    .join('')
-    .trim();
-  return freeName(nameProblem(cleaned, []) ? 'Project' : cleaned, otherNames, 'folder');
+/** The nearest valid name that is not in `otherNames`, for a `name` that the user did not type. */
+export function makeUniqueProjectName(name: string, otherNames: readonly string[]): string {
+  if (!projectNameProblem(name, otherNames)) return name;
+  const truncated = [...name.normalize()].slice(0, MAX_NAME_LENGTH - SUFFIX_LENGTH).join('');
+  return freeName(acceptableName(truncated, 'Project'), otherNames, 'folder');
 }

@@ -12,7 +12,7 @@ import {
 } from '../../services';
 import { inScratchFolder } from '../files';
 import {
-  freeProjectName,
+  makeUniqueProjectName,
   newProject,
   projectNameProblem,
   projectSchema,
@@ -71,7 +71,7 @@ async function enlist(project: Project): Promise<Project> {
 }
 
 async function recover({ path: id, modifiedAt }: FileEntry): Promise<void> {
-  const name = freeProjectName((await readLabel(id)) ?? 'Recovered project', namesBeside(id));
+  const name = makeUniqueProjectName((await readLabel(id)) ?? 'Recovered project', namesBeside(id));
   await enlist(newProject(id, name, modifiedAt));
 }
 
@@ -87,11 +87,15 @@ export async function loadProjects(): Promise<void> {
 }
 
 function addProject(
-  wantedName: string,
+  requestedName: string,
   placeFolder: (folder: string) => Promise<void>,
 ): Promise<Project> {
   return inTurn(async () => {
-    const project = newProject(uuid(), freeProjectName(wantedName, namesBeside(null)), Date.now());
+    const project = newProject(
+      uuid(),
+      makeUniqueProjectName(requestedName, namesBeside(null)),
+      Date.now(),
+    );
     await writeLabel(project.id, project.name);
     await getServices().files.makeFolder(projectsFolder());
     await placeFolder(projectFolder(project.id));
@@ -104,8 +108,8 @@ export function createProject(name: string): Promise<Project> {
 }
 
 /** Makes a finished scratch folder a project in one atomic step. A taken name gets a suffix. */
-export function adoptProject(wantedName: string, stagedFolder: string): Promise<Project> {
-  return addProject(wantedName, (folder) => getServices().files.move(stagedFolder, folder));
+export function adoptProject(requestedName: string, stagedFolder: string): Promise<Project> {
+  return addProject(requestedName, (folder) => getServices().files.move(stagedFolder, folder));
 }
 
 export function updateProject(

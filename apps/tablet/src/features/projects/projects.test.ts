@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { installTestServices } from '../../../../../test/fakes/services';
 import { projectDataFolder, projectFolder, unreadableRecords } from '../../services';
-import { freeProjectName, projectNameProblem } from './project';
+import { makeUniqueProjectName, projectNameProblem } from './project';
 import {
   createProject,
   getProject,
@@ -25,7 +25,7 @@ test('any wanted name becomes a valid one, however often it is taken', () => {
     fc.property(fc.string({ unit: 'binary', maxLength: 90, size: 'max' }), (wanted) => {
       const names: string[] = [];
       for (let copy = 0; copy < 4; copy++) {
-        const name = freeProjectName(wanted, names);
+        const name = makeUniqueProjectName(wanted, names);
         expect(projectNameProblem(name, names)).toBeNull();
         names.push(name);
       }

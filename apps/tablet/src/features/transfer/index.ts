@@ -1,6 +1,6 @@
 export { deviceImportSources } from './device-sources';
 export { exportProject, transferActions } from './export-project';
-export { planImport, type ImportEntry } from './import-plan';
+export { planImport, type ImportEntry, type SkippedEntry } from './import-plan';
 export { importProject, type ImportRequest } from './import-project';
 export { showSkipped } from './import-reports';
 export { stageImport } from './stage-import';

@@ -2,7 +2,7 @@ import type { JobOptions, RuntimeEvent, WorkbenchEvent } from '@coilpad/contract
 import { reportError } from '../../components';
 import { getServices } from '../../services';
 import { bufferChanges } from '../editor';
-import { extensionOf } from '../files';
+import { isPythonPath } from '../files';
 import { extendJobs, finishedJobs, setHoldsRuntime, workbenchEvents, type Job } from '../jobs';
 import { breakpointsToStartWith, followDebugger } from './debugger/debugger-actions';
 import { rememberFailure } from './debugger/failures';
@@ -60,7 +60,7 @@ export async function startWorkbench(): Promise<void> {
   getServices().python.subscribe(trackSecretInput);
   finishedJobs.subscribe(finish);
   bufferChanges.subscribe(({ path }) => {
-    if (getSession()?.edited === false && extensionOf(path) === 'py') {
+    if (getSession()?.edited === false && isPythonPath(path)) {
       updateSession({ edited: true });
     }
   });

@@ -6,7 +6,7 @@ import Package from 'lucide-react-native/icons/package';
 import Telescope from 'lucide-react-native/icons/telescope';
 import Terminal from 'lucide-react-native/icons/terminal';
 import type { EditorCommand, EditorTool } from '../editor';
-import { extensionOf } from '../files';
+import { isPythonPath } from '../files';
 import { readRunSettings, startJob, startWithSettings } from '../jobs';
 import { DEBUGGER_CONTROLS } from './debugger/controls';
 import { showPackages } from './packages/PackagesSheet';
@@ -21,7 +21,7 @@ function scriptCommand(mode: typeof DEBUG | typeof EXPLORE, icon: LucideIcon): E
     icon,
     placement: 'menu',
     counter: 'jobs',
-    isAvailable: ({ activePath }) => extensionOf(activePath ?? '') === 'py',
+    isAvailable: ({ activePath }) => isPythonPath(activePath ?? ''),
     async run({ projectId, activePath }) {
       if (!activePath) return;
       await startWithSettings(projectId, await readRunSettings(projectId, activePath), mode);

@@ -4,6 +4,7 @@ import {
   composed,
   deleteEntry,
   destroyEntry,
+  listPathAndAncestors,
   moveEntry,
   moveFileIn,
   nameKey,
@@ -16,7 +17,7 @@ import {
 } from '../../files';
 import type { Difference, IncomingPlan } from './incoming-plan';
 import type { TextMerge } from './merge-text';
-import { fileAt, indexByNameKey, listPathAndAncestors, readProjectSide } from './sides';
+import { fileAt, indexByNameKey, readProjectSide } from './sides';
 
 export type Resolution = 'mine' | 'theirs' | 'both';
 

@@ -1,6 +1,6 @@
 import type { FileVersion, RemoteEntry } from '@coilpad/contracts';
-import { baseName, joinPath, nameKey, parentOf } from '../../files';
-import { indexByNameKey, listPathAndAncestors, type ProjectEntry } from './sides';
+import { baseName, joinPath, listPathAndAncestors, nameKey, parentOf } from '../../files';
+import { indexByNameKey, type ProjectEntry } from './sides';
 
 export interface Rename {
   from: string;

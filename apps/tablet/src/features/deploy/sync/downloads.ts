@@ -1,5 +1,6 @@
 import type { FileVersion, RemoteEntry, Snapshot } from '@coilpad/contracts';
 import { getServices } from '../../../services';
+import { sumSizes } from '../../files';
 import { openZip, type ImportEntry, type ZipEntry } from '../../transfer';
 
 /** Up to this many files come one by one, which costs a request each of the host's hourly limit. */
@@ -30,21 +31,18 @@ export async function downloadOne(
   if (!(await holds(target, file))) throw new Error(`“${file.path}” arrived damaged. Try again.`);
 }
 
-function totalSize(files: FileVersion[]): number {
-  return files.reduce((sum, { size }) => sum + size, 0);
-}
-
-/** Fetches `wanted` files of a commit. Many come from its archive, fetched at the first call. */
+/** Fetches the `requested` files of a commit. Many come from its archive, fetched at the first call. */
 export function createDownload(
   repo: string,
   { commit, entries }: Snapshot,
-  wanted: FileVersion[],
+  requested: FileVersion[],
   { scratchFolder, signal }: { scratchFolder: string; signal?: AbortSignal },
 ): Download {
   const { files, repoHost } = getServices();
-  const unwantedBytes = totalSize(entries) - totalSize(wanted);
+  const unusedBytes = sumSizes(entries) - sumSizes(requested);
   const usesArchive =
-    wanted.length > MAX_SINGLE_DOWNLOADS && unwantedBytes < wanted.length * BYTES_WORTH_A_REQUEST;
+    requested.length > MAX_SINGLE_DOWNLOADS &&
+    unusedBytes < requested.length * BYTES_WORTH_A_REQUEST;
   let archive: Promise<Map<string, ZipEntry>> | undefined;
 
   async function openArchive(): Promise<Map<string, ZipEntry>> {

@@ -1,6 +1,7 @@
 import type { LocalFile } from '@coilpad/contracts';
 import { getServices } from '../../../services';
-import { inScratchFolder } from '../../files';
+import { inScratchFolder, listPathAndAncestors } from '../../files';
+import type { SkippedEntry } from '../../transfer';
 import { applyIncomingChanges, type IncomingChange, type Resolution } from './apply-incoming';
 import {
   isSameDestination,
@@ -12,8 +13,6 @@ import {
 import { createDownload, downloadOne } from './downloads';
 import { planIncoming, type Difference, type IncomingPlan } from './incoming-plan';
 import { mergeText, type TextMerge } from './merge-text';
-import type { SkippedFile } from './push-plan';
-import { listPathAndAncestors } from './sides';
 
 /** A merge holds five copies of a file in memory. For a larger one the user picks a whole side. */
 const MAX_MERGE_BYTES = 2 * 1024 * 1024;
@@ -30,7 +29,7 @@ export interface ReceivedChanges {
   fileCount: number;
   /** The part of `fileCount` that was moved to Recently deleted. */
   deletedCount: number;
-  skipped: SkippedFile[];
+  skipped: SkippedEntry[];
 }
 
 /**

@@ -1,17 +1,15 @@
 import type { FileVersion, RemoteEntry, Snapshot } from '@coilpad/contracts';
 import { describeError } from '../../../services';
-import { parentOf } from '../../files';
-import { planImport, type ImportEntry } from '../../transfer';
+import { listPathAndAncestors, parentOf } from '../../files';
+import { planImport, type ImportEntry, type SkippedEntry } from '../../transfer';
 import { getBlobId } from './blob-ids';
 import { alignLetterCase, type Rename } from './case-renames';
-import type { SkippedFile } from './push-plan';
 import {
   byPath,
   fileAt,
   forEachInBatches,
   getStoredPath,
   inPathOrder,
-  listPathAndAncestors,
   readProjectSide,
   type ProjectEntry,
 } from './sides';
@@ -31,7 +29,7 @@ export interface Difference {
 export interface IncomingPlan {
   differences: Difference[];
   renames: Rename[];
-  skipped: SkippedFile[];
+  skipped: SkippedEntry[];
   /** The project's entries at the time of the comparison. */
   localSnapshot: Map<string, ProjectEntry>;
   /** The files of the baseline to save once the plan is applied. */
@@ -41,7 +39,7 @@ export interface IncomingPlan {
 interface Validation {
   /** Remote additions that the project cannot store. */
   rejectedPaths: Set<string>;
-  skipped: SkippedFile[];
+  skipped: SkippedEntry[];
 }
 
 type PathEntry = Omit<ImportEntry, 'copyTo'>;

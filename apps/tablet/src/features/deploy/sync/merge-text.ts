@@ -1,4 +1,4 @@
-import { compareLines } from '../../files';
+import { compareLines, splitLines } from '../../files';
 import {
   applyFormat,
   hasMixedEncodings,
@@ -22,11 +22,6 @@ interface Edit {
   start: number;
   end: number;
   text: string;
-}
-
-/** Each line keeps its terminator. */
-function splitLines(text: string): string[] {
-  return text.match(/[^\n]+\n?|\n/g) ?? [];
 }
 
 function editsOf(base: string[], lines: string[], side: Side): Edit[] {

@@ -1,7 +1,8 @@
 import type { FileVersion, OutgoingFile, RemoteEntry } from '@coilpad/contracts';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { getServices } from '../../../services';
-import { baseName, composed, nameKey, parentOf } from '../../files';
+import { baseName, composed, listPathAndAncestors, nameKey, parentOf } from '../../files';
+import type { SkippedEntry } from '../../transfer';
 import { getBlobId } from './blob-ids';
 import { holdReason, mayCarryKey, PRIVATE_KEY_BLOCK, type HoldReason } from './held-files';
 import { createIgnoreTest } from './ignore-rules';
@@ -13,7 +14,6 @@ import {
   getStoredPath,
   indexByNameKey,
   inPathOrder,
-  listPathAndAncestors,
   readProjectSide,
   type ProjectEntry,
 } from './sides';
@@ -28,18 +28,13 @@ export interface Upload extends OutgoingFile {
   hold: HoldReason | null;
 }
 
-export interface SkippedFile {
-  path: string;
-  reason: string;
-}
-
 /** Paths are spelled as in the repository, and each list is sorted by them. */
 export interface PushPlan {
   base: PushBase;
   /** Those with a `hold` go only if the user ticks them. */
   uploads: Upload[];
   deletions: string[];
-  skipped: SkippedFile[];
+  skipped: SkippedEntry[];
   unchanged: FileVersion[];
   ignoredCount: number;
   isProjectEmpty: boolean;

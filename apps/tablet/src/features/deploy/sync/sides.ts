@@ -52,11 +52,6 @@ export function getStoredPath(side: Map<string, { path: string }>, path: string)
   return side.get(path)?.path ?? joinPath(getStoredPath(side, parentOf(path)), baseName(path));
 }
 
-/** Returns `['a/b/c', 'a/b', 'a']` for `a/b/c`. */
-export function listPathAndAncestors(path: string): string[] {
-  return path === '' ? [] : [path, ...listPathAndAncestors(parentOf(path))];
-}
-
 /** Indexes `paths` for case-insensitive lookup. */
 export function indexByNameKey(paths: string[]): Map<string, string> {
   return new Map(paths.map((path) => [nameKey(path), path]));

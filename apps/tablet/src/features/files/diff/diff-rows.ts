@@ -1,4 +1,4 @@
-import { compareLines } from '../text/compare-lines';
+import { compareLines, splitLines } from '../text/compare-lines';
 
 /** Unchanged lines shown on each side of a change. */
 const CONTEXT_LINES = 3;
@@ -13,16 +13,11 @@ export interface DiffLine {
 
 export type DiffRow = DiffLine | { kind: 'gap'; count: number };
 
-/** Lines keep their end, so that a missing final newline shows as a change. */
-function linesOf(text: string): string[] {
-  return text.match(/[^\n]*\n|[^\n]+/g) ?? [];
-}
-
 /** A unified diff. Empty when the texts are the same. */
 export function diffRows(before: string, after: string): DiffRow[] {
   if (before === after) return [];
-  const oldLines = linesOf(before);
-  const newLines = linesOf(after);
+  const oldLines = splitLines(before);
+  const newLines = splitLines(after);
   const runs = compareLines(oldLines, newLines);
   const textAt = (lines: string[], index: number): string => lines[index]?.replace('\n', '') ?? '';
 

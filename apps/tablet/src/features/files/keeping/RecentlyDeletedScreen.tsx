@@ -20,12 +20,13 @@ import { countOf, formatSize } from '../../../services';
 import { space } from '../../../theme';
 import { Loaded } from '../Loaded';
 import { baseName } from '../paths';
+import { sumSizes } from '../sizes';
 import { useFileQuery } from '../use-file-query';
 import { deleteOrphanedVersions } from './budget';
 import { DeletedCard } from './DeletedCard';
 import { DAYS_KEPT, dropDeleted, listDeleted, type DeletedItem } from './recently-deleted';
 import { restoreDeleted } from './restoring';
-import { KEEPING_BUDGET_BYTES, totalSize } from './versions';
+import { KEEPING_BUDGET_BYTES } from './versions';
 
 export function RecentlyDeletedScreen({ projectId }: { projectId: string }): ReactNode {
   const now = useNow(60_000);
@@ -72,7 +73,7 @@ export function RecentlyDeletedScreen({ projectId }: { projectId: string }): Rea
         keyExtractor={(item) => item.id}
         ListHeaderComponent={
           <Text variant="detail" tone="detail" style={[column, styles.note]}>
-            Kept for {DAYS_KEPT} days. Using {formatSize(totalSize(items))} of the{' '}
+            Kept for {DAYS_KEPT} days. Using {formatSize(sumSizes(items))} of the{' '}
             {formatSize(KEEPING_BUDGET_BYTES)} that this project has for deleted items and history.
           </Text>
         }

@@ -1,10 +1,11 @@
 import { exclusively } from '../changes';
 import { absolutePath, statEntry } from '../listing';
 import { isWithin } from '../paths';
+import { sumSizes } from '../sizes';
 import { existingEntry } from '../writing';
 import { dropVersions, versionsWithin } from './history';
 import { hasExpired, listDeleted, measureEntry } from './recently-deleted';
-import { KEEPING_BUDGET_BYTES, totalSize, versionsOverBudget, type Version } from './versions';
+import { KEEPING_BUDGET_BYTES, versionsOverBudget, type Version } from './versions';
 
 /** Pruning lists the whole history, so it runs at most this often. */
 const PRUNE_INTERVAL_MS = 5 * 60_000;
@@ -13,7 +14,7 @@ const lastPrunedAt = new Map<string, number>();
 
 /** The budget minus the size of the deleted items, which have priority over history. */
 async function getAvailableBytes(projectId: string): Promise<number> {
-  return Math.max(0, KEEPING_BUDGET_BYTES - totalSize(await listDeleted(projectId)));
+  return Math.max(0, KEEPING_BUDGET_BYTES - sumSizes(await listDeleted(projectId)));
 }
 
 export async function fitsInRecentlyDeleted(projectId: string, path: string): Promise<boolean> {
@@ -45,7 +46,7 @@ export function deleteOrphanedVersions(projectId: string, paths: string[]): Prom
 export async function pruneHistory(projectId: string): Promise<void> {
   const availableBytes = await getAvailableBytes(projectId);
   const versions = await versionsWithin(projectId, '');
-  if (totalSize(versions) <= availableBytes) return;
+  if (sumSizes(versions) <= availableBytes) return;
   const expired = versions.filter((version) => hasExpired(version.replacedAt));
   await exclusively(async () => {
     const orphaned = new Set(await findOrphanedVersions(projectId, expired));

@@ -5,7 +5,7 @@ import type { FileStat } from '@coilpad/contracts';
 import { getServices, projectDataFolder } from '../../../services';
 import { absolutePath } from '../listing';
 import { baseName } from '../paths';
-import { totalSize } from './versions';
+import { sumSizes } from '../sizes';
 
 export const DAYS_KEPT = 30;
 const DAY = 24 * 60 * 60_000;
@@ -51,7 +51,7 @@ export function daysLeft(item: DeletedItem, now: number): number {
 export async function measureEntry(location: string, stat: FileStat): Promise<Extent> {
   const entries = stat.kind === 'file' ? [stat] : await getServices().files.walk(location);
   return {
-    size: totalSize(entries),
+    size: sumSizes(entries),
     fileCount: entries.filter((entry) => entry.kind === 'file').length,
   };
 }

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { formatSize } from '../../../services';
+import { sumSizes } from '../sizes';
 
 /** What history calls the version that a write of each kind replaced. */
 export const REASON_LABELS = {
@@ -37,10 +38,6 @@ export interface ComingWrite {
   newSize: number;
 }
 
-export function totalSize(things: { size: number }[]): number {
-  return things.reduce((sum, thing) => sum + thing.size, 0);
-}
-
 export function describeVersion(version: Version): { label: string; detail: string } {
   return {
     label: REASON_LABELS[version.reason],
@@ -67,19 +64,19 @@ export function surplusAutosaves(versions: Version[]): Version[] {
 }
 
 /**
- * The versions to drop so that the rest fit in `room` bytes: autosaves first, oldest first. Each
+ * The versions to drop so that the rest fit in `budgetBytes`: autosaves first, oldest first. Each
  * file's newest autosave and newest other version stay even then.
  */
-export function versionsOverBudget(versions: Version[], room: number): Version[] {
+export function versionsOverBudget(versions: Version[], budgetBytes: number): Version[] {
   const rank = (version: Version): number => (version.reason === 'autosave' ? 0 : 1);
   const ordered = [...versions].sort(
     (first, second) => rank(first) - rank(second) || first.replacedAt - second.replacedAt,
   );
   const newest = new Map(ordered.map((version) => [`${rank(version)}${version.path}`, version]));
-  const spared = new Set(newest.values());
-  let excess = totalSize(versions) - room;
+  const retained = new Set(newest.values());
+  let excess = sumSizes(versions) - budgetBytes;
   return ordered.filter((version) => {
-    if (excess <= 0 || spared.has(version)) return false;
+    if (excess <= 0 || retained.has(version)) return false;
     excess -= version.size;
     return true;
   });

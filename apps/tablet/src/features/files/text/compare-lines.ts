@@ -12,6 +12,11 @@ export interface LineRun {
   newCount: number;
 }
 
+/** Each line keeps its line feed, so that a missing final one compares as a change. */
+export function splitLines(text: string): string[] {
+  return text.match(/[^\n]+\n?|\n/g) ?? [];
+}
+
 /** Covers both lists in order, with runs that are by turns the same and changed. */
 export function compareLines(before: string[], after: string[]): LineRun[] {
   const runs: LineRun[] = [];

@@ -12,13 +12,12 @@ import {
   TextField,
 } from '../../../components';
 import { describeError } from '../../../services';
-import { pickProjectFiles } from '../../files';
+import { isPythonPath, pickProjectFiles } from '../../files';
 import { CountedButton } from '../../unlock';
 import { parseArguments, straightenPunctuation } from '../arguments';
 import { useJobExtensions } from '../extensions';
 import { startWithSettings } from '../job-actions';
 import { useJobStore } from '../job-store';
-import { isScript } from '../readiness';
 import { keepDraft, readRunSettings, type RunSettings } from '../run-settings';
 import { AttachmentList } from './AttachmentList';
 import { RestartNotice } from './JobNotices';
@@ -53,7 +52,7 @@ function RunSheet({ projectId, initial, close }: RunSheetProps): ReactNode {
   };
 
   const chooseScript = async (): Promise<void> => {
-    const options = { title: 'Entry script', multiple: false, accept: isScript };
+    const options = { title: 'Entry script', multiple: false, accept: isPythonPath };
     const [entry] = await pickProjectFiles(projectId, options);
     if (entry) change(await readRunSettings(projectId, entry));
   };

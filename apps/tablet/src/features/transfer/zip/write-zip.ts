@@ -1,7 +1,7 @@
 import { Zip, ZipDeflate } from 'fflate';
 import type { FileEntry } from '@coilpad/contracts';
 import { countOf, formatSize, getServices } from '../../../services';
-import { extensionOf, joinPath } from '../../files';
+import { extensionOf, joinPath, sumSizes } from '../../files';
 import { trackProgress, type Watcher } from '../progress';
 import { createSliceReader, createSliceWriter } from './slices';
 
@@ -37,7 +37,7 @@ function assertWithinLimits(entries: FileEntry[]): void {
   if (entries.length > MAX_EXPORT_ENTRIES) {
     throw createLimitError(`${countOf(MAX_EXPORT_ENTRIES, 'file')} and folders`);
   }
-  if (entries.reduce((sum, entry) => sum + entry.size, 0) > MAX_EXPORT_BYTES) {
+  if (sumSizes(entries) > MAX_EXPORT_BYTES) {
     throw createLimitError(formatSize(MAX_EXPORT_BYTES));
   }
 }
