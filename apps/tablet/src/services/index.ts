@@ -7,6 +7,7 @@ export {
   projectFolder,
   projectsFolder,
 } from './folders';
+export { writeJsonFile } from './json-file';
 export { queryClient } from './query-client';
 export { defineRecords, unreadableRecords } from './records';
 export { createSerialQueue } from './serial-queue';

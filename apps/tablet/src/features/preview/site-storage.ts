@@ -1,7 +1,7 @@
 import type { PreviewStorageChange } from '@coilpad/contracts';
-import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import * as v from 'valibot';
-import { createSerialQueue, getServices, projectDataFolder, writeAtomically } from '../../services';
+import { createSerialQueue, getServices, projectDataFolder, writeJsonFile } from '../../services';
 
 const VERSION = 1;
 
@@ -24,16 +24,13 @@ export interface SiteStorage {
 
 export function openSiteStorage(projectId: string): Promise<SiteStorage> {
   const { files } = getServices();
-  const folder = `${projectDataFolder(projectId)}/preview`;
-  const path = `${folder}/local-storage.json`;
+  const path = `${projectDataFolder(projectId)}/preview/local-storage.json`;
   const items = new Map<string, string>();
   let writeIsQueued = false;
 
-  async function write(): Promise<void> {
+  async function writeItems(): Promise<void> {
     writeIsQueued = false;
-    const text = JSON.stringify({ version: VERSION, items: [...items] });
-    await files.makeFolder(folder);
-    await writeAtomically(path, utf8fromStringLoose(text));
+    await writeJsonFile(path, { version: VERSION, items: [...items] });
   }
 
   async function change(changes: PreviewStorageChange[]): Promise<void> {
@@ -43,7 +40,7 @@ export function openSiteStorage(projectId: string): Promise<SiteStorage> {
     }
     if (writeIsQueued) return;
     writeIsQueued = true;
-    await inOrder(write);
+    await inOrder(writeItems);
   }
 
   return inOrder(async () => {

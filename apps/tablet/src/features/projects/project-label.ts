@@ -1,6 +1,6 @@
-import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
+import { utf8toString } from '@exodus/bytes/utf8.js';
 import * as v from 'valibot';
-import { getServices, projectDataFolder, writeAtomically } from '../../services';
+import { getServices, projectDataFolder, writeJsonFile } from '../../services';
 
 const schema = v.pipe(
   v.string(),
@@ -11,12 +11,8 @@ const schema = v.pipe(
 const labelPath = (projectId: string): string => `${projectDataFolder(projectId)}/label.json`;
 
 /** Keeps a second copy of the name on disk, for the day that the project's record is lost. */
-export async function writeLabel(projectId: string, name: string): Promise<void> {
-  await getServices().files.makeFolder(projectDataFolder(projectId));
-  await writeAtomically(
-    labelPath(projectId),
-    utf8fromStringLoose(JSON.stringify({ version: 1, name })),
-  );
+export function writeLabel(projectId: string, name: string): Promise<void> {
+  return writeJsonFile(labelPath(projectId), { version: 1, name });
 }
 
 export async function readLabel(projectId: string): Promise<string | null> {

@@ -1,11 +1,11 @@
-import { utf8fromString, utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import * as v from 'valibot';
 import {
   createSerialQueue,
   getServices,
   projectDataFolder,
   projectFolder,
-  writeAtomically,
+  writeJsonFile,
 } from '../../../services';
 
 const VERSION = 1;
@@ -38,9 +38,9 @@ const syncState = v.object({
 type SyncState = v.InferOutput<typeof syncState>;
 
 const versioned = v.pipe(v.string(), v.parseJson(), v.looseObject({ version: v.number() }));
-const inTurn = createSerialQueue();
-const folderOf = (projectId: string): string => `${projectDataFolder(projectId)}/deploy`;
-const fileOf = (projectId: string): string => `${folderOf(projectId)}/baselines.json`;
+const runSerially = createSerialQueue();
+const getStatePath = (projectId: string): string =>
+  `${projectDataFolder(projectId)}/deploy/baselines.json`;
 
 export function isSameDestination(first: Destination, second: Destination): boolean {
   return first.repo === second.repo && first.branch === second.branch;
@@ -50,27 +50,32 @@ export function isSameDestination(first: Destination, second: Destination): bool
 export async function readSyncState(projectId: string): Promise<SyncState> {
   const { files } = getServices();
   const empty = { baselines: [], pending: null };
-  if (!(await files.stat(fileOf(projectId)))) return empty;
-  const stored = v.safeParse(versioned, utf8toStringLoose(await files.read(fileOf(projectId))));
+  if (!(await files.stat(getStatePath(projectId)))) return empty;
+  const stored = v.safeParse(
+    versioned,
+    utf8toStringLoose(await files.read(getStatePath(projectId))),
+  );
   if (stored.success && stored.output.version > VERSION) {
     throw new Error('A newer version of Coilpad last synced this project. Update the app.');
   }
   return v.parse(v.fallback(syncState, empty), stored.output);
 }
 
-function update(projectId: string, change: (state: SyncState) => SyncState): Promise<void> {
-  return inTurn(async () => {
+function updateSyncState(
+  projectId: string,
+  change: (state: SyncState) => SyncState,
+): Promise<void> {
+  return runSerially(async () => {
     const { files } = getServices();
     // A push can outlive its project.
     if (!(await files.stat(projectFolder(projectId)))) return;
-    const text = JSON.stringify({ version: VERSION, ...change(await readSyncState(projectId)) });
-    await files.makeFolder(folderOf(projectId));
-    await writeAtomically(fileOf(projectId), utf8fromString(text));
+    const state = change(await readSyncState(projectId));
+    await writeJsonFile(getStatePath(projectId), { version: VERSION, ...state });
   });
 }
 
 export function saveBaseline(projectId: string, synced: Baseline): Promise<void> {
-  return update(projectId, ({ baselines, pending }) => {
+  return updateSyncState(projectId, ({ baselines, pending }) => {
     const others = baselines.filter((other) => !isSameDestination(other, synced));
     return {
       baselines: [synced, ...others].slice(0, MAX_BASELINES),
@@ -80,5 +85,5 @@ export function saveBaseline(projectId: string, synced: Baseline): Promise<void>
 }
 
 export function savePendingBaseline(projectId: string, pending: Baseline): Promise<void> {
-  return update(projectId, (state) => ({ ...state, pending }));
+  return updateSyncState(projectId, (state) => ({ ...state, pending }));
 }
