@@ -1,10 +1,11 @@
 import type { FileSystem } from '@coilpad/contracts';
 
+import { createSerialQueue } from '../../../apps/tablet/src/services/serial-queue';
 import type { FileChange, FileQuestion } from './protocol';
 
 /** Applies a script's changes to the app's files in order, and answers its reads after them. */
 export class FileMirror {
-  private tail: Promise<unknown> = Promise.resolve();
+  private readonly enqueue = createSerialQueue();
   /** The last write in the queue, while later appends can still join it. */
   private waitingWrite: { path: string; parts: Uint8Array[] } | null = null;
   private failure: string | null = null;
@@ -38,16 +39,11 @@ export class FileMirror {
   }
 
   /** Waits for every change so far, and says why if one of them failed. */
-  async settle(): Promise<string | null> {
-    await this.tail;
-    const { failure } = this;
-    this.failure = null;
-    return failure;
-  }
-
-  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.tail.then(task);
-    this.tail = result.catch(() => {});
-    return result;
+  settle(): Promise<string | null> {
+    return this.enqueue(async () => {
+      const { failure } = this;
+      this.failure = null;
+      return failure;
+    });
   }
 }

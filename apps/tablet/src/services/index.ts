@@ -12,4 +12,5 @@ export { queryClient } from './query-client';
 export { defineRecords, unreadableRecords } from './records';
 export { createSerialQueue } from './serial-queue';
 export { createSignal } from './signal';
+export { createThrottle, type Throttle } from './throttle';
 export { countOf, describeError, formatAgo, formatSize, isOutOfSpace } from './wording';

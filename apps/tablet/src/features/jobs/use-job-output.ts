@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { createThrottle } from '../../services';
 import type { Job } from './job';
 import { getOpenLog, readOutput } from './job-output';
 import type { Output } from './output/scrollback';
@@ -39,26 +40,27 @@ export function useJobOutput({ id, projectId }: Job): JobOutputState {
     const log = getOpenLog(id);
     if (!log) return undefined;
 
-    let timer: ReturnType<typeof setTimeout> | undefined;
     let characterCount = 0;
     let intervalMs = FRAME_INTERVAL_MS;
     const publishOutput = (): void => {
-      clearTimeout(timer);
-      timer = undefined;
       intervalMs = getRenderInterval(characterCount);
       characterCount = 0;
       setOutput(log.read());
     };
+    const throttle = createThrottle(publishOutput);
     const subscriptions = [
       log.changes.subscribe((length) => {
         characterCount += length;
-        timer ??= setTimeout(publishOutput, intervalMs);
+        throttle.schedule(intervalMs);
       }),
-      log.pauses.subscribe(publishOutput),
+      log.pauses.subscribe(() => {
+        throttle.cancel();
+        publishOutput();
+      }),
     ];
     return () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      clearTimeout(timer);
+      throttle.cancel();
     };
   }, [id]);
 

@@ -1,5 +1,6 @@
 import type { TestResult, WorkbenchMessage } from '@coilpad/contracts';
 import * as v from 'valibot';
+import { createThrottle, type Throttle } from '../../../services';
 import { defineJobDocument } from '../job-documents';
 
 /** Milliseconds between updates of the list, since thousands of tests may pass in a second. */
@@ -24,25 +25,34 @@ type TestMessage = Extract<WorkbenchMessage, { type: 'tests-found' | 'test-resul
 const testRuns = defineJobDocument('tests.json', testRunSchema, (run) => run);
 export const useTestRun = testRuns.useDocument;
 
-let live: { jobId: string; run: TestRun; timer?: ReturnType<typeof setTimeout> } | null = null;
+interface LiveRun {
+  jobId: string;
+  run: TestRun;
+  publishThrottle: Throttle;
+}
+
+let live: LiveRun | null = null;
+
+function createLiveRun(jobId: string): LiveRun {
+  const run: TestRun = { found: 0, results: [] };
+  const publishThrottle = createThrottle(() =>
+    testRuns.publish(jobId, { found: run.found, results: [...run.results] }),
+  );
+  return { jobId, run, publishThrottle };
+}
 
 export function receiveTestMessage(jobId: string, message: TestMessage): void {
-  if (live?.jobId !== jobId) live = { jobId, run: { found: 0, results: [] } };
-  const current = live;
-  const { run } = current;
-  if (message.type === 'tests-found') run.found = message.count;
-  else run.results.push(message.result);
-  current.timer ??= setTimeout(() => {
-    current.timer = undefined;
-    testRuns.publish(jobId, { found: run.found, results: [...run.results] });
-  }, UPDATE_MS);
+  if (live?.jobId !== jobId) live = createLiveRun(jobId);
+  if (message.type === 'tests-found') live.run.found = message.count;
+  else live.run.results.push(message.result);
+  live.publishThrottle.schedule(UPDATE_MS);
 }
 
 export async function finishTestRun(jobId: string): Promise<void> {
   if (live?.jobId !== jobId) return;
-  const { run, timer } = live;
+  const { run, publishThrottle } = live;
   live = null;
-  clearTimeout(timer);
+  publishThrottle.cancel();
   testRuns.publish(jobId, run);
   await testRuns.save(jobId, run);
   testRuns.release(jobId);

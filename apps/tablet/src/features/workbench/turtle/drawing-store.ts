@@ -1,5 +1,6 @@
 import type { DrawingStep } from '@coilpad/contracts';
 import * as v from 'valibot';
+import { createThrottle } from '../../../services';
 import { defineJobDocument } from '../job-documents';
 import { Drawing } from './drawing';
 
@@ -21,7 +22,7 @@ export const usePicture = pictures.useDocument;
 
 class LiveDrawing {
   private readonly drawing = new Drawing();
-  private frameTimer?: ReturnType<typeof setTimeout>;
+  private readonly frameThrottle = createThrottle(() => this.showFrame());
   private idleTimer?: ReturnType<typeof setTimeout>;
   private frameMs = FRAME_MS;
   private shownMarks = 0;
@@ -30,11 +31,11 @@ class LiveDrawing {
 
   receive(steps: DrawingStep[]): void {
     this.drawing.apply(steps);
-    this.frameTimer ??= setTimeout(() => this.showFrame(), this.frameMs);
+    this.frameThrottle.schedule(this.frameMs);
   }
 
   async finish(): Promise<void> {
-    clearTimeout(this.frameTimer);
+    this.frameThrottle.cancel();
     clearTimeout(this.idleTimer);
     pictures.publish(this.jobId, this.drawing.picture());
     await this.save();
@@ -42,7 +43,6 @@ class LiveDrawing {
   }
 
   private showFrame(): void {
-    this.frameTimer = undefined;
     const picture = this.drawing.picture();
     const rate = ((picture.markCount - this.shownMarks) / this.frameMs) * 1000;
     this.frameMs = rate > FLOOD_RATE ? FLOOD_FRAME_MS : FRAME_MS;
