@@ -1,4 +1,4 @@
-import type { OutputStream, WorkbenchCommand } from '@coilpad/contracts';
+import type { WorkbenchCommand } from '@coilpad/contracts';
 import { reportError, toast } from '../../components';
 import { getServices } from '../../services';
 import { saveAll } from '../editor';
@@ -42,18 +42,13 @@ async function executeRun(run: JobRun): Promise<void> {
 
 /** Stops a running job or cancels a queued one. Resolves once it has ended. */
 export async function stopJob(jobId: string): Promise<void> {
-  const place = waitingRuns.findIndex((run) => run.job.id === jobId);
-  if (place >= 0) {
-    await waitingRuns.splice(place, 1)[0]?.cancel('This job was cancelled before it began.');
+  const index = waitingRuns.findIndex((run) => run.job.id === jobId);
+  if (index >= 0) {
+    await waitingRuns.splice(index, 1)[0]?.cancel('This job was cancelled before it began.');
   } else if (active?.run.job.id === jobId) {
     active.run.stop();
     await active.ended;
   }
-}
-
-/** Adds text of the app's own to a running job's output. */
-function echoToConsole(jobId: string, text: string, stream: OutputStream = 'stdout'): void {
-  if (active?.run.job.id === jobId) active.run.echo(stream, text);
 }
 
 /** Answers `input()`, or with null ends the input. A secret answer is neither shown nor stored. */
@@ -61,7 +56,7 @@ export function answerJob(jobId: string, answer: string | null): void {
   const { activity } = useJobStore.getState();
   if (activity?.jobId !== jobId || !activity.waiting) return;
   const { python } = getServices();
-  echoToConsole(jobId, activity.waiting === 'secret' ? '\n' : `${answer ?? ''}\n`);
+  active?.run.echo('stdout', activity.waiting === 'secret' ? '\n' : `${answer ?? ''}\n`);
   updateActivity(jobId, { waiting: null });
   if (answer === null) python.endInput(jobId);
   else python.sendInput(jobId, `${answer}\n`);

@@ -6,10 +6,9 @@ import { showPane, type EditorTool } from '../editor';
 import { isPythonPath } from '../files';
 import { JobPane } from './components/JobPane';
 import { showRunSheet } from './components/RunSheet';
-import { JOB_PANE, startWithSettings } from './job-actions';
 import { stopJob } from './job-queue';
 import { useJobStore } from './job-store';
-import { readRunSettings } from './run-settings';
+import { JOB_PANE, startWithLastSettings } from './start-job';
 
 export const jobsTool: EditorTool = {
   pane: { id: JOB_PANE, title: 'Job', width: 'half', Component: JobPane },
@@ -34,8 +33,7 @@ export const jobsTool: EditorTool = {
       counter: 'jobs',
       isAvailable: ({ activePath }) => isPythonPath(activePath ?? ''),
       async run({ projectId, activePath }) {
-        if (!activePath) return;
-        await startWithSettings(projectId, await readRunSettings(projectId, activePath));
+        if (activePath) await startWithLastSettings(projectId, activePath);
       },
     },
     {

@@ -17,10 +17,10 @@ import { extendJobs, useJobExtensions } from './extensions';
 import { deleteJob, startJobs } from './housekeeping';
 import { attach, type Attachment } from './inputs';
 import { isFinished, type Job } from './job';
-import { startJob } from './job-actions';
 import { readOutputText } from './job-output';
 import { setHoldsRuntime, stopJob } from './job-queue';
 import { getJob, loadHistory, useJobStore } from './job-store';
+import { startJob } from './start-job';
 
 const mockCount = jest.fn();
 jest.mock('../../components', () => ({

@@ -7,14 +7,14 @@ import Telescope from 'lucide-react-native/icons/telescope';
 import Terminal from 'lucide-react-native/icons/terminal';
 import type { EditorCommand, EditorTool } from '../editor';
 import { isPythonPath } from '../files';
-import { readRunSettings, startJob, startWithSettings } from '../jobs';
+import { startJob, startWithLastSettings } from '../jobs';
 import { DEBUGGER_CONTROLS } from './debugger/controls';
 import { showPackages } from './packages/PackagesSheet';
 import { DEBUG, EXPLORE } from './run-modes';
 import { getSession } from './session-store';
 
 /** Starts the active script with the arguments and attachments of its last run. */
-function scriptCommand(mode: typeof DEBUG | typeof EXPLORE, icon: LucideIcon): EditorCommand {
+function createScriptCommand(mode: typeof DEBUG | typeof EXPLORE, icon: LucideIcon): EditorCommand {
   return {
     id: `run-script-${mode.options.mode}`,
     title: mode.label,
@@ -23,13 +23,12 @@ function scriptCommand(mode: typeof DEBUG | typeof EXPLORE, icon: LucideIcon): E
     counter: 'jobs',
     isAvailable: ({ activePath }) => isPythonPath(activePath ?? ''),
     async run({ projectId, activePath }) {
-      if (!activePath) return;
-      await startWithSettings(projectId, await readRunSettings(projectId, activePath), mode);
+      if (activePath) await startWithLastSettings(projectId, activePath, mode);
     },
   };
 }
 
-function projectCommand(
+function createProjectCommand(
   title: string,
   icon: LucideIcon,
   request: { kind: string; options: JobOptions },
@@ -48,10 +47,13 @@ function projectCommand(
 
 export const workbenchTool: EditorTool = {
   commands: [
-    scriptCommand(DEBUG, BugPlay),
-    scriptCommand(EXPLORE, Telescope),
-    projectCommand('Python prompt', Terminal, { kind: 'Prompt', options: { mode: 'prompt' } }),
-    projectCommand('Run tests', FlaskConical, { kind: 'Tests', options: { mode: 'tests' } }),
+    createScriptCommand(DEBUG, BugPlay),
+    createScriptCommand(EXPLORE, Telescope),
+    createProjectCommand('Python prompt', Terminal, {
+      kind: 'Prompt',
+      options: { mode: 'prompt' },
+    }),
+    createProjectCommand('Run tests', FlaskConical, { kind: 'Tests', options: { mode: 'tests' } }),
     {
       id: 'packages',
       title: 'Packages',

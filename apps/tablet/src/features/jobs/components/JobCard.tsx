@@ -11,8 +11,9 @@ import { useProject } from '../../projects';
 import { requestToRerun } from '../create-job';
 import { formatDuration } from '../format-duration';
 import { isFinished, jobTitle, type Job } from '../job';
-import { askToDeleteJob, startJob } from '../job-actions';
+import { askToDeleteJob } from '../job-actions';
 import { stopJob } from '../job-queue';
+import { startJob } from '../start-job';
 import { STATUS_LOOKS, StatusChip } from './StatusChip';
 
 function showJob(jobId: string): void {

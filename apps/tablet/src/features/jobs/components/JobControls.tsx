@@ -10,9 +10,9 @@ import { CountedButton } from '../../unlock';
 import { requestToRerun } from '../create-job';
 import { formatDuration } from '../format-duration';
 import type { Job } from '../job';
-import { startJob } from '../job-actions';
 import { stopJob } from '../job-queue';
 import { useActivity } from '../job-store';
+import { startJob } from '../start-job';
 import { ExtensionParts } from './ExtensionParts';
 import { STATUS_LOOKS, StatusChip } from './StatusChip';
 

@@ -16,9 +16,9 @@ import { isPythonPath, pickProjectFiles } from '../../files';
 import { CountedButton } from '../../unlock';
 import { parseArguments, straightenPunctuation } from '../arguments';
 import { useJobExtensions } from '../extensions';
-import { startWithSettings } from '../job-actions';
 import { useJobStore } from '../job-store';
 import { keepDraft, readRunSettings, type RunSettings } from '../run-settings';
+import { startWithSettings } from '../start-job';
 import { AttachmentList } from './AttachmentList';
 import { RestartNotice } from './JobNotices';
 

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { Button, IconButton, Notice, SheetBody, showSheet } from '../../../components';
 import { useKeyboardHeight, useWindowLayout } from '../../../hooks';
 import { countOf, describeError } from '../../../services';
-import { baseName, shareText } from '../../files';
-import type { Job, JobPartProps } from '../../jobs';
+import { shareText } from '../../files';
+import { getScriptStem, type Job, type JobPartProps } from '../../jobs';
 import { Panel } from '../Panel';
 import { limitForDisplay } from './display-limits';
 import { MOST_MARKS, type Picture } from './drawing';
@@ -23,8 +23,8 @@ const HEIGHT_IN_JOB = 0.38;
 const HEIGHT_ENLARGED = 0.66;
 const WIDTH_ENLARGED = 1000;
 
-function share(job: Job, picture: Picture): Promise<void> {
-  const name = baseName(job.scriptPath).replace(/\.py$/i, '') || 'turtle';
+function sharePicture(job: Job, picture: Picture): Promise<void> {
+  const name = getScriptStem(job) || 'turtle';
   return shareText(`${name}.svg`, toSvgFile(picture));
 }
 
@@ -50,7 +50,7 @@ function enlarge(job: Job): Promise<void> {
 }
 
 export function TurtleSection({ job }: JobPartProps): ReactNode {
-  const room = useWindowLayout().height - useKeyboardHeight();
+  const availableHeight = useWindowLayout().height - useKeyboardHeight();
   const { shown: picture, error } = usePicture(job);
   if (error) {
     const message = `The picture could not be read. ${describeError(error)}`;
@@ -70,7 +70,7 @@ export function TurtleSection({ job }: JobPartProps): ReactNode {
         label="Share picture"
         icon={Share}
         iconSize={18}
-        onPress={() => share(job, picture)}
+        onPress={() => sharePicture(job, picture)}
       />
     </>
   );
@@ -78,7 +78,7 @@ export function TurtleSection({ job }: JobPartProps): ReactNode {
     <Panel title="Turtle" actions={actions}>
       {picture.overflowed && <Notice strip tone="warning" message={FULL} />}
       {isPartlyDisplayed && <Notice strip tone="warning" message={PARTLY_DISPLAYED} />}
-      <PictureView picture={picture} height={room * HEIGHT_IN_JOB} />
+      <PictureView picture={picture} height={availableHeight * HEIGHT_IN_JOB} />
     </Panel>
   );
 }
