@@ -1,5 +1,6 @@
 export { writeAtomically } from './atomic-write';
 export { getServices, provideServices } from './current';
+export { describeError, hasErrorCode } from './errors';
 export {
   clearScratchFolders,
   makeScratchFolder,
@@ -13,4 +14,4 @@ export { defineRecords, unreadableRecords } from './records';
 export { createSerialQueue } from './serial-queue';
 export { createSignal } from './signal';
 export { createThrottle, type Throttle } from './throttle';
-export { countOf, describeError, formatAgo, formatSize, isOutOfSpace } from './wording';
+export { countOf, formatAgo, formatSize } from './wording';

@@ -1,16 +1,5 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
-/** Whether `error` is a `FileError` caused by a full disk. */
-export function isOutOfSpace(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'no-space';
-}
-
-/** A sentence for the user about anything that was thrown. */
-export function describeError(error: unknown): string {
-  if (isOutOfSpace(error)) return 'This tablet is out of storage. Free some space and try again.';
-  return error instanceof Error ? error.message : String(error);
-}
-
 /** Such as "1 file" or "1,200 files". */
 export function countOf(count: number, noun: string, plural = `${noun}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? noun : plural}`;

@@ -1,6 +1,6 @@
-import type { HostAccount, HostErrorCode, RepoHost } from '@coilpad/contracts';
+import type { HostAccount, RepoHost } from '@coilpad/contracts';
 import { MutationObserver, queryOptions } from '@tanstack/react-query';
-import { getServices, queryClient } from '../../services';
+import { getServices, hasErrorCode, queryClient } from '../../services';
 
 type HostCall<Result> = (host: RepoHost) => Promise<Result>;
 
@@ -17,16 +17,12 @@ export const reposQuery = queryOptions({
   queryFn: () => callHost((host) => host.listRepos()),
 });
 
-export function hasCode(error: unknown, code: HostErrorCode): boolean {
-  return error instanceof Error && 'code' in error && error.code === code;
-}
-
 /** Any call may be the one that finds the token revoked, and every screen then has to show it. */
 export async function callHost<Result>(call: HostCall<Result>): Promise<Result> {
   try {
     return await call(getServices().repoHost);
   } catch (error) {
-    if (hasCode(error, 'signed-out')) await queryClient.invalidateQueries(accountQuery);
+    if (hasErrorCode(error, 'signed-out')) await queryClient.invalidateQueries(accountQuery);
     throw error;
   }
 }

@@ -1,11 +1,11 @@
 import type { Repo } from '@coilpad/contracts';
-import { describeError } from '../../services';
+import { describeError, hasErrorCode } from '../../services';
 import { saveAll } from '../editor';
 import { getProject, updateProject } from '../projects';
 import { haptic } from '../settings';
 import { showSkipped } from '../transfer';
 import { runCounted } from '../unlock';
-import { hasCode, mutateHost } from './account';
+import { mutateHost } from './account';
 import { askResolutions } from './components/ConflictSheet';
 import { askAboutReplacing } from './components/ReplaceSheet';
 import { getDeployState, showActivity, updateDeployState } from './deploy-store';
@@ -48,7 +48,7 @@ async function runActivity(projectId: string, work: () => Promise<void>): Promis
   } catch (error) {
     haptic('error');
     // A sign-out takes over the whole screen, and is no longer true once the form is back.
-    if (!hasCode(error, 'signed-out')) {
+    if (!hasErrorCode(error, 'signed-out')) {
       updateDeployState(projectId, { outcome: { kind: 'failed', error } });
     }
   } finally {

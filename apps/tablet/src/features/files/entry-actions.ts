@@ -1,6 +1,6 @@
 import type { FileStat } from '@coilpad/contracts';
 import { askName, confirm, toast } from '../../components';
-import { formatSize, isOutOfSpace } from '../../services';
+import { formatSize, hasErrorCode } from '../../services';
 import { deleteOrphanedVersions, fitsInRecentlyDeleted } from './keeping/budget';
 import { DAYS_KEPT } from './keeping/recently-deleted';
 import { KEEPING_BUDGET_BYTES } from './keeping/versions';
@@ -86,7 +86,7 @@ export async function askDelete(projectId: string, path: string): Promise<void> 
   try {
     await deleteEntry(projectId, path);
   } catch (error) {
-    if (!isOutOfSpace(error)) throw error;
+    if (!hasErrorCode(error, 'no-space')) throw error;
     await askPermanentDelete(
       projectId,
       path,

@@ -5,7 +5,7 @@ import {
   createSerialQueue,
   defineRecords,
   getServices,
-  isOutOfSpace,
+  hasErrorCode,
   projectDataFolder,
   projectFolder,
   projectsFolder,
@@ -139,7 +139,7 @@ async function removeProjectDirectory(id: string): Promise<void> {
   try {
     await inScratchFolder((scratch) => files.move(directory, `${scratch}/deleted`));
   } catch (error) {
-    if (!isOutOfSpace(error)) throw error;
+    if (!hasErrorCode(error, 'no-space')) throw error;
     // A full disk has no space for the scratch directory, and deleting is how users free some.
     await files.remove(directory);
   }

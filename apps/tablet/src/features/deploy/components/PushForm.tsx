@@ -4,10 +4,11 @@ import GitBranch from 'lucide-react-native/icons/git-branch';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { askName, Button, TextField } from '../../../components';
+import { hasErrorCode } from '../../../services';
 import { space } from '../../../theme';
 import type { Project } from '../../projects';
 import { CountedButton } from '../../unlock';
-import { hasCode, mutateHost } from '../account';
+import { mutateHost } from '../account';
 import { pushProject, receiveChanges } from '../deploy-actions';
 import { updateDeployState, useDeployState } from '../deploy-store';
 import { branchProblem, MAX_MESSAGE_LENGTH, messageLength, messageProblem } from '../form-rules';
@@ -55,7 +56,8 @@ export function PushForm({ project, branch, review }: PushFormProps): ReactNode 
   const changeCount = plan ? chosenUploads(plan, ticked).length + plan.deletions.length : 0;
   const error = outcome?.kind === 'failed' ? outcome.error : null;
   const isBehind = plan?.base.isBehind === true;
-  const isPushBlocked = isBehind || hasCode(error, 'moved') || hasCode(error, 'protected');
+  const isPushBlocked =
+    isBehind || hasErrorCode(error, 'moved') || hasErrorCode(error, 'protected');
   const needsNewBranch = isPushBlocked && changeCount > 0;
   const length = messageLength(message);
 
