@@ -4,10 +4,12 @@ import { App } from '../apps/tablet/src/App';
 import './page.css';
 import { ignoreSecondaryClicks } from './secondary-clicks';
 import { installBackButton } from './stand-ins/device/back-button';
+import { installColorSchemeSetter } from './stand-ins/device/color-scheme';
 import { dropStrayClicks } from './stray-clicks';
 
 export function renderApp(services: Services): void {
   installBackButton();
+  installColorSchemeSetter();
   dropStrayClicks();
   ignoreSecondaryClicks();
   createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);

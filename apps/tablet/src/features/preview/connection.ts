@@ -186,8 +186,8 @@ export function createConnection(projectId: string): PreviewConnection {
       served?.suspect('');
       sendChanges(true);
     },
-    setLayout(wanted) {
-      layout = wanted;
+    setLayout(nextLayout) {
+      layout = nextLayout;
       if (served) post({ type: 'layout', ...layout });
     },
     watch() {

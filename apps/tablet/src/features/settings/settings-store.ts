@@ -60,8 +60,7 @@ export function useChosenTheme(): Theme {
   const appearance = useSettings((settings) => settings.appearance);
   const system = useColorScheme() === 'light' ? 'light' : 'dark';
   useEffect(() => {
-    // react-native-web does not define `setColorScheme`.
-    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
   }, [appearance]);
   return themes[appearance === 'system' ? system : appearance];
 }

@@ -9,7 +9,7 @@ import { runUntilCancelled, TransferCancelled } from './progress';
 import type { EncodingOption } from './zip/entry-names';
 import { openZip } from './zip/read-zip';
 
-/** A larger zip is refused without being copied. The tenth is room for its names and headers. */
+/** A larger zip is refused without being copied. The extra 10% covers its names and headers. */
 const MAX_ARCHIVE_BYTES = 1.1 * MAX_BYTES;
 
 async function askNameEncoding(options: EncodingOption[]): Promise<EncodingOption> {

@@ -9,11 +9,11 @@ jest.mock('./components/Paywall', () => ({ showPaywall: jest.fn() }));
 
 const attempt = fc.record({
   counter: fc.constantFrom(...COUNTERS.slice(0, 2)),
-  fate: fc.constantFrom(
+  outcome: fc.constantFrom(
     'starts',
     'starts',
     'counts twice',
-    'gives up',
+    'returns early',
     'fails before',
     'fails after',
   ),
@@ -43,17 +43,17 @@ test('no order of actions, failures and restarts passes the limit, lowers a coun
       await loadUsage();
       const started = Object.fromEntries(COUNTERS.map((counter) => [counter, 0]));
 
-      const act = async ({ counter, fate, ticks }) => {
+      const act = async ({ counter, outcome, ticks }) => {
         await pause(ticks * 2);
         await runCounted(counter, async (count) => {
           await pause(ticks);
-          if (fate === 'gives up') return;
-          if (fate === 'fails before') throw new Error(fate);
+          if (outcome === 'returns early') return;
+          if (outcome === 'fails before') throw new Error(outcome);
           await count();
           started[counter]++;
-          if (fate === 'counts twice') await count();
+          if (outcome === 'counts twice') await count();
           await pause(ticks);
-          if (fate === 'fails after') throw new Error(fate);
+          if (outcome === 'fails after') throw new Error(outcome);
         });
       };
 

@@ -26,7 +26,7 @@ export function PromptBox({ projectId, reachable, onGenerate }: PromptBoxProps):
   const busy = useConversation((state) => state.request !== null);
   const isFollowUp = useConversation((state) => state.turns.length > 0);
   const [height, setHeight] = useState<number>(size.target);
-  const room = PROMPT_LIMIT_CHARACTERS - draft.length;
+  const remainingLength = PROMPT_LIMIT_CHARACTERS - draft.length;
 
   return (
     <>
@@ -59,19 +59,19 @@ export function PromptBox({ projectId, reachable, onGenerate }: PromptBoxProps):
           tone="onFill"
           feedback="shrink"
           once
-          disabled={!busy && (!reachable || !draft.trim() || room < 0)}
+          disabled={!busy && (!reachable || !draft.trim() || remainingLength < 0)}
           style={styles.send}
           onPress={busy ? stopReply : () => onGenerate(draft)}
         />
       </View>
-      {room < 0 && (
+      {remainingLength < 0 && (
         <Text role="alert" variant="detail" tone="error" style={styles.count}>
-          {`The limit is ${countOf(PROMPT_LIMIT_CHARACTERS, 'character')}. Remove ${countOf(-room, 'character')}.`}
+          {`The limit is ${countOf(PROMPT_LIMIT_CHARACTERS, 'character')}. Remove ${countOf(-remainingLength, 'character')}.`}
         </Text>
       )}
-      {room >= 0 && draft.length >= PROMPT_LIMIT_CHARACTERS * COUNT_FROM && (
+      {remainingLength >= 0 && draft.length >= PROMPT_LIMIT_CHARACTERS * COUNT_FROM && (
         <Text variant="detail" tone="detail" style={styles.count}>
-          {`${countOf(room, 'character')} left`}
+          {`${countOf(remainingLength, 'character')} left`}
         </Text>
       )}
     </>

@@ -18,7 +18,7 @@ function merge(base: string, mine: string, theirs: string) {
 
 const BOM = '\xef\xbb\xbf';
 
-const clean = (text: string) => ({ mine: text, theirs: text, hasConflict: false });
+const createCleanMerge = (text: string) => ({ mine: text, theirs: text, hasConflict: false });
 
 test('an edit on one side, or the same edit on both, is taken byte for byte', () => {
   const text = fc
@@ -28,9 +28,9 @@ test('an edit on one side, or the same edit on both, is taken byte for byte', ()
     .map((parts) => parts.join(''));
   fc.assert(
     fc.property(text, text, (base, edited) => {
-      expect(merge(base, edited, base)).toEqual(clean(edited));
-      expect(merge(base, base, edited)).toEqual(clean(edited));
-      expect(merge(base, edited, edited)).toEqual(clean(edited));
+      expect(merge(base, edited, base)).toEqual(createCleanMerge(edited));
+      expect(merge(base, base, edited)).toEqual(createCleanMerge(edited));
+      expect(merge(base, edited, edited)).toEqual(createCleanMerge(edited));
     }),
     { seed: 8 },
   );
@@ -65,13 +65,19 @@ test('edits conflict only where both sides change the same lines differently', (
   );
 });
 
-test('neighbouring edits and two endings conflict, and binary files are not merged', () => {
+test('edits to adjacent lines conflict', () => {
   expect(merge('a\nb\n', 'A\nb\n', 'a\nB\n')).toEqual({
     mine: 'A\nb\n',
     theirs: 'a\nB\n',
     hasConflict: true,
   });
+});
+
+test('different text appended by each side conflicts', () => {
   expect(merge('a\n', 'a\nm', 'a\nt')).toEqual({ mine: 'a\nm', theirs: 'a\nt', hasConflict: true });
+});
+
+test('returns null for a binary file', () => {
   expect(merge('a\n', 'a\n\0', 'b\n')).toBeNull();
 });
 
@@ -82,12 +88,14 @@ test.each([
   ['BOM added', 'a\nb\nc\n', 'A\nb\nc\n', `${BOM}a\nb\nC\n`, `${BOM}A\nb\nC\n`],
   ['BOM removed', `${BOM}a\nb\nc\n`, `${BOM}A\nb\nc\n`, 'a\nb\nC\n', 'A\nb\nC\n'],
 ])('merges a format change (%s) with an edit', (_, base, edited, reformatted, expected) => {
-  expect(merge(base, edited, reformatted)).toEqual(clean(expected));
-  expect(merge(base, reformatted, edited)).toEqual(clean(expected));
+  expect(merge(base, edited, reformatted)).toEqual(createCleanMerge(expected));
+  expect(merge(base, reformatted, edited)).toEqual(createCleanMerge(expected));
 });
 
 test('preserves mixed line endings', () => {
-  expect(merge('a\r\nb\nc\r\n', 'A\r\nb\nc\r\n', 'a\r\nb\nC\r\n')).toEqual(clean('A\r\nb\nC\r\n'));
+  expect(merge('a\r\nb\nc\r\n', 'A\r\nb\nc\r\n', 'a\r\nb\nC\r\n')).toEqual(
+    createCleanMerge('A\r\nb\nC\r\n'),
+  );
 });
 
 test('two added files that differ only in line endings do not conflict', () => {
@@ -96,13 +104,13 @@ test('two added files that differ only in line endings do not conflict', () => {
 
 test('merges two edits to a Latin-1 file', () => {
   expect(merge('caf\xe9\n-\n', 'caf\xe9\n-\nth\xe9\n', 'Caf\xe9\n-\n')).toEqual(
-    clean('Caf\xe9\n-\nth\xe9\n'),
+    createCleanMerge('Caf\xe9\n-\nth\xe9\n'),
   );
 });
 
 test('merges an ASCII edit with a conversion from Latin-1 to UTF-8', () => {
   expect(merge('caf\xe9\n-\n', 'caf\xe9\n-\ntea\n', 'caf\xc3\xa9\n-\n')).toEqual(
-    clean('caf\xc3\xa9\n-\ntea\n'),
+    createCleanMerge('caf\xc3\xa9\n-\ntea\n'),
   );
 });
 

@@ -16,8 +16,8 @@ export interface InstalledPackage extends PackageMetadata {
 }
 
 async function readInfo(entries: ZipEntry[], name: string): Promise<string> {
-  const wanted = new RegExp(`^[^/]+\\.dist-info/${name}$`);
-  const entry = entries.find(({ path }) => wanted.test(path));
+  const pathPattern = new RegExp(`^[^/]+\\.dist-info/${name}$`);
+  const entry = entries.find(({ path }) => pathPattern.test(path));
   if (!entry || entry.size > MOST_METADATA_BYTES) throw new Error(NOT_A_WHEEL);
   return utf8toStringLoose(await entry.read());
 }
@@ -62,11 +62,11 @@ export async function installWheel(
   const problem = wheelProblem({ metadata, manifest, paths }, await getServices().python.version());
   if (problem) throw new Error(problem);
 
-  const wanted = entries.flatMap((entry) => {
+  const installedEntries = entries.flatMap((entry) => {
     const path = installedPath(entry.path);
     return path === null ? [] : [{ ...entry, path }];
   });
-  const plan = planImport(wanted, { unwrap: false });
+  const plan = planImport(installedEntries, { unwrap: false });
   const [skipped] = plan.skipped;
   if (skipped) throw new Error(`“${skipped.path}” cannot be unpacked. ${skipped.reason}`);
   await inScratchFolder(async (scratch) => {

@@ -86,8 +86,8 @@ const LayerView = memo(
   function LayerView({ chunks, exactChunks, viewBox }: Layer & { viewBox: string }): ReactNode {
     return (
       <Sheet viewBox={viewBox}>
-        {chunks.map(({ index, marks }, place) => (
-          <Marks key={index} marks={marks} exact={place < exactChunks} />
+        {chunks.map(({ index, marks }, indexInLayer) => (
+          <Marks key={index} marks={marks} exact={indexInLayer < exactChunks} />
         ))}
       </Sheet>
     );
@@ -95,7 +95,7 @@ const LayerView = memo(
   (before, after) =>
     before.viewBox === after.viewBox &&
     before.chunks.length === after.chunks.length &&
-    before.chunks.every((chunk, place) => chunk === after.chunks[place]),
+    before.chunks.every((chunk, indexInLayer) => chunk === after.chunks[indexInLayer]),
 );
 
 const SpriteView = memo(function SpriteView({ sprite }: { sprite: Sprite }): ReactNode {
