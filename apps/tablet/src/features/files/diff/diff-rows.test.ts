@@ -28,3 +28,7 @@ test('applying the rows to the old text gives the new one', () => {
     { seed: 5 },
   );
 });
+
+test('a row of CRLF text has no line ending', () => {
+  expect(diffRows('a\r\n', 'b\r\n')).toMatchObject([{ text: 'a' }, { text: 'b' }]);
+});

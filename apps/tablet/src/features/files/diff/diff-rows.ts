@@ -19,7 +19,8 @@ export function diffRows(before: string, after: string): DiffRow[] {
   const oldLines = splitLines(before);
   const newLines = splitLines(after);
   const runs = compareLines(oldLines, newLines);
-  const textAt = (lines: string[], index: number): string => lines[index]?.replace('\n', '') ?? '';
+  const getLineText = (lines: string[], index: number): string =>
+    lines[index]?.replace(/\r?\n/, '') ?? '';
 
   return runs.flatMap(({ same, oldStart, oldCount, newStart, newCount }, position): DiffRow[] => {
     const rowsOf = (kind: DiffLine['kind'], from: number, to: number): DiffLine[] =>
@@ -28,7 +29,8 @@ export function diffRows(before: string, after: string): DiffRow[] {
         const newIndex = newStart + from + step;
         return {
           kind,
-          text: kind === 'added' ? textAt(newLines, newIndex) : textAt(oldLines, oldIndex),
+          text:
+            kind === 'added' ? getLineText(newLines, newIndex) : getLineText(oldLines, oldIndex),
           oldNumber: kind === 'added' ? undefined : oldIndex + 1,
           newNumber: kind === 'removed' ? undefined : newIndex + 1,
         };
