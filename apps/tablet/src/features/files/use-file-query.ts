@@ -1,9 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { fileChanges, type FileChange } from './changes';
 import { isWithin } from './paths';
 
-function touches(change: FileChange, path: string): boolean {
+function affectsPath(change: FileChange, path: string): boolean {
   if (change.kind === 'unknown') return true;
   const changed = change.kind === 'moved' ? [change.path, change.to] : [change.path];
   return changed.some((other) => isWithin(other, path) || isWithin(path, other));
@@ -20,13 +20,17 @@ export function useFileQuery<Data>(
     queryFn: load,
     gcTime: 0,
   });
-  const { refetch } = query;
+  const reloadData = useEffectEvent(async () => {
+    // During the initial load, `refetch` only waits for it, and its data can predate the change.
+    if (query.isLoading) await query.refetch();
+    await query.refetch();
+  });
   useEffect(
     () =>
       fileChanges.subscribe((change) => {
-        if (change.projectId === projectId && touches(change, path)) void refetch();
+        if (change.projectId === projectId && affectsPath(change, path)) void reloadData();
       }),
-    [projectId, path, refetch],
+    [projectId, path],
   );
   return query;
 }
