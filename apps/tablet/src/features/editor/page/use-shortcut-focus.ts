@@ -22,6 +22,8 @@ export function useShortcutFocus(editorVisible: boolean): void {
     if (!editorVisible) return sendCommand('blur');
     listenForShortcuts();
     const unsubscribeOverlays = useOverlays.subscribe((state, previous) => {
+      // On Android, `KeyboardController.dismiss` does not blur a web view.
+      if (!hasOpenOverlay(previous) && hasOpenOverlay(state)) sendCommand('blur');
       if (hasOpenOverlay(previous) && !hasOpenOverlay(state)) restoreWebViewFocus();
     });
     const unsubscribePanes = usePanes.subscribe((state, previous) => {

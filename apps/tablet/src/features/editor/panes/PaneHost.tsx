@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { ErrorBoundary, Hideable } from '../../../components';
 import { useWindowLayout } from '../../../hooks';
 import { themedStyles } from '../../../theme';
@@ -38,6 +38,11 @@ export function PaneHost({ panes, context, room, children }: PaneHostProps): Rea
   useEffect(() => {
     if (!codeShown) sendCommand('blur');
   }, [codeShown]);
+  // A native text field keeps the focus while hidden. A layout effect's cleanup runs before the
+  // next pane's `autoFocus`, which the effect itself would undo.
+  useLayoutEffect(() => {
+    return () => Keyboard.dismiss();
+  }, [shown?.id]);
 
   return (
     <View collapsable={false} style={styles.fill}>
