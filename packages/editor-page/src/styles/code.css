@@ -14,8 +14,6 @@
 }
 
 #editor .cm-line {
-  /* The browser then reuses the painting of every line but the edited one. */
-  isolation: isolate;
   padding: 0 16px 0 4px;
 }
 
