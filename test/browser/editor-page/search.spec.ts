@@ -68,3 +68,10 @@ test('a runaway pattern freezes nothing, in a file or across the project', async
     { path: 'a.txt', matches: [{ from: 59, to: 61, line: 1, text: 'a!', replacement: '!' }] },
   ]);
 });
+
+test('Find opens on its shortcut while the code has no focus', async ({ editor, page }) => {
+  await editor.open('main.py', 'total = 1');
+  await editor.command('blur');
+  await editor.press('Control+f');
+  await expect(page.locator('.find input').first()).toBeFocused();
+});

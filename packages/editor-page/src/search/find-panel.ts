@@ -1,6 +1,7 @@
 import { type EditorState, StateEffect, StateField } from '@codemirror/state';
 import { type EditorView, keymap, type Panel, runScopeHandlers, showPanel } from '@codemirror/view';
 import type { EditorSearchQuery } from '@coilpad/contracts';
+import { APP_SCOPE } from '../configuration';
 import { button, element } from '../dom';
 import { VERBATIM_INPUT } from '../editing/keyboard';
 import { Finder } from './finder';
@@ -182,7 +183,7 @@ export const findAndReplace = [
   currentMatches,
   matchHighlighting,
   keymap.of([
-    { key: 'Mod-f', run: openFind, scope: 'editor find' },
+    { key: 'Mod-f', run: openFind, scope: APP_SCOPE },
     { key: 'Escape', run: closeFind, scope: 'editor find' },
   ]),
 ];
