@@ -10,14 +10,19 @@ export function element<Tag extends keyof HTMLElementTagNameMap>(
   return created;
 }
 
-/** A button that leaves the focus, and so the on-screen keyboard, where it is. */
+/** Keeps a tap on `target` from moving the focus, which would hide the on-screen keyboard. */
+export function preventFocusChange(target: HTMLElement): void {
+  target.addEventListener('mousedown', (event) => event.preventDefault());
+}
+
+/** A button that does not take the focus. */
 export function button(
   text: string,
   attributes: Record<string, string>,
   onPress: () => void,
 ): HTMLButtonElement {
   const created = element('button', { type: 'button', ...attributes }, text);
-  created.addEventListener('mousedown', (event) => event.preventDefault());
+  preventFocusChange(created);
   created.addEventListener('click', onPress);
   return created;
 }

@@ -61,6 +61,15 @@ for (const { path, text, label } of [
   });
 }
 
+test('a tap dismisses the signature and leaves the focus in the code', async ({ editor, page }) => {
+  await editor.open('main.py');
+  await editor.type('len(');
+  const signature = page.getByRole('group', { name: 'Signature' });
+  await signature.locator('code').tap();
+  await expect(signature).toHaveCount(0);
+  await expect(editor.code).toBeFocused();
+});
+
 test('a long list scrolls to its end, follows the arrows and closes on Escape', async ({
   editor,
   page,

@@ -19,7 +19,7 @@ const PAGE_URL = pathToFileURL('packages/editor-page/generated/editor/index.html
 /** Marks the cursor in a test's text. */
 const CURSOR = '¦';
 
-export const PALETTE: EditorPalette = {
+const PALETTE: EditorPalette = {
   dark: true,
   background: '#08090a',
   surface: '#191a1b',

@@ -84,6 +84,7 @@ test.each([
   ['same = "a" == "b"\nsame.¦', 'upper'],
   ['import os as o¦', 'open'],
   ['def pri¦', 'print'],
+  ['print(re¦', 'return'],
   ['import tkin¦', 'tkinter'],
   ['import math\nmath.¦', 'fma'],
 ])('does not complete %j with %s', (marked, label) => expect(labels(marked)).not.toContain(label));

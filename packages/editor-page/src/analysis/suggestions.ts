@@ -1,5 +1,5 @@
-import { expressionStart, NAME, openCall, splitOutside } from '../python/structure';
-import { CONSTANTS, KEYWORDS } from '../python/words';
+import { expressionStart, NAME, openCall, openerBefore, splitOutside } from '../python/structure';
+import { CONSTANTS, EXPRESSION_KEYWORDS, KEYWORDS } from '../python/words';
 import { type Entity, type EntityKind, membersOf } from './entity';
 import { parameterName, splitSignature } from './parameters';
 import type { Resolver } from './resolver';
@@ -99,13 +99,14 @@ function poolsAt(resolver: Resolver, place: Place, before: string): Pool[] {
 
   const namespaces = resolver.namespaces(scope, offset);
   const builtins = namespaces.pop() ?? null;
+  const keywords = openerBefore(before, before.length) < 0 ? KEYWORDS : EXPRESSION_KEYWORDS;
   return [
     fixedPool(keywordArguments(resolver, place, before), 'variable', BOOST.keywordArgument),
     poolOf(
       membersOf(() => namespaces),
       BOOST.ownName,
     ),
-    fixedPool([...KEYWORDS, ...CONSTANTS], 'keyword', BOOST.keyword),
+    fixedPool([...keywords, ...CONSTANTS], 'keyword', BOOST.keyword),
     fixedPool(['match', 'case'], 'keyword', BOOST.constant),
     poolOf(builtins),
   ];

@@ -1,7 +1,7 @@
 import { insertCompletionText } from '@codemirror/autocomplete';
 import { EditorView, type PluginValue, ViewPlugin, type ViewUpdate } from '@codemirror/view';
 import { clamp } from '../document-state';
-import { element } from '../dom';
+import { element, preventFocusChange } from '../dom';
 import { commitComposition } from '../editing/composition';
 import { currentOffer, type Offer, shownOffer } from './offer';
 import { FIT, type Option } from './ranking';
@@ -15,6 +15,8 @@ const TEXT_INSET = 12;
 const GAP = 4;
 /** Half a row shows that the list scrolls. */
 const VISIBLE_ROWS = 4.5;
+/** With space for fewer rows below the cursor, the list may open above it, over earlier code. */
+const MIN_ROWS_BELOW = 2.5;
 
 export function applyOption(view: EditorView, { completion, typed, ahead }: Option): void {
   commitComposition(view);
@@ -90,7 +92,7 @@ class SuggestionList implements PluginValue {
   shownAt = 0;
 
   constructor(private readonly view: EditorView) {
-    this.dom.addEventListener('mousedown', (event) => event.preventDefault());
+    preventFocusChange(this.dom);
     this.dom.addEventListener('scroll', () => {
       this.scrollTop = this.dom.scrollTop;
       this.drawRows();
@@ -147,7 +149,7 @@ class SuggestionList implements PluginValue {
     const below = Math.max(word.bottom, beside.bottom) + GAP;
 
     const roomBelow = window.innerHeight - below;
-    const goesAbove = roomBelow < VISIBLE_ROWS * ROW_HEIGHT && above > roomBelow;
+    const goesAbove = roomBelow < MIN_ROWS_BELOW * ROW_HEIGHT && above > roomBelow;
     this.height = Math.min(
       Math.min(offer.options.length, VISIBLE_ROWS) * ROW_HEIGHT,
       goesAbove ? above : roomBelow,

@@ -2,7 +2,7 @@ import { type EditorState, StateEffect, StateField } from '@codemirror/state';
 import { EditorView, keymap, showTooltip, type Tooltip } from '@codemirror/view';
 import { notify } from '../bridge';
 import { clamp } from '../document-state';
-import { button, element } from '../dom';
+import { button, element, preventFocusChange } from '../dom';
 import { fixing, lastCheck, type Problem, problemsBetween } from './problem-state';
 
 /** In pixels: how far beside a mark a tap still counts, since a mark can be one character wide. */
@@ -30,6 +30,7 @@ function rowOf(view: EditorView, problem: Problem): HTMLElement {
     { class: problem.severity },
     element('p', {}, ...richText(problem.message)),
   );
+  preventFocusChange(row);
   if (problem.fix) {
     row.append(button(problem.fix.title.replaceAll('`', ''), {}, () => applyFix(view, problem)));
   }

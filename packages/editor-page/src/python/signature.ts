@@ -10,7 +10,7 @@ import {
 } from '@codemirror/view';
 import { activeParameter, splitSignature } from '../analysis/parameters';
 import { send } from '../bridge';
-import { button, element } from '../dom';
+import { button, element, preventFocusChange } from '../dom';
 import { askAnalysis } from './analysis-link';
 import { codeBefore } from './context';
 import { type Call, nameAtEnd, openCall } from './structure';
@@ -82,6 +82,9 @@ function cardContent(
 
 function createCard(view: EditorView): TooltipView {
   const dom = element('div', { class: 'signature', role: 'group', 'aria-label': 'Signature' });
+  preventFocusChange(dom);
+  // An on-screen keyboard has no Escape key.
+  dom.addEventListener('click', () => dismiss(view));
   let drawn: { help: Help; active: number } | undefined;
 
   function draw({ state }: { state: EditorState }): void {
