@@ -46,7 +46,24 @@ test('case 4: the queue, and what becomes of it when the app ends', async ({ app
   await expect(jobs.cards).toHaveCount(3);
 });
 
-test('case 8: arguments stay as typed, bad ones are named, and the fourth job meets the Paywall', async ({
+test('case 8: typed arguments reach the job unchanged', async ({ app, page }) => {
+  await app.launch({ scripts, projects });
+  await app.openProject('demo');
+  const jobs = driveJobs(app);
+  await jobs.editor.open('main.py');
+  await jobs.editor.tool('Run').tap();
+  await expect(jobs.argumentsField).toHaveAttribute('autocorrect', 'off');
+  await expect(jobs.argumentsField).toHaveAttribute('autocapitalize', 'none');
+
+  await jobs.argumentsField.pressSequentially('--top 5');
+  await jobs.start();
+
+  await jobs.expectStatus('Succeeded');
+  const [[, record]] = await page.evaluate(() => window.coilpad.services.records.entries('job/'));
+  expect(JSON.parse(record).data.args).toEqual(['--top', '5']);
+});
+
+test('case 8: curly arguments are straightened, invalid ones are named, and the fourth job meets the Paywall', async ({
   app,
   page,
 }) => {
@@ -55,8 +72,6 @@ test('case 8: arguments stay as typed, bad ones are named, and the fourth job me
   const jobs = driveJobs(app);
   await jobs.editor.open('main.py');
   await jobs.editor.tool('Run').tap();
-  await expect(jobs.argumentsField).toHaveAttribute('autocorrect', 'off');
-  await expect(jobs.argumentsField).toHaveAttribute('autocapitalize', 'none');
   await jobs.argumentsField.fill('--name "Zoë');
   await jobs.argumentsField.press('Enter');
   await expect(jobs.sheet.getByRole('alert')).toContainText('A quote is not closed');

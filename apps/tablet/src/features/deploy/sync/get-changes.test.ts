@@ -66,7 +66,7 @@ test('keeps both sides of changes that do not clash', async () => {
   });
 });
 
-test('settles each clash as mine, theirs or both, and loses no version', async () => {
+test('case 30: resolves each conflict as mine, theirs or both, and loses no version', async () => {
   const each = (text: string) => ({
     'mine.py': lines(text),
     'theirs.py': lines(text),
