@@ -2,7 +2,7 @@ import { native } from '../../test/fakes/native-modules';
 
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
-import { Appearance, AppRegistry, TextInput } from 'react-native';
+import { Appearance, AppRegistry, Keyboard, TextInput } from 'react-native';
 
 require('@shopify/flash-list/jestSetup');
 configure({ asyncUtilTimeout: 120_000 });
@@ -122,4 +122,13 @@ test('calls focus() on a name field, which is what selects its text on iOS', asy
   const focus = jest.mocked(TextInput.prototype.focus).mockClear();
   await createProject('focused');
   expect(focus).toHaveBeenCalledTimes(1);
+});
+
+test('dismisses the keyboard when a pane is hidden', async () => {
+  await openNewProject('panes');
+  await pressButton('AI');
+  await screen.findByText('No AI provider yet');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await pressTab('Code');
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
