@@ -11,6 +11,7 @@ export { Group } from './Group';
 export { Header } from './Header';
 export { Hideable } from './Hideable';
 export { IconButton } from './IconButton';
+export { Loaded } from './Loaded';
 export { Logo } from './Logo';
 export { Code } from './markdown/Code';
 export { CodeBlock } from './markdown/CodeBlock';

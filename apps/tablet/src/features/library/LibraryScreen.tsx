@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ErrorState, Header, Hideable, Screen, Skeleton } from '../../components';
+import { ErrorState, Header, Hideable, Loaded, Screen } from '../../components';
 import { useBackButton, useWindowLayout } from '../../hooks';
 import { useTab } from '../../navigation/navigate';
 import { themedStyles } from '../../theme';
@@ -50,18 +50,12 @@ function Columns({ articles }: { articles: Article[] }): ReactNode {
 }
 
 export function LibraryScreen(): ReactNode {
-  const articles = useQuery(articlesQuery);
+  const query = useQuery(articlesQuery);
   return (
     <Screen>
-      {articles.isPending && <Skeleton />}
-      {articles.isError && (
-        <ErrorState
-          title="The Library did not load"
-          error={articles.error}
-          onRetry={articles.refetch}
-        />
-      )}
-      {articles.isSuccess && <Columns articles={articles.data} />}
+      <Loaded query={query} failure="The Library did not load">
+        {(articles) => <Columns articles={articles} />}
+      </Loaded>
     </Screen>
   );
 }

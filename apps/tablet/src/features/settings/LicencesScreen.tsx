@@ -5,13 +5,12 @@ import { View } from 'react-native';
 import {
   Button,
   column,
-  ErrorState,
   Header,
+  Loaded,
   Row,
   Screen,
   SheetBody,
   showSheet,
-  Skeleton,
   Text,
 } from '../../components';
 import { goBack } from '../../navigation/navigate';
@@ -45,35 +44,29 @@ function showNotice({ name, text }: Notice): Promise<void> {
 }
 
 export function LicencesScreen(): ReactNode {
-  const notices = useQuery({ queryKey: ['licences'], queryFn: loadNotices });
+  const query = useQuery({ queryKey: ['licences'], queryFn: loadNotices });
   return (
     <Screen>
       <Header title="Open-source licences" onBack={goBack} />
-      {notices.isPending && <Skeleton />}
-      {notices.isError && (
-        <ErrorState
-          title="The licences did not load"
-          error={notices.error}
-          onRetry={notices.refetch}
-        />
-      )}
-      {notices.isSuccess && (
-        <FlashList
-          data={notices.data}
-          keyExtractor={(notice) => notice.name}
-          renderItem={({ item }) => (
-            <View style={column}>
-              <Row
-                mono
-                chevron
-                label={item.name}
-                value={item.licence}
-                onPress={() => showNotice(item)}
-              />
-            </View>
-          )}
-        />
-      )}
+      <Loaded query={query} failure="The licences did not load">
+        {(notices) => (
+          <FlashList
+            data={notices}
+            keyExtractor={(notice) => notice.name}
+            renderItem={({ item }) => (
+              <View style={column}>
+                <Row
+                  mono
+                  chevron
+                  label={item.name}
+                  value={item.licence}
+                  onPress={() => showNotice(item)}
+                />
+              </View>
+            )}
+          />
+        )}
+      </Loaded>
     </Screen>
   );
 }

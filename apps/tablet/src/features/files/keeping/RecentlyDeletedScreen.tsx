@@ -9,6 +9,7 @@ import {
   confirm,
   EmptyState,
   Header,
+  Loaded,
   reportError,
   Screen,
   Text,
@@ -18,7 +19,6 @@ import { useNow } from '../../../hooks';
 import { goBack } from '../../../navigation/navigate';
 import { countOf, formatSize } from '../../../services';
 import { space } from '../../../theme';
-import { Loaded } from '../Loaded';
 import { baseName } from '../paths';
 import { sumSizes } from '../sizes';
 import { useFileQuery } from '../use-file-query';

@@ -1,10 +1,9 @@
 import FileDigit from 'lucide-react-native/icons/file-digit';
 import type { ReactNode } from 'react';
-import { EmptyState, Notice } from '../../../components';
+import { EmptyState, Loaded, Notice } from '../../../components';
 import { formatSize, getServices } from '../../../services';
 import { DiffView } from '../diff/DiffView';
 import { absolutePath } from '../listing';
-import { Loaded } from '../Loaded';
 import { decodeText, looksBinary } from '../text/codec';
 import { ENCODINGS, type TextEncoding } from '../text/encodings';
 import { MAX_EDITABLE_BYTES } from '../text/text-file';

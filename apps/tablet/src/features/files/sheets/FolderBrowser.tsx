@@ -4,9 +4,8 @@ import Folder from 'lucide-react-native/icons/folder';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { FileEntry } from '@coilpad/contracts';
-import { IconButton, Row, Text } from '../../../components';
+import { IconButton, Loaded, Row, Text } from '../../../components';
 import { radius, space, themedStyles } from '../../../theme';
-import { Loaded } from '../Loaded';
 import { baseName, joinPath, parentOf } from '../paths';
 import { useFolder } from './use-folder';
 

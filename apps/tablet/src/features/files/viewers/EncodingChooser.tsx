@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { toast } from '../../../components';
-import { Loaded } from '../Loaded';
+import { Loaded, toast } from '../../../components';
 import { ENCODINGS, type TextEncoding } from '../text/encodings';
 import { FIRST_PART_BYTES, readOpening } from '../text/first-part';
 import { MAX_EDITABLE_BYTES, readTextFile } from '../text/text-file';

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Notice } from '../../../components';
+import { Button, Loaded, Notice } from '../../../components';
 import { formatSize } from '../../../services';
 import { themedStyles } from '../../../theme';
-import { Loaded } from '../Loaded';
 import type { TextEncoding } from '../text/encodings';
 import { readFirstPart } from '../text/first-part';
 import { MAX_EDITABLE_BYTES, readTextFile } from '../text/text-file';

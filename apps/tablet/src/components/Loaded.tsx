@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ErrorState, Skeleton } from '../../components';
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
 
 interface LoadedProps<Data> {
   query: UseQueryResult<Data>;
