@@ -20,7 +20,13 @@ export { Notice } from './Notice';
 export { askName } from './overlays/ask-name';
 export { confirm } from './overlays/confirm';
 export { showMenu, type MenuItem } from './overlays/menu';
-export { showDialog, showSheet, useOverlayOpen, useOverlays } from './overlays/overlay-store';
+export {
+  hasOpenOverlay,
+  showDialog,
+  showSheet,
+  useOverlayOpen,
+  useOverlays,
+} from './overlays/overlay-store';
 export { OverlayHost } from './overlays/OverlayHost';
 export { SheetBody } from './overlays/SheetBody';
 export { ProgressBar } from './ProgressBar';

@@ -23,10 +23,18 @@ export interface Overlay extends OverlayOptions {
 /** Draws an overlay's content. Calling `close` removes the overlay and gives its answer. */
 export type RenderOverlay<Answer> = (close: (answer?: Answer) => void) => ReactNode;
 
-export const useOverlays = create<{ stack: Overlay[] }>(() => ({ stack: [] }));
+interface OverlayState {
+  stack: Overlay[];
+}
+
+export const useOverlays = create<OverlayState>(() => ({ stack: [] }));
+
+export function hasOpenOverlay({ stack }: OverlayState): boolean {
+  return stack.some((overlay) => !overlay.closing);
+}
 
 export function useOverlayOpen(): boolean {
-  return useOverlays(({ stack }) => stack.some((overlay) => !overlay.closing));
+  return useOverlays(hasOpenOverlay);
 }
 
 export function removeOverlay(id: number): void {

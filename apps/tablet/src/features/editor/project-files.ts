@@ -1,6 +1,6 @@
 import type { FileEntry } from '@coilpad/contracts';
 import {
-  extensionOf,
+  isPythonPath,
   isWithin,
   PACKAGES_FOLDER,
   readTextFile,
@@ -24,10 +24,6 @@ export async function listOwnFiles(projectId: string): Promise<FileEntry[]> {
     .filter(({ kind }) => kind === 'file')
     .filter(({ path }) => isOwnPath(path))
     .sort((first, second) => (first.path < second.path ? -1 : 1));
-}
-
-export function isPythonPath(path: string): boolean {
-  return extensionOf(path) === 'py';
 }
 
 /** The importable modules' paths. The project's own come last, as they shadow installed ones. */

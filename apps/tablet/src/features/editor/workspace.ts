@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { toast } from '../../components';
-import { defineRecords } from '../../services';
+import { createThrottle, defineRecords } from '../../services';
 import { isTextEncoding, type TextEncoding } from '../files';
 import { getBreakpoints, useDebugMarks } from './documents/breakpoints';
 import { checkUnloadedTab } from './documents/disk-changes';
@@ -11,7 +11,7 @@ import { findTab, getActiveTab, useTabs } from './documents/tabs-store';
 import { closeAllPanes } from './panes/panes-store';
 import { expandFolders, refreshTree, useTree } from './tree/tree-store';
 
-/** While the cursor moves, its place is stored this often. */
+/** While the cursor moves, its position is stored this often. */
 const POSITION_STORE_INTERVAL_MS = 1000;
 
 const count = v.pipe(v.number(), v.integer(), v.minValue(0));
@@ -38,7 +38,7 @@ type Workspace = v.InferOutput<typeof schema>;
 const workspaces = defineRecords({ kind: 'workspace', noun: 'list of tabs', version: 1, schema });
 
 let lastStored = '';
-let storeTimer: ReturnType<typeof setTimeout> | null = null;
+const storeThrottle = createThrottle(() => void storeWorkspace());
 
 export async function storeWorkspace(): Promise<void> {
   const { projectId, restored, tabs } = useTabs.getState();
@@ -62,10 +62,7 @@ export async function storeWorkspace(): Promise<void> {
 }
 
 export function storeWorkspaceSoon(): void {
-  storeTimer ??= setTimeout(() => {
-    storeTimer = null;
-    void storeWorkspace();
-  }, POSITION_STORE_INTERVAL_MS);
+  storeThrottle.schedule(POSITION_STORE_INTERVAL_MS);
 }
 
 /** A file that was opened while the record was being read stays open and active. */

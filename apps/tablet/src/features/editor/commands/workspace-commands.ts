@@ -20,7 +20,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { toast } from '../../../components';
 import { navigate } from '../../../navigation/navigate';
-import { addFilesFromPicker, extensionOf } from '../../files';
+import { addFilesFromPicker, isPythonPath } from '../../files';
 import { getProject } from '../../projects';
 import { exportProject } from '../../transfer';
 import { askBreakpointCondition, toggleBreakpoint } from '../documents/breakpoints';
@@ -56,7 +56,7 @@ function onTab(
 function onPythonLine(act: (path: string, line: number) => void | Promise<void>): Behaviour {
   return onTab(
     ({ id, path }) => act(path, positionOf(id).line),
-    (tab) => showsCode(tab) && extensionOf(tab.path) === 'py',
+    (tab) => showsCode(tab) && isPythonPath(tab.path),
   );
 }
 

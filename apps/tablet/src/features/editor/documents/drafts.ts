@@ -7,6 +7,7 @@ import {
   getServices,
   projectDataFolder,
   writeAtomically,
+  writeJsonFile,
 } from '../../../services';
 import { baseName, inScratchFolder, joinPath, parentOf, placeEntry } from '../../files';
 import { buffers, textOf } from './buffers';
@@ -40,14 +41,9 @@ export function keepDrafts(): void {
     const buffer = buffers.get(tab.id);
     const draft = drafts.get(tab.id);
     if (!tab.trouble || !buffer || draft?.tab === tab) continue;
-    const folder = draftsFolder(buffer.projectId);
-    const location = draft?.location ?? `${folder}/${uuid()}.json`;
+    const location = draft?.location ?? `${draftsFolder(buffer.projectId)}/${uuid()}.json`;
     drafts.set(tab.id, { location, tab });
-    attempt(async () => {
-      const json = JSON.stringify({ version: 1, path: tab.path, text: textOf(buffer) });
-      await getServices().files.makeFolder(folder);
-      await writeAtomically(location, utf8fromStringLoose(json));
-    });
+    attempt(() => writeJsonFile(location, { version: 1, path: tab.path, text: textOf(buffer) }));
   }
 }
 

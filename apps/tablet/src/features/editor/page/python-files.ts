@@ -1,15 +1,16 @@
+import { createThrottle } from '../../../services';
+import { isPythonPath } from '../../files';
 import { useTabs } from '../documents/tabs-store';
-import { isPythonPath, listModulePaths, readCurrentText } from '../project-files';
+import { listModulePaths, readCurrentText } from '../project-files';
 import { sendState } from './connection';
 
 /** Lets a burst of file changes, or the first paint of a project, pass before the walk. */
 const LISTING_DELAY_MS = 300;
 
 let outdated = true;
-let timer: ReturnType<typeof setTimeout> | null = null;
+const listingThrottle = createThrottle(() => void sendListing());
 
 async function sendListing(): Promise<void> {
-  timer = null;
   outdated = false;
   const { projectId } = useTabs.getState();
   // Without a listing, completion offers less. The tree reports what is wrong with the directory.
@@ -21,7 +22,7 @@ async function sendListing(): Promise<void> {
 /** Tells the page the project's modules. The project is walked only once a Python file is open. */
 export function offerPythonFiles(): void {
   if (outdated && useTabs.getState().tabs.some(({ path }) => isPythonPath(path))) {
-    timer ??= setTimeout(sendListing, LISTING_DELAY_MS);
+    listingThrottle.schedule(LISTING_DELAY_MS);
   }
 }
 

@@ -1,12 +1,8 @@
 import { useEffect } from 'react';
-import { useOverlays } from '../../../components';
+import { hasOpenOverlay, useOverlays } from '../../../components';
 import { usePanes } from '../panes/panes-store';
 import { listenForShortcuts, sendCommand } from './connection';
 import { usePageStatus } from './page-status';
-
-function hasOpenOverlay({ stack }: ReturnType<typeof useOverlays.getState>): boolean {
-  return stack.some((overlay) => !overlay.closing);
-}
 
 function restoreWebViewFocus(): void {
   if (!usePageStatus.getState().focused) listenForShortcuts();

@@ -1,7 +1,14 @@
 import { create } from 'zustand';
 import type { FileEntry } from '@coilpad/contracts';
 import { createSerialQueue, describeError } from '../../../services';
-import { isWithin, listFolder, parentOf, pathAfterMove, type FileChange } from '../../files';
+import {
+  isWithin,
+  listFolder,
+  listPathAndAncestors,
+  parentOf,
+  pathAfterMove,
+  type FileChange,
+} from '../../files';
 import { useTabs } from '../documents/tabs-store';
 
 interface TreeState {
@@ -73,9 +80,7 @@ export function toggleFolder(folder: string): void {
 }
 
 export function revealInTree(path: string): void {
-  const above: string[] = [];
-  for (let folder = parentOf(path); folder !== ''; folder = parentOf(folder)) above.push(folder);
-  expandFolders(above);
+  expandFolders(listPathAndAncestors(parentOf(path)));
 }
 
 export function followInTree(change: FileChange): void {
