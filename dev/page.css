@@ -42,6 +42,16 @@ body,
   user-select: none;
 }
 
+/* Yoga's defaults for icons and text, which react-native-web applies only to views. */
+:where(#root svg) {
+  flex-shrink: 0;
+}
+:where(#root [dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
 /* A covered screen keeps its size. At `display: none` a FlashList's rows measure zero, and it renders them all. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

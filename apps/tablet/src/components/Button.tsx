@@ -56,7 +56,7 @@ export function Button({
       ) : (
         Icon && <Icon color={color} size={17} />
       )}
-      <Text variant="control" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text variant="control" tone={tone} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
       {note !== undefined && (
@@ -74,10 +74,12 @@ const useStyles = themedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    maxWidth: '100%',
     paddingHorizontal: space.gutter,
+    paddingVertical: space.xs,
     borderRadius: radius.control,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
   primary: { backgroundColor: colors.accentFill },
   secondary: { backgroundColor: colors.toolbar, borderWidth: 1, borderColor: colors.divider },
   plain: { paddingHorizontal: space.md },

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
+import { useWindowLayout } from '../hooks';
 import { radius, size, space, themedStyles, useTheme, type Signal } from '../theme';
 import { Text } from './Text';
 import { reportingErrors } from './toast';
@@ -16,7 +17,7 @@ interface CardProps {
   aside?: string;
   icon: LucideIcon;
   tone?: Signal;
-  /** Shown after the title, such as a `Chip`. */
+  /** A `Chip`, shown after the title, or on the last line in a compact window. */
   badge?: ReactNode;
   /** Draws a green edge, for something that is running or open. */
   live?: boolean;
@@ -39,6 +40,12 @@ export function Card({
 }: CardProps): ReactNode {
   const styles = useStyles();
   const { colors, tints } = useTheme();
+  const { compact } = useWindowLayout();
+  const asideText = !!aside && (
+    <Text variant="detail" tone="detail">
+      {aside}
+    </Text>
+  );
   return (
     <Pressable
       role="button"
@@ -53,22 +60,24 @@ export function Card({
       <View style={[styles.tile, { backgroundColor: tints[tone] }]}>
         <Icon color={colors[tone]} size={20} />
       </View>
-      <View style={styles.words}>
+      <View style={styles.content}>
         <View style={styles.line}>
-          <Text variant="heading" numberOfLines={1} style={styles.title}>
+          <Text variant="heading" numberOfLines={compact ? 2 : 1} style={styles.title}>
             {title}
           </Text>
-          {badge}
+          {!compact && badge}
         </View>
-        <Text variant="mono" tone="detail" numberOfLines={1}>
+        <Text variant="mono" tone="detail" numberOfLines={2}>
           {detail}
         </Text>
+        {compact && (
+          <View style={[styles.line, styles.footer]}>
+            {badge}
+            {asideText}
+          </View>
+        )}
       </View>
-      {!!aside && (
-        <Text variant="detail" tone="detail" numberOfLines={2} style={styles.aside}>
-          {aside}
-        </Text>
-      )}
+      {!compact && asideText}
     </Pressable>
   );
 }
@@ -103,8 +112,8 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
-  words: { flex: 1, gap: 2 },
+  content: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flexShrink: 1 },
-  aside: { maxWidth: '22%', textAlign: 'right' },
+  footer: { flexWrap: 'wrap' },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { radius, space, useTheme, type Signal } from '../theme';
+import { maxFontScale, radius, space, useTheme, type Signal } from '../theme';
 import { Text } from './Text';
 
 interface ChipProps extends ViewProps {
@@ -20,7 +20,12 @@ export function Chip({ label, tone, dot, style, ...props }: ChipProps): ReactNod
       style={[styles.chip, { backgroundColor: tone ? tints[tone] : colors.code }, style]}
     >
       {dot && <View style={[styles.dot, { backgroundColor: colors[tone ?? 'detail'] }]} />}
-      <Text variant="badge" tone={tone ?? 'supporting'} numberOfLines={1}>
+      <Text
+        variant="badge"
+        tone={tone ?? 'supporting'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale.bar}
+      >
         {label}
       </Text>
     </View>

@@ -15,7 +15,7 @@ export function Group({ title, footer, children }: GroupProps): ReactNode {
   return (
     <View role="group" aria-label={title} style={styles.group}>
       {!!title && (
-        <Text role="heading" variant="label" tone="detail" style={styles.aside}>
+        <Text role="heading" variant="label" tone="detail">
           {title}
         </Text>
       )}
@@ -29,7 +29,7 @@ export function Group({ title, footer, children }: GroupProps): ReactNode {
           ))}
       </View>
       {!!footer && (
-        <Text variant="detail" tone="detail" style={styles.aside}>
+        <Text variant="detail" tone="detail">
           {footer}
         </Text>
       )}
@@ -39,7 +39,6 @@ export function Group({ title, footer, children }: GroupProps): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   group: { gap: space.sm },
-  aside: { paddingHorizontal: space.xs },
   card: {
     overflow: 'hidden',
     borderWidth: 1,

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { size, space, themedStyles } from '../theme';
+import { Bar } from './Bar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -19,20 +20,32 @@ interface HeaderProps {
 export function Header({ title, subtitle, onBack, children }: HeaderProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.header}>
+    <Bar style={styles.header}>
       {onBack && <IconButton label="Back" icon={ChevronLeft} iconSize={22} onPress={onBack} />}
-      <View style={[styles.words, !onBack && styles.indented]}>
-        <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+      <View style={[styles.words, !onBack && styles.leftInset, !children && styles.rightInset]}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.title}
+        >
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="mono" tone="detail" numberOfLines={1} style={styles.subtitle}>
+          <Text
+            variant="mono"
+            tone="detail"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.subtitle}
+          >
             {subtitle}
           </Text>
         )}
       </View>
       {children}
-    </View>
+    </Bar>
   );
 }
 
@@ -48,7 +61,8 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   words: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  indented: { paddingLeft: space.md },
+  leftInset: { paddingLeft: space.md },
+  rightInset: { paddingRight: space.md },
   title: { flexShrink: 1 },
   subtitle: { flex: 1 },
 }));

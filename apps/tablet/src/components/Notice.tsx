@@ -3,8 +3,12 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowLayout } from '../hooks';
 import { radius, size, space, useTheme, type Signal } from '../theme';
 import { Text } from './Text';
+
+/** Points, at a font scale of 1, below which the buttons wrap under the message. */
+const MIN_MESSAGE_WIDTH = 200;
 
 const ICONS = {
   accent: Info,
@@ -27,15 +31,14 @@ interface NoticeProps {
 /** A tinted message that stays for as long as it is true. */
 export function Notice({ message, tone = 'info', strip, style, children }: NoticeProps): ReactNode {
   const { colors, tints } = useTheme();
+  const { fontScale } = useWindowLayout();
   const Icon = ICONS[tone];
   return (
     <View
       style={[styles.notice, !strip && styles.rounded, { backgroundColor: tints[tone] }, style]}
     >
-      <View style={styles.words}>
-        <View>
-          <Icon color={colors[tone]} size={16} />
-        </View>
+      <View style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+        <Icon color={colors[tone]} size={16} />
         <Text
           role={tone === 'error' ? 'alert' : undefined}
           accessibilityLiveRegion="polite"
@@ -62,14 +65,13 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   rounded: { borderRadius: radius.control },
-  words: {
+  content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 200,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingVertical: 9,
   },
-  message: { flex: 1, minWidth: 0 },
+  message: { flex: 1 },
 });

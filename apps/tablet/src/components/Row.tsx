@@ -2,10 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../hooks';
 import { space, useTheme, type TextTone } from '../theme';
 import { Text } from './Text';
 import { reportingErrors } from './toast';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** Points, at a font scale of 1, below which `value` goes under the label. */
+const MIN_WIDTH_WITH_TRAILING_VALUE = 300;
 
 export interface RowProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   /** Also the accessible name. */
@@ -42,12 +46,14 @@ export function Row({
   ...props
 }: RowProps): ReactNode {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowLayout();
+  const isValueTrailing = width >= MIN_WIDTH_WITH_TRAILING_VALUE * fontScale;
   const content = (
     <>
       {leading}
       {Icon && <Icon color={colors[tone ?? 'detail']} size={18} />}
       <View style={styles.words}>
-        <Text variant={mono ? 'mono' : 'body'} tone={tone} numberOfLines={2}>
+        <Text variant={mono ? 'mono' : 'body'} tone={tone} numberOfLines={3}>
           {label}
         </Text>
         {!!detail && (
@@ -55,9 +61,20 @@ export function Row({
             {detail}
           </Text>
         )}
+        {!!value && !isValueTrailing && (
+          <Text variant="control" tone="detail">
+            {value}
+          </Text>
+        )}
       </View>
-      {!!value && (
-        <Text variant="control" tone="detail" numberOfLines={1} style={styles.value}>
+      {!!value && isValueTrailing && (
+        <Text
+          variant="control"
+          tone="detail"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.value}
+        >
           {value}
         </Text>
       )}

@@ -49,5 +49,12 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingTop: space.xl,
     paddingBottom: space.md,
   },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.target },
+  actions: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.target,
+  },
 }));

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { fonts, useTheme, type TextTone } from '../theme';
+import { fonts, maxFontScale, useTheme, type TextTone } from '../theme';
 
 export const textVariants = StyleSheet.create({
   title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
@@ -20,8 +20,7 @@ export const textVariants = StyleSheet.create({
   mono: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20 },
 });
 
-/** How far the system's text size may enlarge text. */
-export const MAX_FONT_SCALE = 2;
+export const MaxFontScaleContext = createContext<number>(maxFontScale.content);
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof textVariants;
@@ -30,9 +29,10 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone = 'text', style, ...props }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const maxFontSizeMultiplier = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
       style={[textVariants[variant], { color: colors[tone] }, style]}
     />

@@ -1,4 +1,5 @@
 import {
+  use,
   useImperativeHandle,
   useLayoutEffect,
   useRef,
@@ -8,7 +9,7 @@ import {
 } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, radius, size, space, themedStyles, useTheme } from '../theme';
-import { MAX_FONT_SCALE, Text, textVariants } from './Text';
+import { MaxFontScaleContext, Text, textVariants } from './Text';
 
 /** Keeps the keyboard from rewriting code. PlainPunctuation.swift sees to iOS's quotes and dashes. */
 export const codeInputProps = {
@@ -45,6 +46,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const { colors, mode } = useTheme();
+  const maxFontSizeMultiplier = use(MaxFontScaleContext);
   const [focused, setFocused] = useState(false);
   const input = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
@@ -66,7 +68,7 @@ export function TextField({
         ref={input}
         aria-label={label}
         keyboardAppearance={mode}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         placeholderTextColor={colors.detail}
         cursorColor={colors.accent}
         {...(code && codeInputProps)}

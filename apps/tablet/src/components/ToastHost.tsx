@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useKeyboardHeight } from '../hooks';
@@ -9,6 +10,8 @@ import type { ToastTone } from './toast';
 
 /** Points above the window's lower edge or the keyboard: clear of the tab bar and the key row. */
 const CLEARANCE = 76;
+
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function ToastCard({ message, tone }: { message: string; tone: ToastTone }): ReactNode {
   const styles = useStyles();
@@ -36,10 +39,12 @@ export function ToastHost(): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const reducedMotion = useReducedMotion();
   return (
     <View style={styles.layer}>
       <Toast
         config={config}
+        animationConfig={reducedMotion ? NO_ANIMATION : undefined}
         position="bottom"
         swipeable={false}
         avoidKeyboard={false}

@@ -1,8 +1,10 @@
+export { Bar } from './Bar';
 export { Button, type ButtonProps } from './Button';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
 export { ChoiceChips } from './ChoiceChips';
+export { ControlRow } from './ControlRow';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';

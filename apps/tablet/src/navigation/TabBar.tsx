@@ -4,9 +4,8 @@ import FolderCode from 'lucide-react-native/icons/folder-code';
 import Settings from 'lucide-react-native/icons/settings';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text, Touchable } from '../components';
+import { Bar, Text, Touchable } from '../components';
 import { themedStyles, useTheme } from '../theme';
 import type { Tab } from './navigate';
 
@@ -25,7 +24,7 @@ export function TabBar({ current, onPress }: { current: Tab; onPress(tab: Tab): 
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View
+    <Bar
       role="tablist"
       aria-label="Sections"
       style={[styles.bar, { height: TAB_BAR_HEIGHT + bottom, paddingBottom: bottom }]}
@@ -43,13 +42,13 @@ export function TabBar({ current, onPress }: { current: Tab; onPress(tab: Tab): 
             onPress={() => onPress(tab)}
           >
             <Icon color={colors[tone]} size={24} strokeWidth={1.8} />
-            <Text variant="badge" tone={tone} maxFontSizeMultiplier={1.4} style={styles.label}>
+            <Text variant="badge" tone={tone} style={styles.label}>
               {tab}
             </Text>
           </Touchable>
         );
       })}
-    </View>
+    </Bar>
   );
 }
 

@@ -1,3 +1,3 @@
 export { ThemeContext, themedStyles, useTheme } from './theme-context';
 export { themes, type Signal, type SyntaxRole, type TextTone, type Theme } from './themes';
-export { fonts, radius, size, space } from './tokens';
+export { fonts, maxFontScale, radius, size, space } from './tokens';

@@ -20,6 +20,9 @@ export const size = {
   dialog: 360,
 } as const;
 
+/** How far the system's text size may scale text. */
+export const maxFontScale = { content: 2, title: 1.7, bar: 1.4 } as const;
+
 /**
  * Android finds a font by its file name and iOS by its PostScript name, so the two are equal.
  * Choose a weight by family: `fontWeight` would make Android fall back to the system font.

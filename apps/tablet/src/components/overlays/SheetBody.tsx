@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { space, useTheme } from '../../theme';
+import { maxFontScale, space, useTheme } from '../../theme';
 import { Text } from '../Text';
 
 interface SheetBodyProps {
@@ -35,7 +35,13 @@ export function SheetBody({
     <View style={styles.body}>
       <View style={styles.top}>
         {Icon && <Icon color={colors.accent} size={20} />}
-        <Text role="heading" variant="section" numberOfLines={2} style={styles.title}>
+        <Text
+          role="heading"
+          variant="section"
+          numberOfLines={3}
+          maxFontSizeMultiplier={maxFontScale.title}
+          style={styles.title}
+        >
           {title}
         </Text>
       </View>

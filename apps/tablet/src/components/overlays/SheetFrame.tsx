@@ -12,6 +12,9 @@ import { removeOverlay, type Overlay } from './overlay-store';
 /** Settles in about 250 ms, without a bounce. */
 const OPENING_SPRING = { mass: 1, stiffness: 700, damping: 50, overshootClamping: true };
 
+/** Points between the status bar and the tallest content: the handle and a strip of backdrop. */
+const MIN_CONTENT_TOP = 56;
+
 export function SheetFrame({
   overlay,
   children,
@@ -21,8 +24,8 @@ export function SheetFrame({
 }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { width } = useWindowLayout();
-  const { bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowLayout();
+  const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const reducedMotion = useReducedMotion();
   const sheet = useRef<ActionSheetRef>(null);
@@ -72,7 +75,9 @@ export function SheetFrame({
         >
           <View style={styles.grabber} />
         </View>
-        {children}
+        <View style={[styles.content, { maxHeight: height - top - bottom - MIN_CONTENT_TOP }]}>
+          {children}
+        </View>
         <View style={{ height: Math.max(bottom, keyboardHeight) + extraHeight }} />
       </ActionSheet>
     </View>
@@ -88,6 +93,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
+  content: { flexShrink: 1 },
   handle: { alignItems: 'center', paddingTop: space.sm, paddingBottom: space.md },
   grabber: { width: 36, height: 4, borderRadius: radius.round, backgroundColor: colors.pressed },
 }));

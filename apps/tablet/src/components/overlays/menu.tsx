@@ -1,10 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../hooks';
 import { radius, space } from '../../theme';
 import { Button } from '../Button';
 import { Row } from '../Row';
 import { showSheet } from './overlay-store';
 import { SheetBody } from './SheetBody';
+
+/** A longer menu has two columns, so that a tablet shows it without scrolling. */
+const MAX_SINGLE_COLUMN_ITEMS = 10;
 
 export interface MenuItem {
   label: string;
@@ -22,6 +27,39 @@ interface MenuOptions<Item> {
   items: readonly Item[];
 }
 
+interface MenuItemsProps<Item> {
+  items: readonly Item[];
+  onSelect(item: Item): void;
+}
+
+function MenuItems<Item extends MenuItem>({ items, onSelect }: MenuItemsProps<Item>): ReactNode {
+  const { wide, fontScale } = useWindowLayout();
+  const hasTwoColumns = wide && fontScale <= 1 && items.length > MAX_SINGLE_COLUMN_ITEMS;
+  const middleIndex = Math.ceil(items.length / 2);
+  const columns = hasTwoColumns ? [items.slice(0, middleIndex), items.slice(middleIndex)] : [items];
+  return (
+    <View style={styles.columns}>
+      {columns.map((columnItems, columnIndex) => (
+        <View key={columnIndex} style={styles.column}>
+          {columnItems.map((item, index) => (
+            <Row
+              key={index}
+              label={item.label}
+              detail={item.detail}
+              value={item.value}
+              icon={item.icon}
+              tone={item.destructive ? 'error' : undefined}
+              disabled={item.disabled}
+              style={styles.item}
+              onPress={() => onSelect(item)}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** Offers a list in a sheet, and resolves to the chosen item. */
 export function showMenu<Item extends MenuItem>({
   title,
@@ -35,21 +73,7 @@ export function showMenu<Item extends MenuItem>({
         message={message}
         footer={<Button label="Cancel" variant="plain" onPress={() => close()} />}
       >
-        <View style={styles.items}>
-          {items.map((item, index) => (
-            <Row
-              key={index}
-              label={item.label}
-              detail={item.detail}
-              value={item.value}
-              icon={item.icon}
-              tone={item.destructive ? 'error' : undefined}
-              disabled={item.disabled}
-              style={styles.item}
-              onPress={() => close(item)}
-            />
-          ))}
-        </View>
+        <MenuItems<Item> items={items} onSelect={close} />
       </SheetBody>
     ),
     { label: title },
@@ -57,6 +81,7 @@ export function showMenu<Item extends MenuItem>({
 }
 
 const styles = StyleSheet.create({
-  items: { marginHorizontal: -space.md },
+  columns: { flexDirection: 'row', marginHorizontal: -space.md },
+  column: { flex: 1 },
   item: { paddingHorizontal: space.md, borderRadius: radius.control },
 });

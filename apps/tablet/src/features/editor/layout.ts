@@ -33,12 +33,13 @@ interface ToolbarRoom {
   roomy: boolean;
   /** Whether a tool's remaining count goes below its name. */
   compact: boolean;
+  /** At least 1, so that Run or Preview is always in the toolbar. */
   toolCount: number;
 }
 
 export function toolbarRoom(width: number, fontScale: number): ToolbarRoom {
   const roomy = width >= TOOLBAR_ROOMY_FROM;
   const free = width - TOOLBAR_FIXED[roomy ? 'roomy' : 'tight'];
-  const toolCount = Math.max(0, Math.floor(free / (TOOL_WIDTH * fontScale)));
+  const toolCount = Math.max(1, Math.floor(free / (TOOL_WIDTH * fontScale)));
   return { roomy, compact: width < FULL_TOOLS_FROM * fontScale, toolCount };
 }

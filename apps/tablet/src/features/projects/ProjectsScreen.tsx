@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, column, EmptyState, Screen } from '../../components';
-import { useNow } from '../../hooks';
+import { useNow, useWindowLayout } from '../../hooks';
 import { space } from '../../theme';
 import { CountedButton, QuotaBadge } from '../unlock';
 import { ProjectCard } from './components/ProjectCard';
@@ -20,12 +20,13 @@ interface ProjectsScreenProps {
 export function ProjectsScreen({ importSources, projectActions }: ProjectsScreenProps): ReactNode {
   const projects = useProjects();
   const now = useNow();
+  const { compact } = useWindowLayout();
   const buttons = (
     <>
       <CountedButton
         counter="imports"
         label="Import"
-        icon={Download}
+        icon={compact ? undefined : Download}
         variant="secondary"
         onPress={() => askImport(importSources)}
       />

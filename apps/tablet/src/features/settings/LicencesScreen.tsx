@@ -26,12 +26,17 @@ async function loadNotices(): Promise<Notice[]> {
   return (await import('./generated/licences.json')).default;
 }
 
+/** Joins the lines that were wrapped at a fixed column. A short line keeps its line break. */
+function unwrapLines(paragraph: string): string {
+  return paragraph.trim().replace(/(.{50})\r?\n\s*/g, '$1 ');
+}
+
 function showNotice({ name, text }: Notice): Promise<void> {
   // iOS cannot draw a single `Text` of several hundred lines.
-  const paragraphs = text.split(/\n\s*\n/);
+  const paragraphs = text.split(/\n\s*\n/).map(unwrapLines);
   return showSheet(
     (close) => (
-      <SheetBody title={name} footer={<Button label="Done" variant="secondary" onPress={close} />}>
+      <SheetBody title={name} footer={<Button label="Done" variant="plain" onPress={close} />}>
         {paragraphs.map((paragraph, index) => (
           <Text key={index} variant="detail" tone="supporting" selectable>
             {paragraph}

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Hideable, Text, Touchable } from '../../components';
+import { Bar, Hideable, Text, Touchable } from '../../components';
 import { space, themedStyles, useTheme } from '../../theme';
 
 interface PanelProps {
@@ -24,7 +24,7 @@ export function Panel({ title, note, startsClosed, actions, children }: PanelPro
   const Chevron = open ? ChevronDown : ChevronRight;
   return (
     <View role="group" aria-label={title} style={styles.panel}>
-      <View style={styles.header}>
+      <Bar style={styles.header}>
         <Touchable
           aria-label={title}
           aria-expanded={open}
@@ -41,7 +41,7 @@ export function Panel({ title, note, startsClosed, actions, children }: PanelPro
           </Text>
         </Touchable>
         {actions}
-      </View>
+      </Bar>
       {(open || chosen !== undefined) && (
         <Hideable visible={open} style={styles.content}>
           {children}

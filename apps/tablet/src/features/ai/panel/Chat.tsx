@@ -2,7 +2,7 @@ import type { AiProviderId, CloudProviderId } from '@coilpad/contracts';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { ChoiceChips, Notice } from '../../../components';
+import { Bar, ChoiceChips, Notice } from '../../../components';
 import { useOnline } from '../../../hooks';
 import { describeError } from '../../../services';
 import { space, themedStyles } from '../../../theme';
@@ -55,7 +55,7 @@ export function Chat({ projectId, activePath, providers, provider }: ChatProps):
           message={`You are offline. ${PROVIDER_NAMES[provider]} needs a connection.`}
         />
       )}
-      <View style={styles.composer}>
+      <Bar style={styles.composer}>
         <IncludeFileToggle path={activePath} />
         <PromptBox
           projectId={projectId}
@@ -78,7 +78,7 @@ export function Chat({ projectId, activePath, providers, provider }: ChatProps):
             />
           )}
         </View>
-      </View>
+      </Bar>
     </>
   );
 }

@@ -45,13 +45,20 @@ export function KeyForm({ provider, onTest }: KeyFormProps): ReactNode {
           onSubmitEditing={() => reportingErrors(save)}
         />
       </View>
-      <Button
-        label="Test"
-        variant="secondary"
-        disabled={!key}
-        onPress={async () => (await save()) && onTest()}
-      />
-      <Button label="Save" variant={key ? 'primary' : 'secondary'} disabled={!key} onPress={save} />
+      <View style={styles.buttons}>
+        <Button
+          label="Test"
+          variant="secondary"
+          disabled={!key}
+          onPress={async () => (await save()) && onTest()}
+        />
+        <Button
+          label="Save"
+          variant={key ? 'primary' : 'secondary'}
+          disabled={!key}
+          onPress={save}
+        />
+      </View>
     </View>
   );
 }
@@ -62,8 +69,11 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexBasis: 320,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
+    justifyContent: 'flex-end',
     gap: space.sm,
   },
-  field: { flex: 1 },
+  field: { flexGrow: 1, flexBasis: 120 },
+  buttons: { flexDirection: 'row', gap: space.sm },
 });

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, confirm, Notice, SheetBody, showSheet, Text } from '../../../components';
+import { useWindowLayout } from '../../../hooks';
 import { getServices } from '../../../services';
 import { size, space } from '../../../theme';
 import { aiErrorCode, describeFailure } from '../failure-wording';
@@ -12,6 +13,9 @@ import { ModelButton } from './ModelButton';
 import { ModelChooser } from './ModelChooser';
 import { PROVIDER_NAMES } from './provider-facts';
 import { deleteKey, useProviderStore } from './provider-store';
+
+/** Points, at a font scale of 1. It fits the longest provider name, so the key fields align. */
+const MIN_NAME_WIDTH = 96;
 
 function showModelSheet(provider: CloudProviderId): Promise<void> {
   const title = `${PROVIDER_NAMES[provider]} model`;
@@ -41,6 +45,7 @@ function TestFailure({ error, provider }: { error: Error; provider: CloudProvide
 
 export function ProviderSettings({ provider }: { provider: CloudProviderId }): ReactNode {
   const name = PROVIDER_NAMES[provider];
+  const { fontScale } = useWindowLayout();
   const hasKey = useProviderStore((state) => state.configs[provider]?.hasKey);
   const ending = useProviderStore((state) => state.keyEndings[provider] ?? '');
   const test = useMutation({
@@ -67,7 +72,7 @@ export function ProviderSettings({ provider }: { provider: CloudProviderId }): R
   return (
     <View role="group" aria-label={name} style={styles.provider}>
       <View style={styles.line}>
-        <View style={styles.name}>
+        <View style={[styles.name, { minWidth: MIN_NAME_WIDTH * fontScale }]}>
           <Text>{name}</Text>
           {hasKey && <Text variant="mono" tone="detail">{`••••${ending}`}</Text>}
         </View>
@@ -98,6 +103,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: space.sm,
   },
-  name: { flexGrow: 1, justifyContent: 'center', minWidth: 96, minHeight: size.target },
+  name: { flexGrow: 1, justifyContent: 'center', minHeight: size.target },
   buttons: { flexDirection: 'row', gap: space.sm },
 });

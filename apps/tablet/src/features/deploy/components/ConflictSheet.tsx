@@ -153,6 +153,7 @@ export async function askResolutions(
 const useStyles = themedStyles(({ colors }) => ({
   diff: {
     height: 280,
+    minHeight: 140,
     flexShrink: 2,
     overflow: 'hidden',
     borderWidth: 1,

@@ -6,7 +6,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, Notice, SheetBody, showSheet, Text } from '../../../components';
 import { describeError, getServices } from '../../../services';
-import { fonts, radius, space, themedStyles, useTheme } from '../../../theme';
+import { fonts, maxFontScale, radius, space, themedStyles, useTheme } from '../../../theme';
 import { signIn } from '../account';
 
 const TITLE = 'Connect to GitHub';
@@ -58,7 +58,12 @@ function ConnectSheet({ signal, close }: ConnectSheetProps): ReactNode {
         <Notice tone="error" message={describeError(error)} />
       ) : (
         <View style={styles.card}>
-          <Text selectable variant="title" style={styles.code}>
+          <Text
+            selectable
+            variant="title"
+            maxFontSizeMultiplier={maxFontScale.bar}
+            style={styles.code}
+          >
             {code?.code ?? '····-····'}
           </Text>
           <Text selectable variant="mono" tone="supporting">

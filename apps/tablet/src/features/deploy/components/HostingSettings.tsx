@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
-import { Button, confirm, Group, Row } from '../../../components';
+import { Button, confirm, ControlRow, Group, Row } from '../../../components';
 import { accountQuery, signOut } from '../account';
 import { connectAccount } from './ConnectSheet';
 
@@ -24,13 +24,13 @@ export function HostingSettings(): ReactNode {
     if (isPending) return <Row icon={CircleUser} label="Account" />;
     if (account && !account.isRevoked) {
       return (
-        <Row icon={CircleUser} label={account.login} detail={account.name ?? undefined}>
+        <ControlRow icon={CircleUser} label={account.login} detail={account.name ?? undefined}>
           <Button label="Disconnect" variant="plain" onPress={askDisconnect} />
-        </Row>
+        </ControlRow>
       );
     }
     return (
-      <Row
+      <ControlRow
         icon={Unplug}
         label={account ? 'Disconnected' : 'Not connected'}
         detail={account ? `GitHub no longer accepts the sign-in for ${account.login}.` : undefined}
@@ -40,7 +40,7 @@ export function HostingSettings(): ReactNode {
           variant="plain"
           onPress={connectAccount}
         />
-      </Row>
+      </ControlRow>
     );
   }
 

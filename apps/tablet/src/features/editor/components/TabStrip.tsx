@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button, IconButton, Text, Touchable } from '../../../components';
+import { Bar, Button, IconButton, Text, Touchable } from '../../../components';
 import { radius, space, themedStyles } from '../../../theme';
 import { baseName, shareFile, viewKindOf } from '../../files';
 import { activateTab, closeTab, setRendered } from '../documents/tabs';
@@ -103,7 +103,7 @@ export function TabStrip(): ReactNode {
   }, [activeMiddle, room]);
 
   return (
-    <View style={styles.strip}>
+    <Bar style={styles.strip}>
       <ScrollView
         ref={scroller}
         horizontal
@@ -130,7 +130,7 @@ export function TabStrip(): ReactNode {
         />
       )}
       {active && <ViewSwitch tab={active} />}
-    </View>
+    </Bar>
   );
 }
 

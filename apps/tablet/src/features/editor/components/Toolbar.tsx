@@ -5,8 +5,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import Save from 'lucide-react-native/icons/save';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { IconButton, reportingErrors, Text, Touchable } from '../../../components';
+import { View } from 'react-native';
+import { Bar, IconButton, reportingErrors, Text, Touchable } from '../../../components';
+import { useWindowLayout } from '../../../hooks';
 import { radius, space, themedStyles } from '../../../theme';
 import { closeProject, useProject } from '../../projects';
 import { canRun, showCommandMenu } from '../commands/command-lists';
@@ -63,8 +64,8 @@ interface ToolbarProps {
 export function Toolbar({ context, commands, treeShown, onToggleTree }: ToolbarProps): ReactNode {
   const styles = useStyles();
   const project = useProject(context.projectId);
-  const { width, fontScale } = useWindowDimensions();
-  const { roomy, compact, toolCount } = toolbarRoom(width, fontScale);
+  const { width, barFontScale } = useWindowLayout();
+  const { roomy, compact, toolCount } = toolbarRoom(width, barFontScale);
   const tools = commands.filter(({ placement }) => placement === 'toolbar');
   const shownTools =
     tools.length <= toolCount
@@ -77,7 +78,7 @@ export function Toolbar({ context, commands, treeShown, onToggleTree }: ToolbarP
     ]);
 
   return (
-    <View role="toolbar" aria-label="Editor" style={styles.bar}>
+    <Bar role="toolbar" aria-label="Editor" style={styles.bar}>
       <IconButton label="Close project" icon={ChevronLeft} iconSize={22} onPress={closeProject} />
       <IconButton
         label={treeShown ? 'Hide files' : 'Show files'}
@@ -104,7 +105,7 @@ export function Toolbar({ context, commands, treeShown, onToggleTree }: ToolbarP
         <ToolButton key={tool.id} command={tool} context={context} compact={compact} />
       ))}
       <IconButton label="More" icon={Ellipsis} onPress={showMore} />
-    </View>
+    </Bar>
   );
 }
 

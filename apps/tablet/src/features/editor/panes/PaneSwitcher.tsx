@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Text, Touchable } from '../../../components';
+import { ScrollView } from 'react-native';
+import { Bar, Text, Touchable } from '../../../components';
 import { space, themedStyles } from '../../../theme';
 
 interface PaneSwitcherProps {
@@ -10,7 +10,7 @@ interface PaneSwitcherProps {
 export function PaneSwitcher({ choices }: PaneSwitcherProps): ReactNode {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label="Panes" style={styles.bar}>
+    <Bar role="tablist" aria-label="Panes" style={styles.bar}>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
@@ -32,7 +32,7 @@ export function PaneSwitcher({ choices }: PaneSwitcherProps): ReactNode {
           </Touchable>
         ))}
       </ScrollView>
-    </View>
+    </Bar>
   );
 }
 

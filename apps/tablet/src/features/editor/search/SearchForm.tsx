@@ -6,7 +6,7 @@ import WholeWord from 'lucide-react-native/icons/whole-word';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import type { EditorSearchQuery } from '@coilpad/contracts';
-import { Text, TextField, Touchable } from '../../../components';
+import { Bar, Text, TextField, Touchable } from '../../../components';
 import { radius, space, themedStyles, useTheme } from '../../../theme';
 import { searchRequests } from './show-search';
 
@@ -56,7 +56,7 @@ export function SearchForm({ query, error, onChange }: SearchFormProps): ReactNo
     [],
   );
   return (
-    <View style={styles.form}>
+    <Bar style={styles.form}>
       <TextField
         ref={field}
         label="Search for"
@@ -108,7 +108,7 @@ export function SearchForm({ query, error, onChange }: SearchFormProps): ReactNo
           onChange={(replacing) => onChange({ replacement: replacing ? '' : undefined })}
         />
       </View>
-    </View>
+    </Bar>
   );
 }
 

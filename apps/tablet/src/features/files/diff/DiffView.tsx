@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import Equal from 'lucide-react-native/icons/equal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Chip, EmptyState, Text } from '../../../components';
+import { Bar, Chip, EmptyState, Text } from '../../../components';
 import { countOf } from '../../../services';
 import { space, themedStyles } from '../../../theme';
 import { NumberedLine } from '../viewers/NumberedLine';
@@ -33,13 +33,15 @@ export function DiffView({ before, after, caption }: DiffViewProps): ReactNode {
   }
   return (
     <View role="group" aria-label="Changes" style={styles.diff}>
-      <View style={styles.summary}>
+      <Bar style={styles.summary}>
         <Text variant="detail" tone="detail" style={styles.caption}>
           {caption}
         </Text>
-        <Chip tone="success" label={`${total('added')} added`} />
-        <Chip tone="error" label={`${total('removed')} removed`} />
-      </View>
+        <View style={styles.totals}>
+          <Chip tone="success" label={`${total('added')} added`} />
+          <Chip tone="error" label={`${total('removed')} removed`} />
+        </View>
+      </Bar>
       <FlashList
         tabIndex={0}
         data={rows}
@@ -66,6 +68,7 @@ const useStyles = themedStyles(({ colors }) => ({
   diff: { flex: 1, backgroundColor: colors.page },
   summary: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.gutter,
@@ -73,7 +76,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  caption: { flex: 1 },
+  caption: { flexGrow: 1, flexShrink: 1 },
+  totals: { flexDirection: 'row', gap: space.sm },
   gap: {
     marginVertical: space.xs,
     paddingVertical: space.xs,

@@ -3,7 +3,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton, Row } from '../../../components';
+import { Button, ControlRow, IconButton } from '../../../components';
 import { countOf, formatAgo, formatSize } from '../../../services';
 import { radius, space, themedStyles } from '../../../theme';
 import { daysLeft, type DeletedItem } from './recently-deleted';
@@ -32,25 +32,24 @@ export function DeletedCard({
   ];
   return (
     <View role="group" aria-label={item.path} style={styles.card}>
-      <Row
+      <ControlRow
         mono
         icon={item.kind === 'folder' ? Folder : File}
         label={item.path}
         detail={facts.join(' · ')}
+        minLabelWidth={240}
         style={styles.row}
       >
-        <View style={styles.actions}>
-          <Button label="Restore" variant="secondary" disabled={disabled} onPress={onRestore} />
-          <IconButton
-            label="Delete permanently"
-            icon={Trash}
-            iconSize={18}
-            tone="error"
-            disabled={disabled}
-            onPress={onDestroy}
-          />
-        </View>
-      </Row>
+        <Button label="Restore" variant="secondary" disabled={disabled} onPress={onRestore} />
+        <IconButton
+          label="Delete permanently"
+          icon={Trash}
+          iconSize={18}
+          tone="error"
+          disabled={disabled}
+          onPress={onDestroy}
+        />
+      </ControlRow>
     </View>
   );
 }
@@ -63,6 +62,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  row: { paddingVertical: space.sm, paddingRight: space.sm },
-  actions: { flexDirection: 'row', gap: space.xs },
+  row: { paddingVertical: space.xs },
 }));

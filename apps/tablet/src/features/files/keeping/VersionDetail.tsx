@@ -1,7 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, reportError, Row, toast } from '../../../components';
+import { Button, ControlRow, reportError, toast } from '../../../components';
 import { goBack } from '../../../navigation/navigate';
 import { themedStyles } from '../../../theme';
 import { baseName } from '../paths';
@@ -33,9 +33,9 @@ export function VersionDetail({ projectId, version, children }: VersionDetailPro
 
   return (
     <View style={styles.detail}>
-      <Row {...describeVersion(version)} style={styles.bar}>
+      <ControlRow {...describeVersion(version)} style={styles.bar}>
         <Button label="Restore" icon={RotateCcw} busy={busy} onPress={restore} />
-      </Row>
+      </ControlRow>
       {children}
     </View>
   );

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View, type TextStyle } from 'react-native';
+import { ScrollView, View, type TextStyle } from 'react-native';
 import { Text, Touchable } from '../../../components';
+import { useWindowLayout } from '../../../hooks';
 import { fonts, space, themedStyles } from '../../../theme';
 import { showTableRow } from './show-table-row';
 import { MAX_COLUMNS, type Table } from './table';
@@ -17,7 +18,7 @@ const MAX_CELL_CHARACTERS = 200;
 
 export function TableGrid({ table }: { table: Table }): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowLayout();
   const numbering = { name: '', length: String(table.rows.length).length, numeric: true };
   const columns = [numbering, ...table.columns.slice(0, MAX_COLUMNS)];
   const widths = columns.map(

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Text } from '../../../components';
+import { Bar, Text } from '../../../components';
 import { size, space, themedStyles } from '../../../theme';
 
 interface ViewerBarProps {
@@ -14,12 +13,12 @@ interface ViewerBarProps {
 export function ViewerBar({ summary, children }: ViewerBarProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.bar}>
+    <Bar style={styles.bar}>
       <Text variant="detail" tone="detail" numberOfLines={2} style={styles.summary}>
         {summary}
       </Text>
       {children}
-    </View>
+    </Bar>
   );
 }
 

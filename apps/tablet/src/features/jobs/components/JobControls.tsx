@@ -3,8 +3,8 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { join } from 'shlex';
-import { Button, Text } from '../../../components';
-import { useNow } from '../../../hooks';
+import { Bar, Button, Text } from '../../../components';
+import { useNow, useWindowLayout } from '../../../hooks';
 import { space, themedStyles } from '../../../theme';
 import { CountedButton } from '../../unlock';
 import { requestToRerun } from '../create-job';
@@ -17,6 +17,9 @@ import { ExtensionParts } from './ExtensionParts';
 import { STATUS_LOOKS, StatusChip } from './StatusChip';
 
 const TIMER_TICK_MS = 200;
+
+/** Points, at a font scale of 1. It is fixed, so that a growing duration does not move Stop. */
+const MIN_STATUS_WIDTH = 88;
 
 /** Milliseconds in which the second half of a double tap on Re-run lands on the new job's button. */
 const RERUN_SETTLE_MS = 400;
@@ -49,13 +52,14 @@ interface JobControlsProps {
 
 export function JobControls({ job, onShowJob }: JobControlsProps): ReactNode {
   const styles = useStyles();
+  const { barFontScale } = useWindowLayout();
   const activity = useActivity(job.id);
   const inLine = job.status === 'queued' && !activity;
   const canStop = job.status === 'running' || (job.status === 'queued' && !inLine);
   return (
-    <View style={styles.bar}>
+    <Bar style={styles.bar}>
       <View style={styles.row}>
-        <View style={styles.facts}>
+        <View style={[styles.status, { flexBasis: MIN_STATUS_WIDTH * barFontScale }]}>
           <StatusChip
             status={job.status}
             accessible
@@ -70,31 +74,33 @@ export function JobControls({ job, onShowJob }: JobControlsProps): ReactNode {
             </Text>
           )}
         </View>
-        <ExtensionParts part="Actions" job={job} />
-        {inLine && <Button label="Cancel" variant="secondary" onPress={() => stopJob(job.id)} />}
-        {canStop && (
-          <Button
-            label="Stop"
-            variant="danger"
-            icon={Square}
-            busy={activity?.stopping}
-            onPress={() => stopJob(job.id)}
+        <View style={styles.actions}>
+          <ExtensionParts part="Actions" job={job} />
+          {inLine && <Button label="Cancel" variant="secondary" onPress={() => stopJob(job.id)} />}
+          {canStop && (
+            <Button
+              label="Stop"
+              variant="danger"
+              icon={Square}
+              busy={activity?.stopping}
+              onPress={() => stopJob(job.id)}
+            />
+          )}
+          <CountedButton
+            counter="jobs"
+            label="Re-run"
+            variant="secondary"
+            icon={RotateCw}
+            onPress={() => wasJustRerun(job) || startJob(requestToRerun(job), onShowJob)}
           />
-        )}
-        <CountedButton
-          counter="jobs"
-          label="Re-run"
-          variant="secondary"
-          icon={RotateCw}
-          onPress={() => wasJustRerun(job) || startJob(requestToRerun(job), onShowJob)}
-        />
+        </View>
       </View>
       {job.args.length > 0 && (
         <Text selectable variant="mono" tone="detail" numberOfLines={2}>
           {join([job.scriptPath, ...job.args])}
         </Text>
       )}
-    </View>
+    </Bar>
   );
 }
 
@@ -108,5 +114,19 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
-  facts: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  status: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  actions: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+  },
 }));

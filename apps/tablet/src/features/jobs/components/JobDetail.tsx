@@ -7,7 +7,6 @@ import { ScrollView, View } from 'react-native';
 import { Header, IconButton, useOverlayOpen } from '../../../components';
 import { useKeyboardHeight, useWindowLayout } from '../../../hooks';
 import { themedStyles } from '../../../theme';
-import { useProject } from '../../projects';
 import { jobTitle, type Job } from '../job';
 import { askToDeleteJob, copyOutput, shareOutput } from '../job-actions';
 import { Console } from './Console';
@@ -23,6 +22,7 @@ const MIN_HEIGHT_WITH_HEADER = 500;
 interface JobDetailProps {
   job: Job;
   visible: boolean;
+  subtitle?: string;
   /** Ends the header, as a pane's Close button does. */
   lastAction?: ReactNode;
   onBack?(): void;
@@ -34,13 +34,13 @@ interface JobDetailProps {
 export function JobDetail({
   job,
   visible,
+  subtitle,
   lastAction,
   onBack,
   onShowJob,
   onDeleted,
 }: JobDetailProps): ReactNode {
   const styles = useStyles();
-  const project = useProject(job.projectId);
   const isScreenFocused = useIsFocused();
   const isOverlayOpen = useOverlayOpen();
   const { height } = useWindowLayout();
@@ -50,7 +50,7 @@ export function JobDetail({
   return (
     <View style={styles.detail}>
       {isHeaderVisible && (
-        <Header title={jobTitle(job)} subtitle={project?.name} onBack={onBack}>
+        <Header title={jobTitle(job)} subtitle={subtitle} onBack={onBack}>
           <IconButton
             label="Copy output"
             icon={Copy}

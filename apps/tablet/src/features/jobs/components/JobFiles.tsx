@@ -4,7 +4,7 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { reportingErrors, Text, Touchable } from '../../../components';
+import { Bar, reportingErrors, Text, Touchable } from '../../../components';
 import { countOf } from '../../../services';
 import { radius, space, themedStyles, useTheme } from '../../../theme';
 import type { ChangedFile, Job } from '../job';
@@ -22,7 +22,7 @@ function FileStrip({ job, title, icon: Icon, paths }: FileStripProps): ReactNode
   const { colors } = useTheme();
   if (paths.length === 0) return null;
   return (
-    <View role="group" aria-label={`${title} files`} style={styles.strip}>
+    <Bar role="group" aria-label={`${title} files`} style={styles.strip}>
       <Text variant="label" tone="detail" style={styles.title}>
         {title}
       </Text>
@@ -42,7 +42,7 @@ function FileStrip({ job, title, icon: Icon, paths }: FileStripProps): ReactNode
           </Touchable>
         ))}
       </ScrollView>
-    </View>
+    </Bar>
   );
 }
 

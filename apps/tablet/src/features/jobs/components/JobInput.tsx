@@ -1,7 +1,7 @@
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
-import { Button, Hideable, IconButton, TextField } from '../../../components';
+import { Bar, Button, Hideable, IconButton, TextField } from '../../../components';
 import { space, themedStyles } from '../../../theme';
 import type { Job } from '../job';
 import { answerJob } from '../job-queue';
@@ -34,7 +34,7 @@ function AnswerRow({ jobId, secret, ready }: AnswerRowProps): ReactNode {
   };
 
   return (
-    <View style={styles.row}>
+    <Bar style={styles.row}>
       <View style={styles.field}>
         <TextField
           ref={field}
@@ -63,7 +63,7 @@ function AnswerRow({ jobId, secret, ready }: AnswerRowProps): ReactNode {
         disabled={!ready || text !== ''}
         onPress={() => answerJob(jobId, null)}
       />
-    </View>
+    </Bar>
   );
 }
 

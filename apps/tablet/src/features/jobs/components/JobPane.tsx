@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Header, IconButton, Screen } from '../../../components';
 import type { EditorPaneProps } from '../../editor';
+import { useProject } from '../../projects';
 import { filterJobs } from '../job-filter';
 import { useJobStore } from '../job-store';
 import { showJobInEditor } from '../start-job';
@@ -15,6 +16,7 @@ export function JobPane({ projectId, visible, onClose }: EditorPaneProps): React
     ({ jobs, shownJobId }) =>
       jobs.get(shownJobId ?? '') ?? filterJobs(jobs.values(), { status: null, projectId })[0],
   );
+  const jobProject = useProject(job?.projectId ?? null);
   const history = useHistory(!job);
   const close = <IconButton label="Close job" icon={X} onPress={onClose} />;
   if (!job) {
@@ -34,6 +36,7 @@ export function JobPane({ projectId, visible, onClose }: EditorPaneProps): React
       key={job.id}
       job={job}
       visible={visible}
+      subtitle={job.projectId === projectId ? undefined : jobProject?.name}
       lastAction={close}
       onShowJob={showJobInEditor}
       onDeleted={onClose}

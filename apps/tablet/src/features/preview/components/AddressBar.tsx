@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { IconButton, Text } from '../../../components';
+import { Bar, IconButton, Text } from '../../../components';
 import { radius, space, themedStyles, useTheme } from '../../../theme';
 import type { PreviewConnection } from '../connection';
 import { LoadingLine } from './LoadingLine';
@@ -23,7 +23,7 @@ export function AddressBar({ connection, onClose }: AddressBarProps): ReactNode 
   const canGoBack = useStore(store, (state) => state.canGoBack);
   const loading = useStore(store, (state) => state.loading);
   return (
-    <View style={styles.bar}>
+    <Bar style={styles.bar}>
       <IconButton
         label="Back"
         icon={ArrowLeft}
@@ -49,7 +49,7 @@ export function AddressBar({ connection, onClose }: AddressBarProps): ReactNode 
       <IconButton label="Refresh" icon={RotateCw} iconSize={18} onPress={refresh} />
       <IconButton label="Close preview" icon={X} iconSize={18} onPress={onClose} />
       {loading && <LoadingLine />}
-    </View>
+    </Bar>
   );
 }
 

@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Chip, FollowingList, Text, Touchable } from '../../../components';
+import { Bar, Chip, FollowingList, Text, Touchable } from '../../../components';
 import { radius, space, themedStyles, useTheme, type Signal } from '../../../theme';
 import type { PreviewConnection } from '../connection';
 import type { ConsoleLine } from '../console-lines';
@@ -32,7 +32,7 @@ export function ConsoleDrawer({ projectId, connection, children }: ConsoleDrawer
   const Chevron = expanded ? ChevronDown : ChevronUp;
   return (
     <>
-      <View style={styles.bar}>
+      <Bar style={styles.bar}>
         <Touchable
           aria-expanded={expanded}
           style={styles.toggle}
@@ -47,7 +47,7 @@ export function ConsoleDrawer({ projectId, connection, children }: ConsoleDrawer
           {lines.length > 0 && <Chip label={`${lines.length}`} tone={worstTone(lines)} />}
         </Touchable>
         {children}
-      </View>
+      </Bar>
       {expanded && (
         <View role="log" aria-label="Preview console" style={styles.lines}>
           {lines.length > 0 ? (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ChoiceChips, Group, Row, Toggle } from '../../../components';
+import { ChoiceChips, ControlRow, Group, Toggle } from '../../../components';
 import { haptic, updateSettings, useSettings } from '../settings-store';
 
 const APPEARANCES = [
@@ -12,14 +12,14 @@ export function AppearanceSettings(): ReactNode {
   const { appearance, haptics } = useSettings();
   return (
     <Group title="Look and feel">
-      <Row label="Theme">
+      <ControlRow label="Theme">
         <ChoiceChips
           label="Theme"
           options={APPEARANCES}
           value={appearance}
           onChange={(next) => updateSettings({ appearance: next })}
         />
-      </Row>
+      </ControlRow>
       <Toggle
         label="Haptics"
         detail="A light tap from the key row, on tablets that can vibrate."

@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Code, Group, IconButton, Row, Text, Toggle } from '../../../components';
+import { Code, ControlRow, Group, IconButton, Text, Toggle } from '../../../components';
 import { space } from '../../../theme';
 import { FONT_SIZE, updateSettings, useEditorPalette, useSettings } from '../settings-store';
 import { EditorThemeChoice } from './EditorThemeChoice';
@@ -20,6 +20,8 @@ export function EditorSettings(): ReactNode {
         code={SAMPLE}
         language="python"
         colors={palette}
+        // The editor ignores the system's text size, so its sample does too.
+        allowFontScaling={false}
         style={{ color: palette.text, fontSize, lineHeight: fontSize * 1.6 }}
       />
     </View>
@@ -35,7 +37,7 @@ export function EditorSettings(): ReactNode {
           </ScrollView>
         )}
       </View>
-      <Row label="Font size">
+      <ControlRow label="Font size">
         <IconButton
           label="Smaller font"
           icon={Minus}
@@ -51,7 +53,7 @@ export function EditorSettings(): ReactNode {
           disabled={fontSize >= FONT_SIZE.max}
           onPress={() => updateSettings({ fontSize: fontSize + 1 })}
         />
-      </Row>
+      </ControlRow>
       <Toggle
         label="Word wrap"
         value={wordWrap}

@@ -31,15 +31,22 @@ interface StatementFieldProps {
 }
 
 function placeholderFor({ debugging, phase }: Session): string {
-  if (debugging) return 'Evaluate in this frame';
+  if (debugging) return 'Evaluate here';
   return phase === 'starting' ? 'Python is starting…' : 'Type Python';
 }
 
-/** `contentHeight` allows for wrapping and large text, but lags behind text that the app sets. */
-function getFieldHeight(text: string, contentHeight: number, availableHeight: number): number {
-  const unwrapped = size.target + (text.split('\n').length - 1) * textVariants.mono.lineHeight;
+/** `contentHeight` allows for wrapping, but lags behind text that the app sets. */
+function getFieldHeight(
+  text: string,
+  contentHeight: number,
+  availableHeight: number,
+  fontScale: number,
+): number {
+  const lineHeight = textVariants.mono.lineHeight * fontScale;
+  const singleLineHeight = size.target + Math.max(0, lineHeight - textVariants.mono.lineHeight);
+  const unwrapped = singleLineHeight + (text.split('\n').length - 1) * lineHeight;
   const textHeight = Math.max(unwrapped, text ? contentHeight : 0);
-  return Math.max(size.target, Math.min(textHeight, availableHeight, MAX_FIELD_HEIGHT));
+  return Math.max(singleLineHeight, Math.min(textHeight, availableHeight, MAX_FIELD_HEIGHT));
 }
 
 /** Where Python is typed, at the prompt and in a paused frame. */
@@ -49,7 +56,8 @@ export function StatementField({ session, projectId, children }: StatementFieldP
   // The debugger needs the room, so there the keys come out only once the field is used.
   const [showsKeys, setShowsKeys] = useState(session.isPrompt);
   const [contentHeight, setContentHeight] = useState(0);
-  const availableHeight = useWindowLayout().height - useKeyboardHeight() - SURROUNDING_HEIGHT;
+  const { height, fontScale } = useWindowLayout();
+  const availableHeight = height - useKeyboardHeight() - SURROUNDING_HEIGHT;
   const { jobId, frame, phase, revision, completions } = session;
   const accepting = takesStatements(session);
   const word = accepting && phase === 'ready' ? wordAtCursor(draft) : '';
@@ -115,7 +123,9 @@ export function StatementField({ session, projectId, children }: StatementFieldP
             placeholder={placeholderFor(session)}
             value={draft.text}
             selection={placesCursor ? { start: draft.start, end: draft.end } : undefined}
-            style={{ height: getFieldHeight(draft.text, contentHeight, availableHeight) }}
+            style={{
+              height: getFieldHeight(draft.text, contentHeight, availableHeight, fontScale),
+            }}
             onContentSizeChange={({ nativeEvent }) =>
               setContentHeight(nativeEvent.contentSize.height)
             }
