@@ -1,0 +1,30 @@
+import type { Page } from '@playwright/test';
+import axe from 'axe-core';
+
+declare global {
+  interface Window {
+    axe: typeof axe;
+  }
+}
+
+/**
+ * Lists the serious and critical violations of `ruleIds`, or of all rules, outside the web views.
+ * It injects axe once a page, where `AxeBuilder` injects it into every frame on every run.
+ */
+export async function findAxeViolations(page: Page, ruleIds?: string[]) {
+  const isInjected = await page.evaluate(() => 'axe' in window);
+  if (!isInjected) await page.evaluate(axe.source);
+  return page.evaluate(async (runOnly) => {
+    const { violations } = await window.axe.run({
+      runOnly,
+      iframes: false,
+      preload: false,
+      resultTypes: ['violations'],
+    });
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+      );
+  }, ruleIds);
+}
