@@ -26,7 +26,7 @@ export const test = base.extend<Fixtures>({
     async ({}, use) => {
       const server = await serveFiles();
       await use(server);
-      server.close();
+      await server.close();
       expect(server.requests).toEqual([]);
     },
     { auto: true },

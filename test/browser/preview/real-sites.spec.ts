@@ -44,7 +44,7 @@ test('sites show the same text, styles and console output as from a web server',
       expect(await body.evaluate(describePage)).toEqual(
         await plain.locator('body').evaluate(describePage),
       );
-      server.close();
+      await server.close();
       await app.button('Close project').tap();
     });
   }

@@ -1,13 +1,12 @@
 import { lookup } from 'mrmime';
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { listenOnLoopback } from '../../servers/loopback';
 import type { SeedFiles } from '../harness/options';
 
 /** A plain file server on loopback, which records every connection and request. */
 export async function serveFiles(files: Record<string, SeedFiles[string] | Buffer> = {}) {
   const requests: string[] = [];
-  let connections = 0;
+  let connectionCount = 0;
   const server = createServer((request, response) => {
     requests.push(`${request.method} ${request.url}`);
     const { pathname } = new URL(request.url!, 'http://127.0.0.1');
@@ -21,15 +20,12 @@ export async function serveFiles(files: Record<string, SeedFiles[string] | Buffe
     });
     response.end(Buffer.from(content));
   });
-  server.on('connection', () => (connections += 1));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  server.on('connection', () => (connectionCount += 1));
+  const { origin, close } = await listenOnLoopback(server);
   return {
-    address: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    address: origin,
     requests,
-    connections: () => connections,
-    close() {
-      server.closeAllConnections();
-      server.close();
-    },
+    connections: () => connectionCount,
+    close,
   };
 }

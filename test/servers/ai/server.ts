@@ -1,8 +1,7 @@
-import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import type { CloudProviderId } from '@coilpad/contracts';
+import { listenOnLoopback } from '../loopback';
 import { type Answer, failureRows } from './failures';
 import { PROVIDERS, wholeStream } from './streams';
 
@@ -93,8 +92,7 @@ export async function startAiServer() {
     else if (script.drop) response.write(script.body, () => response.socket?.end());
     else response.end(script.body);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const { origin, close } = await listenOnLoopback(server);
 
   return {
     addresses: Object.fromEntries(PROVIDERS.map((id) => [id, `${origin}/${id}`])) as Record<
@@ -108,9 +106,6 @@ export async function startAiServer() {
     },
     /** Resolves to the next request's open response. */
     holdNext: () => new Promise<ServerResponse>((resolve) => scripts.push(resolve)),
-    async close() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
+    close,
   };
 }

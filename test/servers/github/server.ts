@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
+import { listenOnLoopback } from '../loopback';
 import { gitBytes } from './git';
 import { answerGit } from './http-backend';
 import { CLIENT_ID, createOAuth } from './oauth';
@@ -69,8 +68,7 @@ export async function startGitHubServer() {
     });
     response.end(reply.body);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const { origin, close } = await listenOnLoopback(server);
 
   const github = {
     /** For `createGitHubHost`. */
@@ -83,8 +81,7 @@ export async function startGitHubServer() {
     interceptOnce: (pattern: RegExp, intercept: Interceptor) =>
       void interceptors.push({ pattern, intercept }),
     async close() {
-      server.closeAllConnections();
-      await once(server.close(), 'close');
+      await close();
       repos.removeAll();
     },
   };
