@@ -1,37 +1,14 @@
-import type { FileSystem, PythonRuntime } from '@coilpad/contracts';
+import type { PythonRuntime } from '@coilpad/contracts';
 import { buildSync } from 'esbuild';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
-import * as fs from 'node:fs/promises';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
 
 import { createWorkerPython } from '../../../dev/stand-ins/python/worker-python';
+import { diskFiles } from '../../fakes/disk-files';
 
 const ROOT = join(__dirname, '../../..');
 const RUNNER = join(ROOT, 'packages/python-runtime/python');
-
-/** The calls that the stand-in makes, on the real disk. */
-const diskFiles = {
-  list: async (folder) =>
-    readdirSync(folder).map((path) => {
-      const stat = statSync(join(folder, path));
-      const kind = stat.isDirectory() ? 'folder' : 'file';
-      return { path, kind, size: stat.isFile() ? stat.size : 0, modifiedAt: stat.mtimeMs };
-    }),
-  async read(path, range) {
-    const file = await fs.open(path);
-    const bytes = new Uint8Array(range!.length);
-    const { bytesRead } = await file.read(bytes, 0, bytes.length, range!.offset);
-    await file.close();
-    return bytes.subarray(0, bytesRead);
-  },
-  write: fs.writeFile,
-  append: fs.appendFile,
-  move: fs.rename,
-  replace: fs.rename,
-  makeFolder: async (path) => void (await fs.mkdir(path, { recursive: true })),
-  remove: (path) => fs.rm(path, { recursive: true, force: true }),
-} as FileSystem;
 
 /** The browser stand-in, with a Node thread in place of the web worker. */
 export function openStandIn(): PythonRuntime & { close(): Promise<void> } {
