@@ -40,6 +40,11 @@ export class AppDriver {
     return this.page.getByRole('dialog', { name });
   }
 
+  /** A button in the sheet or dialog on top. */
+  dialogButton(name: string | RegExp) {
+    return this.dialog().getByRole('button', { name, exact: true });
+  }
+
   async createProject(name: string) {
     await this.button('New').tap();
     await this.page.getByRole('textbox', { name: 'Name' }).fill(name);
@@ -110,6 +115,19 @@ export class AppDriver {
         .map((entry) => entry.path)
         .sort();
     }, project);
+  }
+
+  /** The key and value of every record, and the text of every file, that the app has stored. */
+  readAllStoredText() {
+    return this.page.evaluate(async () => {
+      const { files, records } = window.coilpad.services;
+      const texts = (await records.entries('')).flat();
+      for (const { kind, path } of await files.walk(files.documentsFolder)) {
+        if (kind !== 'file') continue;
+        texts.push(new TextDecoder().decode(await files.read(`${files.documentsFolder}/${path}`)));
+      }
+      return texts.join();
+    });
   }
 
   /** How many free uses of a counter are stored as spent. */

@@ -37,7 +37,7 @@ export class AiDriver {
 
   /** Presses a button of the sheet on top, and waits for the sheet to go. */
   async answer(name: string) {
-    await this.app.dialog().getByRole('button', { name, exact: true }).tap();
+    await this.app.dialogButton(name).tap();
     await this.app.dialog().waitFor({ state: 'hidden' });
   }
 

@@ -38,6 +38,14 @@ export class DeployDriver {
     await expect(this.app.button('Repository')).toContainText(name);
   }
 
+  /** From the Projects tab: opens the project's Deploy screen, connects and creates its repository. */
+  async openWithNewRepo(projectName: string) {
+    await this.app.openProject(projectName);
+    await this.open();
+    await this.connect();
+    await this.createRepo(projectName);
+  }
+
   /** In the open picker. */
   async pickRepo(repo: string) {
     await this.app.page.getByRole('textbox', { name: 'Search repositories' }).fill(repo);

@@ -18,10 +18,7 @@ test('case 30: Get changes keeps both edits, and asks on a clash', async ({
   }
   const demo = { 'main.py': 'a = 1\n', 'util.py': 'b = 1\n' };
   await app.launch({ projects: { demo }, github: github.settings });
-  await app.openProject('demo');
-  await deploy.open();
-  await deploy.connect();
-  await deploy.createRepo('demo');
+  await deploy.openWithNewRepo('demo');
   await deploy.push('First');
 
   await editMain('a = 2\n');
@@ -58,10 +55,7 @@ test('a choice for all modified files does not resolve a deletion conflict', asy
   const editor = new EditorDriver(app);
   const demo = { 'a.py': 'base\n', 'b.py': 'base\n', 'c.py': 'base\n' };
   await app.launch({ projects: { demo }, github: github.settings });
-  await app.openProject('demo');
-  await deploy.open();
-  await deploy.connect();
-  await deploy.createRepo('demo');
+  await deploy.openWithNewRepo('demo');
   await deploy.push('First');
   await app.button('Back').tap();
   for (const path of Object.keys(demo)) {

@@ -1,6 +1,7 @@
 import { TOKEN_PREFIX, USER_CODE } from '../../servers/github/oauth';
 import { UPLOAD } from '../../servers/github/server';
 import { EditorDriver } from '../editor/editor-driver';
+import { chooseAndPick, fileNamed } from '../files/steps';
 import { expect } from '../fixtures';
 import { test } from './deploy-driver';
 
@@ -109,10 +110,7 @@ test('case 29: new, empty, binary, renamed and just-edited files go in one commi
   const png = Buffer.from('89504e470d0a1a0a0000000d49484452ff00fe', 'hex');
   const demo = { 'main.py': 'a = 1\n', 'old.py': 'b = 2\n', 'pkg/': '' };
   await app.launch({ projects: { demo }, github: github.settings });
-  await app.openProject('demo');
-  await deploy.open();
-  await deploy.connect();
-  await deploy.createRepo('demo');
+  await deploy.openWithNewRepo('demo');
   await deploy.push('First');
   await app.button('Back').tap();
 
@@ -122,9 +120,7 @@ test('case 29: new, empty, binary, renamed and just-edited files go in one commi
   await name.fill('__init__.py');
   await name.press('Enter');
   await app.button('Project files').tap();
-  const chooser = page.waitForEvent('filechooser');
-  await editor.choose('Add files');
-  await (await chooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer: png });
+  await chooseAndPick(app, 'Add files', fileNamed('logo.png', png));
   await editor.row('logo.png').waitFor();
   await app.dialog().waitFor({ state: 'hidden' });
   await app.longPress(editor.row('old.py'));
@@ -158,10 +154,7 @@ test('with the stand-in, Push is blocked for an empty project and offline', asyn
   deploy,
 }) => {
   await app.launch({ projects: { demo: {} } });
-  await app.openProject('demo');
-  await deploy.open();
-  await deploy.connect();
-  await deploy.createRepo('demo');
+  await deploy.openWithNewRepo('demo');
   await expect(deploy.changes).toContainText('This project is empty');
   await expect(app.button('Push')).toBeDisabled();
 

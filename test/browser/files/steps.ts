@@ -18,15 +18,19 @@ export const fileNamed = (name: string, buffer: Buffer) => ({
 });
 
 /** Taps a button in the sheet or dialog on top. */
-export const choose = (app: AppDriver, name: string) =>
-  app.dialog().getByRole('button', { name, exact: true }).tap();
+export const choose = (app: AppDriver, name: string) => app.dialogButton(name).tap();
 
 export const treeRow = (app: AppDriver, name: string) => new EditorDriver(app).row(name);
 
-export async function chooseAndPick(app: AppDriver, name: string, picked: Picked) {
-  const chooser = app.page.waitForEvent('filechooser');
-  await choose(app, name);
-  await (await chooser).setFiles(picked);
+/** Taps `button`, and selects `picked` in the file picker that it opens. */
+export async function tapAndPickFiles(button: Locator, picked: Picked) {
+  const chooserEvent = button.page().waitForEvent('filechooser');
+  await button.tap();
+  await (await chooserEvent).setFiles(picked);
+}
+
+export function chooseAndPick(app: AppDriver, name: string, picked: Picked) {
+  return tapAndPickFiles(app.dialogButton(name), picked);
 }
 
 export async function startImport(app: AppDriver, source: 'Zip file' | 'Folder', picked: Picked) {
@@ -43,7 +47,7 @@ export async function tapAndReceiveFile(button: Locator) {
 }
 
 export function chooseAndReceive(app: AppDriver, name: string) {
-  return tapAndReceiveFile(app.dialog().getByRole('button', { name, exact: true }));
+  return tapAndReceiveFile(app.dialogButton(name));
 }
 
 export async function showMenuOf(app: AppDriver, entry: string) {

@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { NEVER_ENDING, type Script, type ScriptedRuntime } from '../../fakes/scripted-runtime';
 import type { AppDriver } from '../app-driver';
+import { tapAndReceiveFile } from '../files/steps';
 import { expect, test } from '../fixtures';
 import { driveJobs } from './jobs-driver';
 
@@ -45,16 +45,14 @@ test('clearing the screen replaces a long output', async ({ app }) => {
   await expect(jobs.console.getByText('menu')).toBeInViewport();
 });
 
-test('Share output shares a plain text file named after the script', async ({ app, page }) => {
+test('Share output shares a plain text file named after the script', async ({ app }) => {
   const jobs = await openScript(app, SUCCEEDING);
   await jobs.run();
   await jobs.expectStatus('Succeeded');
 
-  const downloadEvent = page.waitForEvent('download');
-  await app.button('Share output').tap();
-  const download = await downloadEvent;
-  expect(download.suggestedFilename()).toBe('main output.txt');
-  expect(await readFile(await download.path(), 'utf8')).toBe('Zoë\n');
+  const sharedFile = await tapAndReceiveFile(app.button('Share output'));
+  expect(sharedFile.name).toBe('main output.txt');
+  expect(sharedFile.buffer.toString()).toBe('Zoë\n');
 });
 
 test('Mod-Enter opens the Run sheet and inserts no line', async ({ app }) => {

@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 import type { AppDriver } from '../app-driver';
 import { EditorDriver } from '../editor/editor-driver';
+import { fileNamed, tapAndPickFiles } from '../files/steps';
 
 /** Milliseconds. Python's first start alone can take many seconds on a busy machine. */
-const PYTHON_TIMEOUT = { timeout: 90_000 };
+export const PYTHON_TIMEOUT = { timeout: 90_000 };
 
 /** Runs scripts by touch, and reads Job detail. */
 export function driveJobs(app: AppDriver) {
@@ -19,9 +20,7 @@ export function driveJobs(app: AppDriver) {
     input: page.getByLabel('Input', { exact: true }),
 
     async attach(name: string, text: string) {
-      const chooser = page.waitForEvent('filechooser');
-      await app.button('Attach from device').tap();
-      await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+      await tapAndPickFiles(app.button('Attach from device'), fileNamed(name, Buffer.from(text)));
       await expect(jobs.sheet).toContainText(`inputs/${name}`);
     },
 

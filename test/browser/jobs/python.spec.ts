@@ -19,19 +19,6 @@ async function reopenAfterRestart(app: AppDriver, cardName: string) {
   await app.button(cardName).tap();
 }
 
-/** The text of every record and every file that the app has stored. */
-function readAllStoredText(app: AppDriver) {
-  return app.page.evaluate(async () => {
-    const { files, records } = window.coilpad.services;
-    const texts = [JSON.stringify(await records.entries(''))];
-    for (const { kind, path } of await files.walk(files.documentsFolder)) {
-      if (kind === 'folder') continue;
-      texts.push(new TextDecoder().decode(await files.read(`${files.documentsFolder}/${path}`)));
-    }
-    return texts.join();
-  });
-}
-
 test('case 11: any script is stopped within 3 s, and the next job runs', async ({ app }) => {
   test.slow();
   const endlessScripts = {
@@ -180,7 +167,7 @@ print(name, int(age) + 1, len(getpass.getpass()))`;
   await jobs.expectStatus('Succeeded');
   expect(await jobs.copyOutput()).toBe('Name: Zoë\nAge: 20\nPassword: \nZoë 21 7\n');
 
-  const storedText = await readAllStoredText(app);
+  const storedText = await app.readAllStoredText();
   expect(storedText).toContain('Zoë');
   expect(storedText).not.toContain('hunter2');
 });

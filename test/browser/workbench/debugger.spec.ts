@@ -86,17 +86,9 @@ test('the debugger stops, steps, shows variables and evaluates', async ({ app })
     await jobs.expectStatus('Failed');
     await buttonIn('Variables', 'secret').tap();
     await expect(variables).toContainText("0 = 'hunter2'");
-    const stored = await app.page.evaluate(async () => {
-      const { files, records } = window.coilpad.services;
-      const texts = (await records.entries('')).flat();
-      for (const { kind, path } of await files.walk(files.documentsFolder)) {
-        if (kind !== 'file') continue;
-        texts.push(new TextDecoder().decode(await files.read(`${files.documentsFolder}/${path}`)));
-      }
-      return texts.join();
-    });
-    expect(stored).toContain('IndexError');
-    expect(stored).not.toContain('hunter2');
+    const storedText = await app.readAllStoredText();
+    expect(storedText).toContain('IndexError');
+    expect(storedText).not.toContain('hunter2');
   });
 
   await test.step('the variables of a failed job that read a password start closed', async () => {

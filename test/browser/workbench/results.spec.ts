@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { makeWheel } from '../../fakes/wheel';
+import { tapAndReceiveFile } from '../files/steps';
 import { expect, test } from '../fixtures';
 import { driveWorkbench } from './workbench-driver';
 
@@ -47,10 +47,9 @@ test('case 20: turtle draws live and its picture stays; tkinter is explained', a
   await workbench.expectMarks('6');
   await expect(square).toBeVisible();
   await app.expectAccessible();
-  const download = app.page.waitForEvent('download');
-  await app.button('Share picture').tap();
-  expect((await download).suggestedFilename()).toBe('square.svg');
-  expect(await readFile(await (await download).path(), 'utf8')).toContain('fill="#ffd700"');
+  const sharedFile = await tapAndReceiveFile(app.button('Share picture'));
+  expect(sharedFile.name).toBe('square.svg');
+  expect(sharedFile.buffer.toString()).toContain('fill="#ffd700"');
 
   await jobs.run('endless.py');
   await expect(picture).toHaveAccessibleName(/, \d+,\d{3} marks/, { timeout: 60_000 });

@@ -1,9 +1,7 @@
 import { expect } from '@playwright/test';
 import type { AppDriver } from '../app-driver';
-import { driveJobs } from '../jobs/jobs-driver';
-
-/** Milliseconds. Python's first start alone can take many seconds on a busy machine. */
-const PATIENCE = { timeout: 90_000 };
+import { fileNamed, tapAndPickFiles } from '../files/steps';
+import { driveJobs, PYTHON_TIMEOUT } from '../jobs/jobs-driver';
 
 /** Uses the prompt, the debugger, turtle, packages and tests by touch. */
 export function driveWorkbench(app: AppDriver) {
@@ -25,7 +23,7 @@ export function driveWorkbench(app: AppDriver) {
     packages: app.dialog('Packages'),
 
     /** Waits until Python takes a statement. */
-    expectReady: () => expect(app.button('Run statement')).toBeEnabled(PATIENCE),
+    expectReady: () => expect(app.button('Run statement')).toBeEnabled(PYTHON_TIMEOUT),
 
     async evaluate(source: string) {
       await workbench.expectReady();
@@ -42,28 +40,27 @@ export function driveWorkbench(app: AppDriver) {
       await page.touchscreen.tap(gutter.x + gutter.width / 2, row.y + row.height / 2);
     },
 
-    /** `place` is such as `main.py:3`. */
-    expectPausedAt: (place: string) =>
-      expect(workbench.currentLine.getByText(`Paused at ${place}`, { exact: true })).toBeVisible(
-        PATIENCE,
+    /** `location` is such as `main.py:3`. */
+    expectPausedAt: (location: string) =>
+      expect(workbench.currentLine.getByText(`Paused at ${location}`, { exact: true })).toBeVisible(
+        PYTHON_TIMEOUT,
       ),
 
     /** Taps Continue, Step over, Step into or Step out, and waits for the next pause. */
-    async step(control: string, place: string) {
+    async step(control: string, location: string) {
       await app.button(control).tap();
-      await workbench.expectPausedAt(place);
+      await workbench.expectPausedAt(location);
     },
 
     expectMarks: (count: string) =>
-      expect(workbench.picture).toHaveAccessibleName(`Turtle picture, ${count} marks`, PATIENCE),
+      expect(workbench.picture).toHaveAccessibleName(
+        `Turtle picture, ${count} marks`,
+        PYTHON_TIMEOUT,
+      ),
 
     /** In the Packages sheet. `makeWheel` in test/fakes builds the bytes. */
-    async addWheel(name: string, bytes: Uint8Array) {
-      const chooser = page.waitForEvent('filechooser');
-      await app.button('Add from device').tap();
-      const file = { name, mimeType: 'application/zip', buffer: Buffer.from(bytes) };
-      await (await chooser).setFiles(file);
-    },
+    addWheel: (name: string, bytes: Uint8Array) =>
+      tapAndPickFiles(app.button('Add from device'), fileNamed(name, Buffer.from(bytes))),
   };
   return workbench;
 }
