@@ -50,9 +50,9 @@ test('keeps modes, links and submodules, also when the listing is cut short', as
   });
   github.treeLimit = 2;
   await push({ 'bin/run.sh': 'new', 'deep/er/b.txt': 'b' }, { message: 'Réglé 🙂\n\nWhy' });
-  expect(
-    github.repos.git('demo', 'ls-tree', '-r', '--format=%(objectmode) %(path)', 'main').split('\n'),
-  ).toEqual([
+  const treeListing = github.repos.git('demo', 'ls-tree', '-r', 'main');
+  const modesAndPaths = treeListing.replace(/ \w+ \w+\t/g, ' ').split('\n');
+  expect(modesAndPaths).toEqual([
     '120000 bin/link',
     '160000 bin/run',
     '100755 bin/run.sh',
