@@ -14,16 +14,16 @@ interface Account {
 }
 
 function tabletAccount(): Account {
-  let standing = 'none';
+  let purchaseState = 'none';
   let next: string;
   let notify: (() => void) | null = null;
   const store = {
     price: async () => '€9.99',
-    standing: async () => standing,
-    refresh: async () => undefined,
+    getPurchaseState: async () => purchaseState,
+    refreshPurchases: async () => undefined,
     async purchase() {
       if (next === 'unreachable') throw new Error('The store cannot be reached.');
-      if (next === 'purchased' || next === 'owned') standing = 'owned';
+      if (next === 'purchased' || next === 'owned') purchaseState = 'owned';
       return next;
     },
     onPurchaseChange(listener: () => void) {
@@ -36,7 +36,7 @@ function tabletAccount(): Account {
     install: () => createStoreBilling(store, 'unlock', network),
     endNextPurchase: (outcome) => (next = outcome),
     decideLater(verdict) {
-      standing = verdict;
+      purchaseState = verdict;
       notify?.();
     },
   };

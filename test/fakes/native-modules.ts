@@ -65,7 +65,7 @@ export const native = {
   },
   StoreBilling: {
     price: async () => '€9.99',
-    standing: async () => 'none',
+    getPurchaseState: async () => 'none',
     onPurchaseChange: subscribe,
   },
 };

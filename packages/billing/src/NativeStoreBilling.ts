@@ -9,9 +9,9 @@ export interface Spec extends TurboModule {
   /** `purchased`, `cancelled`, `pending` or `owned`. */
   purchase(productId: string): Promise<string>;
   /** `owned`, `pending`, `revoked`, `unverified` or `none`. It may come from the store's cache. */
-  standing(productId: string): Promise<string>;
+  getPurchaseState(productId: string): Promise<string>;
   /** Has the store fetch the account's purchases, which may ask the user to sign in. */
-  refresh(): Promise<void>;
+  refreshPurchases(): Promise<void>;
   /** Carries the id of a product that was approved or refunded outside `purchase`. */
   readonly onPurchaseChange: CodegenTypes.EventEmitter<string>;
 }

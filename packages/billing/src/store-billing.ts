@@ -14,7 +14,7 @@ export function createStoreBilling(store: Spec, productId: string, network: Netw
 
   /** Rejects for a transaction that fails verification, which neither grants nor revokes. */
   async function readOwnership(): Promise<Ownership | 'none'> {
-    const listed = (await store.standing(productId)) as Ownership | 'unverified' | 'none';
+    const listed = (await store.getPurchaseState(productId)) as Ownership | 'unverified' | 'none';
     if (listed === 'unverified') throw new Error(UNVERIFIED_MESSAGE);
     if (listed === 'none') return unlisted;
     unlisted = 'none';
@@ -22,13 +22,13 @@ export function createStoreBilling(store: Spec, productId: string, network: Netw
   }
 
   /** An empty answer may be an empty cache. It counts only right after the store has answered online. */
-  async function confirmedOwnership(online: boolean): Promise<Ownership | null> {
+  async function confirmOwnership(online: boolean): Promise<Ownership | null> {
     const cached = await readOwnership();
     if (cached !== 'none') return cached;
     if (!online) return null;
     await store.price(productId);
-    const fresh = await readOwnership();
-    return fresh === 'none' ? 'revoked' : fresh;
+    const refreshed = await readOwnership();
+    return refreshed === 'none' ? 'revoked' : refreshed;
   }
 
   return {
@@ -41,8 +41,8 @@ export function createStoreBilling(store: Spec, productId: string, network: Netw
     async restore() {
       const cached = await readOwnership().catch(() => null);
       if (cached === 'owned') return 'owned';
-      await store.refresh();
-      const ownership = await confirmedOwnership(true);
+      await store.refreshPurchases();
+      const ownership = await confirmOwnership(true);
       return ownership === 'owned' || ownership === 'pending' ? ownership : 'none';
     },
     subscribe(listener) {
@@ -50,7 +50,7 @@ export function createStoreBilling(store: Spec, productId: string, network: Netw
       let latestLook = 0;
       const look = async (): Promise<void> => {
         const thisLook = ++latestLook;
-        const ownership = await confirmedOwnership(online).catch(() => null);
+        const ownership = await confirmOwnership(online).catch(() => null);
         if (ownership && thisLook === latestLook) listener(ownership);
       };
 

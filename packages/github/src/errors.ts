@@ -62,7 +62,7 @@ function rateLimited({ headers }: HttpReply): HostError {
   return hostError('rate-limited', `GitHub’s rate limit was reached. Try again in ${wait}.`);
 }
 
-function errorOf(reply: HttpReply): HostError {
+function createReplyError(reply: HttpReply): HostError {
   const { status, headers } = reply;
   const explanation = explanationOf(reply).slice(0, MAX_EXPLANATION_LENGTH);
   const isThrottled =
@@ -78,6 +78,6 @@ function errorOf(reply: HttpReply): HostError {
 }
 
 export function requireSuccess(reply: HttpReply): HttpReply {
-  if (reply.status < 200 || reply.status > 299) throw errorOf(reply);
+  if (reply.status < 200 || reply.status > 299) throw createReplyError(reply);
   return reply;
 }

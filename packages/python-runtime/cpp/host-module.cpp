@@ -219,7 +219,7 @@ PyObject *findRealPath(PyObject *, PyObject *path) {
   PyObject *bytes;
   if (!PyUnicode_FSConverter(path, &bytes)) return nullptr;
   const Owned encoded(bytes);
-  return pathOrError(realPath(PyBytes_AS_STRING(bytes)), path);
+  return pathOrError(resolvePath(PyBytes_AS_STRING(bytes)), path);
 }
 
 PyObject *findDescriptorPath(PyObject *, PyObject *arguments) {

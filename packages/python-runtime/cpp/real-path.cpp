@@ -45,7 +45,7 @@ bool appendComponents(std::string &resolved, std::string_view path, int &remaini
 
 } // namespace
 
-std::optional<std::string> realPath(std::string_view path) {
+std::optional<std::string> resolvePath(std::string_view path) {
   // `getcwd` returns no symlinks, so only the components below it need a `readlink` call.
   char cwd[PATH_MAX];
   const bool hasCwd = getcwd(cwd, sizeof cwd) != nullptr;
@@ -63,7 +63,7 @@ std::optional<std::string> descriptorPath(int descriptor) {
 #ifdef __APPLE__
   char path[PATH_MAX];
   if (fcntl(descriptor, F_GETPATH, path) == -1) return std::nullopt;
-  return realPath(path);
+  return resolvePath(path);
 #else
   return linkTarget("/proc/self/fd/" + std::to_string(descriptor));
 #endif

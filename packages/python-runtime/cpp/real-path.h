@@ -4,11 +4,11 @@
 #include <string>
 #include <string_view>
 
-/** Where a path leads. Both return nothing, with `errno` set, if that cannot be told. */
+/** Path resolution. On failure both functions return `std::nullopt` and set `errno`. */
 namespace coilpad {
 
 /** Absolute, with links and `..` resolved. The file and its parents need not exist. */
-std::optional<std::string> realPath(std::string_view path);
+std::optional<std::string> resolvePath(std::string_view path);
 
 std::optional<std::string> descriptorPath(int descriptor);
 

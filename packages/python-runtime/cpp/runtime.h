@@ -28,7 +28,7 @@ public:
   /** Takes one request, from any thread, and never waits for Python. */
   void handle(std::string_view line);
 
-  /** Ends every job's input, stops those that outlast `timeout`, and waits for their events. */
+  /** Ends every job's input, stops those running after `timeout`, and waits for their events. */
   void finishJobs(Clock::duration timeout);
 
   // For the host module. They concern the job that the Python thread is in.

@@ -5,7 +5,7 @@ async function answerStore(app: AppDriver, answer: string) {
   await app.dialog('Test store').getByRole('button', { name: answer }).tap();
 }
 
-async function outsideTheApp(app: AppDriver, event: string) {
+async function triggerStoreEvent(app: AppDriver, event: string) {
   await app.page.evaluate(() => (location.hash = 'test-store'));
   await answerStore(app, event);
 }
@@ -34,14 +34,14 @@ test('acceptance 11: Buy removes every limit, and Restore does after a reinstall
   await answerStore(app, 'Purchased');
   await expect(page.getByText('Unlimited')).toHaveCount(6);
 
-  await outsideTheApp(app, 'Reinstall the app');
+  await triggerStoreEvent(app, 'Reinstall the app');
   await expect(page.getByText('3/3')).toHaveCount(6);
   await app.tab('Settings').tap();
   await app.button('Restore').tap();
   await expect(page.getByText('Unlimited')).toHaveCount(6);
 });
 
-test('the fourth project open meets the Paywall, and goes ahead after a purchase', async ({
+test('the fourth project open shows the Paywall, and proceeds after a purchase', async ({
   app,
 }) => {
   await app.launch({ projects: { demo: {} } });
@@ -81,8 +81,8 @@ test('a pending purchase waits for approval, and a refund brings the old counts 
   await answerStore(app, 'Pending');
   const unlock = page.getByRole('group', { name: 'Unlock' });
   await expect(unlock).toContainText('Waiting for approval');
-  await outsideTheApp(app, 'Approve the purchase');
+  await triggerStoreEvent(app, 'Approve the purchase');
   await expect(unlock.getByText('Unlimited')).toHaveCount(6);
-  await outsideTheApp(app, 'Refund the purchase');
+  await triggerStoreEvent(app, 'Refund the purchase');
   await expect(unlock).toContainText(/1\/3\s*Jobs/);
 });

@@ -36,10 +36,10 @@ function followLink(event: Event): void {
     .find((target) => target instanceof Element && target.matches('a[*|href], area[href]'));
   if (!(link instanceof Element)) return;
   replaceDefault(event, () => {
-    const written = link.getAttribute('href') ?? link.getAttribute('xlink:href') ?? '';
-    if (runScriptUrl(written)) return;
+    const href = link.getAttribute('href') ?? link.getAttribute('xlink:href') ?? '';
+    if (runScriptUrl(href)) return;
     if (link.hasAttribute('download')) report('note', 'Preview does not download files.');
-    else navigate(written);
+    else navigate(href);
   });
 }
 
@@ -51,10 +51,10 @@ function closesDialog(form: HTMLFormElement, button: HTMLElement | null): boolea
   return formSetting(form, button, 'method').toLowerCase() === 'dialog';
 }
 
-function submit(form: HTMLFormElement, button: HTMLElement | null): void {
-  const written = formSetting(form, button, 'action');
-  if (runScriptUrl(written)) return;
-  const action = new URL(written || document.URL, document.baseURI);
+function submitForm(form: HTMLFormElement, button: HTMLElement | null): void {
+  const actionAttribute = formSetting(form, button, 'action');
+  if (runScriptUrl(actionAttribute)) return;
+  const action = new URL(actionAttribute || document.URL, document.baseURI);
   if (locate(action.href).place === 'outside') return navigate(action);
   if (formSetting(form, button, 'method').toLowerCase() === 'post') {
     return report('note', 'The form was not sent: Preview has no server to post to.');
@@ -82,11 +82,11 @@ export function installLinks(): void {
   listen('submit', (event: SubmitEvent) => {
     const { target: form, submitter, isTrusted } = event;
     if (!isTrusted || !(form instanceof HTMLFormElement) || closesDialog(form, submitter)) return;
-    replaceDefault(event, () => submit(form, submitter));
+    replaceDefault(event, () => submitForm(form, submitter));
   });
   listen('DOMContentLoaded', scheduleRefresh);
   patchMethod(HTMLFormElement.prototype, 'submit', (form, original) =>
-    closesDialog(form, null) ? original() : submit(form, null),
+    closesDialog(form, null) ? original() : submitForm(form, null),
   );
   // A click on a link that is not in the document never passes the window.
   patchMethod(HTMLAnchorElement.prototype, 'click', (link, click) => {

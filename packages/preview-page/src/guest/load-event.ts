@@ -2,7 +2,7 @@ import { listen } from './patch';
 import { pause } from './pause';
 
 /** Milliseconds to wait for one element, which may never fire `load` or `error`. */
-const ELEMENT_LOAD_TIMEOUT = 1000;
+const ELEMENT_LOAD_TIMEOUT_MS = 1000;
 
 const pendingLoads = new Set<Promise<void>>();
 
@@ -16,7 +16,7 @@ async function waitForElement(element: Element): Promise<void> {
   const settled = new Promise((resolve) => {
     for (const type of ['load', 'error']) element.addEventListener(type, resolve, { once: true });
   });
-  await Promise.race([settled, pause(ELEMENT_LOAD_TIMEOUT)]);
+  await Promise.race([settled, pause(ELEMENT_LOAD_TIMEOUT_MS)]);
 }
 
 /**

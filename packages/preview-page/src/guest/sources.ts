@@ -5,7 +5,7 @@ import { delayLoadEvent } from './load-event';
 import { patchConstructor, patchMethod, patchProperty } from './patch';
 import { report } from './report';
 
-interface Waiting {
+interface PendingAttribute {
   written: string;
   done: Promise<void>;
 }
@@ -31,8 +31,8 @@ const ADDRESS_PROPERTIES: [prototype: Element, ...names: string[]][] = [
 export const PENDING_PREFIX = 'data-coilpad-pending-';
 
 const { getAttribute, removeAttribute, setAttribute, setAttributeNS } = Element.prototype;
-/** Attributes whose file is on its way from the shell. */
-const waiting = new WeakMap<Element, Map<string, Waiting>>();
+/** Attributes whose file has been requested from the shell. */
+const pendingAttributes = new WeakMap<Element, Map<string, PendingAttribute>>();
 /** Added scripts get their addresses in the order they asked, whichever file arrives first. */
 let lastScript: Promise<unknown> = Promise.resolve();
 
@@ -46,17 +46,22 @@ function write(element: Element, name: string, value: string): void {
 }
 
 function clearPending(element: Element, name: string): void {
-  waiting.get(element)?.delete(name);
+  pendingAttributes.get(element)?.delete(name);
   removeAttribute.call(element, PENDING_PREFIX + name);
 }
 
 /** WebKit fires `error` for an unresolved URL in parsed markup even after the attribute is removed. */
 function suppressErrorWhilePending(event: Event): void {
-  if (waiting.get(event.target as Element)?.size) event.stopImmediatePropagation();
+  if (pendingAttributes.get(event.target as Element)?.size) event.stopImmediatePropagation();
 }
 
-function writeLater(element: Element, name: string, written: string, value: Promise<string>): void {
-  const attributes = waiting.get(element) ?? new Map<string, Waiting>();
+function writeWhenResolved(
+  element: Element,
+  name: string,
+  written: string,
+  value: Promise<string>,
+): void {
+  const attributes = pendingAttributes.get(element) ?? new Map<string, PendingAttribute>();
   const done = value.then((text) => {
     if (attributes.get(name)?.done !== done) return;
     clearPending(element, name);
@@ -65,7 +70,7 @@ function writeLater(element: Element, name: string, written: string, value: Prom
     const player = element.localName === 'source' ? element.parentElement : null;
     if (player instanceof HTMLMediaElement && player.readyState === 0) player.load();
   });
-  waiting.set(element, attributes.set(name, { written, done }));
+  pendingAttributes.set(element, attributes.set(name, { written, done }));
   if (name === 'style') return;
   delayLoadEvent(element, done);
   setAttribute.call(element, PENDING_PREFIX + name, written);
@@ -86,7 +91,7 @@ function fillScript(script: Element, written: string): Promise<string> {
 }
 
 /** Sets an attribute that needs the resolver. False, with nothing done, for any other. */
-function assign(element: Element, name: string, value: string): boolean {
+function assignAttribute(element: Element, name: string, value: string): boolean {
   clearPending(element, name);
   if (loadsFrame(element, name, value)) {
     report('note', frameNote(name, value));
@@ -98,14 +103,14 @@ function assign(element: Element, name: string, value: string): boolean {
   const isScript = element instanceof HTMLScriptElement && name === 'src';
   const text = isScript ? fillScript(element, value) : fill(parts);
   if (typeof text === 'string') write(element, name, text);
-  else writeLater(element, name, value, text);
+  else writeWhenResolved(element, name, value, text);
   return true;
 }
 
 /** Resolves attribute `name` of an element that was copied from one whose file was pending. */
 function resumePending(element: Element, name: string): void {
   const written = getAttribute.call(element, PENDING_PREFIX + name);
-  if (written === null || waiting.get(element)?.has(name)) return;
+  if (written === null || pendingAttributes.get(element)?.has(name)) return;
   removeAttribute.call(element, PENDING_PREFIX + name);
   element.setAttribute(name, written);
 }
@@ -116,16 +121,16 @@ export function reviewAttribute(element: Element, name: string): void {
     return resumePending(element, name.slice(PENDING_PREFIX.length));
   }
   const value = getAttribute.call(element, name);
-  const pending = waiting.get(element)?.get(name);
-  // While a file is on its way the attribute keeps its last value, but a style can still change.
+  const pending = pendingAttributes.get(element)?.get(name);
+  // While its file is pending the attribute keeps its last value, but a style can still change.
   if (value === null || (pending && (name !== 'style' || pending.written === value))) return;
-  assign(element, name, value);
+  assignAttribute(element, name, value);
 }
 
 /** Null if the element and its `<source>` children wait for nothing. */
 function arrival(element: Element): Promise<unknown> | null {
   const pending = [element, ...element.children].flatMap((each) => [
-    ...(waiting.get(each)?.values() ?? []),
+    ...(pendingAttributes.get(each)?.values() ?? []),
   ]);
   return pending.length > 0 ? Promise.all(pending.map(({ done }) => done)) : null;
 }
@@ -139,7 +144,8 @@ function patchAddressProperty(prototype: Element, name: string): void {
       const target = locate(written, document.baseURI);
       return target.address + (target.place === 'project' ? target.fragment : '');
     },
-    set: (element, original, value) => assign(element, name, String(value)) || original(value),
+    set: (element, original, value) =>
+      assignAttribute(element, name, String(value)) || original(value),
   });
 }
 
@@ -150,16 +156,16 @@ export function installSources(): void {
   }
   const { prototype } = Element;
   patchMethod(prototype, 'setAttribute', (element, original, name, value) => {
-    if (!assign(element, String(name).toLowerCase(), String(value))) original(name, value);
+    if (!assignAttribute(element, String(name).toLowerCase(), String(value))) original(name, value);
   });
   patchMethod(prototype, 'setAttributeNS', (element, original, space, name, value) => {
-    if (!assign(element, String(name), String(value))) original(space, name, value);
+    if (!assignAttribute(element, String(name), String(value))) original(space, name, value);
   });
   patchMethod(
     prototype,
     'getAttribute',
     (element, original, name: string) =>
-      waiting.get(element)?.get(name)?.written ?? asWritten(original(name)),
+      pendingAttributes.get(element)?.get(name)?.written ?? asWritten(original(name)),
   );
   patchMethod(prototype, 'removeAttribute', (element, original, name: string) => {
     clearPending(element, name);

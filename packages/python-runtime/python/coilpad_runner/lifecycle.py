@@ -143,8 +143,8 @@ class Runner:
             self._dispose_of_job()
         guard.confine(self._temp_root)
         _remove_tree(self._temp_directory)
-        halted_with = stopping.state.exit_code
-        return self._exit_code if halted_with is None else halted_with
+        halt_exit_code = stopping.state.exit_code
+        return self._exit_code if halt_exit_code is None else halt_exit_code
 
     def _dispose_of_job(self) -> None:
         stopping.end_threads()

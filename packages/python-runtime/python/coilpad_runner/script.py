@@ -65,7 +65,7 @@ def _exit_code(request: SystemExit) -> int:
     return 1
 
 
-def _show(error: BaseException) -> None:
+def _print_exception(error: BaseException) -> None:
     while (entry := error.__traceback__) and is_library_file(entry.tb_frame.f_code.co_filename):
         BaseException.with_traceback(error, entry.tb_next)
     sys.last_exc = sys.last_value = error
@@ -101,18 +101,18 @@ def _flush_streams() -> None:
 
 def run_to_end(job: Job) -> int:
     def on_uncaught(error: BaseException) -> None:
-        _show(error)
+        _print_exception(error)
         if job.on_uncaught and not host.stop_requested():
-            _attempt(lambda: job.on_uncaught and job.on_uncaught(error), _show)
+            _attempt(lambda: job.on_uncaught and job.on_uncaught(error), _print_exception)
 
     exit_code = _attempt(job.run, on_uncaught)
     if state.exit_code is None and not host.stop_requested():
-        _attempt(vars(threading)["_shutdown"], _show)
+        _attempt(vars(threading)["_shutdown"], _print_exception)
     if state.exit_code is None:
         atexit._run_exitfuncs()
         _flush_streams()
     while job.on_end:
-        _attempt(job.on_end.pop(), _show)
+        _attempt(job.on_end.pop(), _print_exception)
     # These reference the script's globals, and would delay their finalizers.
     vars(sys).update(last_exc=None, last_value=None, last_type=None, last_traceback=None)
     return exit_code

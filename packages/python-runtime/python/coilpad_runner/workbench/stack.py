@@ -38,7 +38,7 @@ def get_project_path(job: Job, filename: str) -> str:
 
 
 def is_module_frame(frame: FrameType) -> bool:
-    """`f_locals is f_globals` does not tell: it is false while a comprehension runs."""
+    """`f_locals is f_globals` is unreliable: it is false while a comprehension runs."""
     return frame.f_code.co_name == "<module>"
 
 
