@@ -32,9 +32,18 @@ function changedWhileRead({ source }: LocalFile): Error {
 }
 
 export function createDisk(files: FileSystem, transfer: FileTransfer): Disk {
-  const folder = `${files.cacheFolder}/github`;
-  let leftoversCleared: Promise<void> | undefined;
+  const spoolDirectory = `${files.cacheFolder}/github`;
+  let staleRemoval: Promise<void> | undefined;
   let spoolCount = 0;
+
+  /** Removes the files of an earlier launch. Concurrent calls share one removal; a failure is retried. */
+  function removeStaleSpools(): Promise<void> {
+    staleRemoval ??= files.remove(spoolDirectory).catch((error: unknown) => {
+      staleRemoval = undefined;
+      throw error;
+    });
+    return staleRemoval;
+  }
 
   function createSpool(source: string): Spool {
     const buffer = new Uint8Array(SLICE_BYTES);
@@ -66,9 +75,9 @@ export function createDisk(files: FileSystem, transfer: FileTransfer): Disk {
 
   return {
     async withSpool(use) {
-      await (leftoversCleared ??= files.remove(folder));
-      await files.makeFolder(folder);
-      const path = `${folder}/${(spoolCount += 1)}`;
+      await removeStaleSpools();
+      await files.makeFolder(spoolDirectory);
+      const path = `${spoolDirectory}/${(spoolCount += 1)}`;
       try {
         return await use(createSpool(path));
       } finally {

@@ -85,6 +85,14 @@ test('a file that changes while it is read stops the push before the upload', as
   expect(github.requests.some(({ line }) => UPLOAD.test(line))).toBe(false);
 });
 
+test('a failed removal of stale spool files is retried by the next push', async () => {
+  jest.spyOn(files, 'remove').mockRejectedValueOnce(new Error('EBUSY'));
+  await expect(push({ 'a.txt': 'a' })).rejects.toThrow('EBUSY');
+
+  const { commit } = await push({ 'a.txt': 'a' });
+  expect(github.repos.head('demo')).toBe(commit);
+});
+
 test('a protected branch says so', async () => {
   const { commit } = await push({ 'a.txt': 'a' });
   github.repos.protect('demo');
