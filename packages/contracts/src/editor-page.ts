@@ -222,14 +222,13 @@ export type MessageFromEditorPage =
   | { type: 'ready' }
   | { type: 'response'; id: number; result: EditorRequests[EditorRequestName]['result'] }
   | { type: 'failure'; id: number; message: string }
-  /** `version` is the previous one plus 1. `request` names the `insert` or `replace` behind it. */
+  /** `version` is the previous one plus 1. */
   | {
       type: 'change';
       doc: EditorDocumentId;
       version: number;
       changes: EditorChange[];
       cursor: EditorCursor;
-      request?: number;
     }
   /** The selection moved with no change to the text. */
   | { type: 'cursor'; doc: EditorDocumentId; cursor: EditorCursor }

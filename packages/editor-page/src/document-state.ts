@@ -1,11 +1,4 @@
-import {
-  Annotation,
-  type ChangeSpec,
-  type EditorState,
-  Facet,
-  StateField,
-  Text,
-} from '@codemirror/state';
+import { type ChangeSpec, type EditorState, Facet, StateField, Text } from '@codemirror/state';
 import type { EditorChange, EditorDocumentId } from '@coilpad/contracts';
 
 interface Identity {
@@ -21,9 +14,6 @@ export const version = StateField.define<number>({
   create: () => 0,
   update: (value, transaction) => (transaction.docChanged ? value + 1 : value),
 });
-
-/** Marks a change as the answer to one of the app's requests. */
-export const requestedBy = Annotation.define<number>();
 
 /** Splits at LF alone. CodeMirror would also split at a stray CR, and so alter the app's text. */
 export function exactText(text: string): Text {

@@ -22,14 +22,14 @@ import { setBreakpoints } from './gutters/breakpoints';
 import { setExecutionPoint } from './gutters/execution-line';
 import { renaming } from './languages/support';
 import { forgetFileTexts, receiveFileText, setProjectFiles } from './python/project-files';
-import { answer, cancelSearch } from './requests';
+import { handleRequest, cancelSearch } from './requests';
 
 function receive(message: MessageToEditorPage): void {
   const view = currentView();
   const showsDocument = isOpen(view.state.facet(identity).doc);
   switch (message.type) {
     case 'request':
-      return void answer(message);
+      return void handleRequest(message);
     case 'configure':
       return configure(view, message);
     case 'open':

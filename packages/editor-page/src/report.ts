@@ -1,7 +1,7 @@
 import type { EditorState, Transaction } from '@codemirror/state';
 import type { EditorChange, EditorCursor } from '@coilpad/contracts';
 import { send } from './bridge';
-import { identity, placeOf, requestedBy, version } from './document-state';
+import { identity, placeOf, version } from './document-state';
 import { changedBreakpoints } from './gutters/breakpoints';
 
 function cursorOf(state: EditorState): EditorCursor {
@@ -26,7 +26,6 @@ export function report(transaction: Transaction): void {
       version: state.field(version),
       changes,
       cursor: cursorOf(state),
-      request: transaction.annotation(requestedBy),
     });
   } else if (!state.selection.main.eq(startState.selection.main)) {
     send({ type: 'cursor', doc, cursor: cursorOf(state) });

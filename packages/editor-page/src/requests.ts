@@ -3,7 +3,7 @@ import { send } from './bridge';
 import { version } from './document-state';
 import { currentView, stateOf, updateDocument } from './documents';
 import { commitComposition, outsideComposition } from './editing/composition';
-import { insertion, replacement } from './editing/whole-edits';
+import { createInsertion, createReplacement } from './editing/whole-edits';
 import { errorMessage } from './error-message';
 import { outlineOf, wordAtCursor } from './languages/navigation';
 import { fixing, listProblems } from './problems/problem-state';
@@ -13,7 +13,6 @@ type Result<Name extends EditorRequestName> = EditorRequests[Name]['result'];
 type Handlers = {
   [Name in EditorRequestName]: (
     params: EditorRequests[Name]['params'],
-    id: number,
   ) => Result<Name> | Promise<Result<Name>>;
 };
 
@@ -27,16 +26,16 @@ function runUserEdit<Value>(edit: () => Value): Promise<Value> {
 
 const HANDLERS: Handlers = {
   flush: () => null,
-  insert: ({ doc, text }, id) =>
+  insert: ({ doc, text }) =>
     runUserEdit(() => {
-      updateDocument(doc, insertion(stateOf(doc), text, id));
+      updateDocument(doc, createInsertion(stateOf(doc), text));
       return null;
     }),
-  replace({ doc, text, ifVersion }, id) {
+  replace({ doc, text, ifVersion }) {
     const replaceText = (): boolean => {
       const state = stateOf(doc);
       if (ifVersion !== undefined && ifVersion !== state.field(version)) return false;
-      updateDocument(doc, replacement(state, text, id));
+      updateDocument(doc, createReplacement(state, text));
       return true;
     };
     return ifVersion === undefined
@@ -56,9 +55,9 @@ const HANDLERS: Handlers = {
   search: (params) => projectSearch.ask('searchFiles', params),
 };
 
-export async function answer({ id, name, params }: EditorRequest): Promise<void> {
+export async function handleRequest({ id, name, params }: EditorRequest): Promise<void> {
   try {
-    send({ type: 'response', id, result: await HANDLERS[name](params as never, id) });
+    send({ type: 'response', id, result: await HANDLERS[name](params as never) });
   } catch (error) {
     send({ type: 'failure', id, message: errorMessage(error) });
   }

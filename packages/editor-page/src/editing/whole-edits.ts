@@ -2,24 +2,21 @@ import { isolateHistory } from '@codemirror/commands';
 import { indentUnit } from '@codemirror/language';
 import type { EditorState, TransactionSpec } from '@codemirror/state';
 import type { EditorChange } from '@coilpad/contracts';
-import { identity, requestedBy, toChangeSpec } from '../document-state';
+import { identity, toChangeSpec } from '../document-state';
 import { languageOf } from '../languages/language-name';
 import { linesInsideData } from '../python/scan';
 import { fitBlock } from './indentation';
 import { followCursor, minimalChanges } from './minimal-changes';
 
-/** Changes that undo together, and apart from the typing around them. */
-export function oneStep(changes: EditorChange[], request?: number): TransactionSpec {
+/** Makes `changes` one undo step, separate from the typing before and after it. */
+export function createUndoStep(changes: EditorChange[]): TransactionSpec {
   return {
     changes: toChangeSpec(changes),
-    annotations: [
-      isolateHistory.of('full'),
-      ...(request === undefined ? [] : [requestedBy.of(request)]),
-    ],
+    annotations: isolateHistory.of('full'),
   };
 }
 
-export function insertion(state: EditorState, block: string, request: number): TransactionSpec {
+export function createInsertion(state: EditorState, block: string): TransactionSpec {
   const { from, to } = state.selection.main;
   const isPython = languageOf(state.facet(identity).path) === 'python';
   const text = fitBlock(block, {
@@ -29,18 +26,18 @@ export function insertion(state: EditorState, block: string, request: number): T
     literalLines: isPython ? linesInsideData(block) : new Set(),
   });
   return {
-    ...oneStep([[from, to, text]], request),
+    ...createUndoStep([[from, to, text]]),
     selection: { anchor: from + text.length },
     scrollIntoView: true,
   };
 }
 
-export function replacement(state: EditorState, text: string, request?: number): TransactionSpec {
+export function createReplacement(state: EditorState, text: string): TransactionSpec {
   const before = state.doc.toString();
   const changes = minimalChanges(before, text);
   const { anchor, head } = state.selection.main;
   return {
-    ...oneStep(changes, request),
+    ...createUndoStep(changes),
     selection: {
       anchor: followCursor(before, changes, anchor),
       head: followCursor(before, changes, head),

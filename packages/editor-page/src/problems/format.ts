@@ -5,7 +5,7 @@ import { notify } from '../bridge';
 import { identity, placeOf } from '../document-state';
 import { isOpen, stateOf, updateDocument } from '../documents';
 import { outsideComposition } from '../editing/composition';
-import { replacement } from '../editing/whole-edits';
+import { createReplacement } from '../editing/whole-edits';
 import { errorMessage } from '../error-message';
 import { CHECKED_LENGTH_LIMIT, checkerFor } from './checkers';
 
@@ -39,7 +39,7 @@ export function formatDocument(view: EditorView): boolean {
         if (stateOf(doc).doc !== state.doc)
           return notify('info', 'Not formatted: the file changed meanwhile.');
         if (text === state.doc.toString()) return notify('info', 'Already formatted.');
-        updateDocument(doc, replacement(stateOf(doc), text));
+        updateDocument(doc, createReplacement(stateOf(doc), text));
       }),
     (error: unknown) => notify('error', errorMessage(error)),
   );

@@ -10,7 +10,7 @@ import { Decoration, type DecorationSet, EditorView, gutterLineClass } from '@co
 import type { EditorChange, EditorProblem } from '@coilpad/contracts';
 import type { Finding } from '../checks/finding';
 import { placeOf } from '../document-state';
-import { oneStep } from '../editing/whole-edits';
+import { createUndoStep } from '../editing/whole-edits';
 import { ClassMarker } from '../gutters/class-marker';
 
 export interface Problem extends Finding {
@@ -102,12 +102,12 @@ export function fixing(state: EditorState, id: number): TransactionSpec | null {
   const changes = problemsBetween(state).find((problem) => problem.id === id)?.fix?.changes;
   const edits = state.field(lastCheck)?.edits;
   if (!changes || state.readOnly) return null;
-  if (!edits) return oneStep(changes);
+  if (!edits) return createUndoStep(changes);
   if (
     changes.some(([from, to]) => edits.touchesRange(Math.min(from + 1, to), Math.max(to - 1, from)))
   )
     return null;
-  return oneStep(
+  return createUndoStep(
     changes.map(([from, to, insert]): EditorChange => {
       const start = edits.mapPos(from, 1);
       return [start, start + to - from, insert];

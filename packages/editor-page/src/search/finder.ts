@@ -1,7 +1,7 @@
 import { EditorView } from '@codemirror/view';
 import type { EditorSearchQuery } from '@coilpad/contracts';
 import { outsideComposition } from '../editing/composition';
-import { oneStep } from '../editing/whole-edits';
+import { createUndoStep } from '../editing/whole-edits';
 import { errorMessage } from '../error-message';
 import { currentMatches, Matches, setMatches } from './matches';
 import { createSearchLink } from './search-link';
@@ -65,7 +65,7 @@ export class Finder {
     const changes = await link.ask('replace', { query: this.query, only }, doc);
     if (readOnly || this.view.state.doc !== doc) return;
     const selection = only === undefined ? only : { anchor: only + (changes[0]?.[2].length ?? 0) };
-    this.view.dispatch({ ...oneStep(changes), selection });
+    this.view.dispatch({ ...createUndoStep(changes), selection });
   }
 
   private select(matches: Matches, index: number): void {
