@@ -137,7 +137,7 @@ class SuggestionList implements PluginValue {
     if (offer) this.rows.forEach((row, index) => row.draw(offer, first + index));
   }
 
-  /** Below the word and any signature card or, where there is more room, above them. */
+  /** Below the word and any signature card or, where there is more space, above them. */
   private measure(): string {
     const { view, offer } = this;
     const start = view.state.selection.main.head - (offer?.options[0]?.typed.length ?? 0);
@@ -148,15 +148,15 @@ class SuggestionList implements PluginValue {
     const above = Math.min(word.top, beside.top) - GAP;
     const below = Math.max(word.bottom, beside.bottom) + GAP;
 
-    const roomBelow = window.innerHeight - below;
-    const goesAbove = roomBelow < MIN_ROWS_BELOW * ROW_HEIGHT && above > roomBelow;
+    const spaceBelow = window.innerHeight - below;
+    const opensAbove = spaceBelow < MIN_ROWS_BELOW * ROW_HEIGHT && above > spaceBelow;
     this.height = Math.min(
       Math.min(offer.options.length, VISIBLE_ROWS) * ROW_HEIGHT,
-      goesAbove ? above : roomBelow,
+      opensAbove ? above : spaceBelow,
     );
     const width = Math.min(WIDTH, window.innerWidth - 2 * GAP);
     const left = clamp(word.left - TEXT_INSET, GAP, window.innerWidth - width - GAP);
-    const top = goesAbove ? above - this.height : below;
+    const top = opensAbove ? above - this.height : below;
     return `left: ${left}px; top: ${top}px; width: ${width}px; height: ${this.height}px; line-height: ${ROW_HEIGHT}px`;
   }
 

@@ -30,7 +30,7 @@ export function acceptSuggestion(view: EditorView): boolean {
   return option !== undefined;
 }
 
-/** Whether the typed text is evidently the start of `option`, and not a whole name of its own. */
+/** Whether `typed` is a prefix of the option's label, and unlikely to be a complete identifier. */
 function isPartiallyTyped({ completion, typed, fit }: Option): boolean {
   const isPrefix = fit === FIT.start || fit === FIT.startInOtherCase;
   // One letter, as in `global s`, is usually a variable that is not defined yet.

@@ -69,7 +69,7 @@ function getIndentUnit(path: string, text: Text): string {
   return detectIndentUnit(code.split('\n')) ?? defaultUnit;
 }
 
-function supportFor(doc: EditorDocumentId, path: string, text: Text): Extension {
+function createLanguageSupport(doc: EditorDocumentId, path: string, text: Text): Extension {
   const { usual, large = usual } = SUPPORT[languageOf(path)];
   return [
     identity.of({ doc, path }),
@@ -90,14 +90,14 @@ const followText = EditorState.transactionExtender.of((transaction) => {
   const isLarge = newDoc.length > SYNTAX_TREE_LIMIT;
   if (wasLarge === isLarge && getIndentUnit(path, newDoc) === startState.facet(indentUnit))
     return null;
-  return { effects: compartment.reconfigure(supportFor(doc, path, newDoc)) };
+  return { effects: compartment.reconfigure(createLanguageSupport(doc, path, newDoc)) };
 });
 
 /** Everything that depends on which file a document is. */
 export function fileSupport(doc: EditorDocumentId, path: string, text: Text): Extension {
-  return [compartment.of(supportFor(doc, path, text)), followText];
+  return [compartment.of(createLanguageSupport(doc, path, text)), followText];
 }
 
 export function renaming(state: EditorState, path: string): StateEffect<unknown> {
-  return compartment.reconfigure(supportFor(state.facet(identity).doc, path, state.doc));
+  return compartment.reconfigure(createLanguageSupport(state.facet(identity).doc, path, state.doc));
 }

@@ -24,7 +24,7 @@ function applyFix(view: EditorView, problem: Problem | undefined): boolean {
   return Boolean(spec);
 }
 
-function rowOf(view: EditorView, problem: Problem): HTMLElement {
+function createProblemRow(view: EditorView, problem: Problem): HTMLElement {
   const row = element(
     'div',
     { class: problem.severity },
@@ -46,7 +46,7 @@ function cardAt(state: EditorState, offset: number): Tooltip | null {
       dom: element(
         'div',
         { class: 'problem-card', role: 'alert' },
-        ...problems.map((problem) => rowOf(view, problem)),
+        ...problems.map((problem) => createProblemRow(view, problem)),
       ),
       offset: { x: 0, y: 4 },
     }),

@@ -38,7 +38,7 @@ function headerColumn(
 }
 
 /** Null keeps the indentation that the line has, or that the line before a new one has. */
-function columnFor(context: IndentContext, offset: number): number | null {
+function getIndentColumn(context: IndentContext, offset: number): number | null {
   const { state, unit } = context;
   const lineStart = context.lineAt(offset, 1).from;
   if (typeof stretchAt(state, lineStart) === 'object') return null;
@@ -51,8 +51,8 @@ function columnFor(context: IndentContext, offset: number): number | null {
   const opener = openerBefore(code, code.length, last.from);
   if (opener >= 0) {
     const line = state.doc.lineAt(from + opener);
-    const hangs = isBlank(code.slice(opener + 1, line.to - from));
-    if (!hangs) return context.countColumn(line.text, from + opener + 1 - line.from);
+    const isHangingIndent = isBlank(code.slice(opener + 1, line.to - from));
+    if (!isHangingIndent) return context.countColumn(line.text, from + opener + 1 - line.from);
     return context.lineIndent(line.from, -1) + (/^[)\]}]/.test(ahead) ? 0 : unit);
   }
 
@@ -71,4 +71,4 @@ function columnFor(context: IndentContext, offset: number): number | null {
   return ENDS_BLOCK.test(text) && ahead === '' ? Math.max(0, column - unit) : column;
 }
 
-export const pythonIndentation = indentService.of(columnFor);
+export const pythonIndentation = indentService.of(getIndentColumn);
