@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+import { expectNoSeriousViolations } from './accessibility';
 import type { LaunchOptions } from './harness/options';
 
 /** Uses the app in a page as a person would, and looks at what it stored. */
@@ -140,18 +141,10 @@ export class AppDriver {
 
   /** Fails on a serious or critical axe finding. The user's own site in Preview is left out. */
   async expectAccessible() {
-    const { violations } = await new AxeBuilder({ page: this.page })
+    const axe = new AxeBuilder({ page: this.page })
       .setLegacyMode()
       .exclude('iframe[src*="/preview/"]')
-      .options({ resultTypes: ['violations'] })
-      .analyze();
-    const serious = violations.filter(
-      ({ impact }) => impact === 'serious' || impact === 'critical',
-    );
-    expect(
-      serious.flatMap(({ id, nodes }) =>
-        nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
-      ),
-    ).toEqual([]);
+      .options({ resultTypes: ['violations'] });
+    await expectNoSeriousViolations(axe);
   }
 }

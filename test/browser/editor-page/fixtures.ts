@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { expectNoSeriousViolations } from '../accessibility';
 import { test as base, expect } from '../fixtures';
 import { PageDriver } from './page-driver';
 
@@ -13,9 +14,7 @@ export const test = base.extend<{ editor: PageDriver; projectFiles: Record<strin
 });
 
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).options({ preload: false }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
+  await expectNoSeriousViolations(new AxeBuilder({ page }).options({ preload: false }));
 }
 
 export { expect };

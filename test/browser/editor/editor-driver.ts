@@ -65,7 +65,7 @@ export class EditorDriver {
 
   /** Taps a button in the sheet or dialog on top. */
   async choose(name: string | RegExp) {
-    await this.app.dialog().getByRole('button', { name, exact: true }).tap();
+    await this.app.dialogButton(name).tap();
   }
 
   /** Presses real keys at the cursor, so brackets pair and lines indent. */
