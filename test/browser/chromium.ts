@@ -22,6 +22,12 @@ function findChromium(): string {
 
 export const launchOptions = {
   executablePath: findChromium(),
-  // Android's web views share one renderer, so a frame must not get a process of its own here.
-  args: ['--disable-site-isolation-trials', '--disable-gpu', '--disable-quic'],
+  args: [
+    // Android's web views share one renderer, so a frame must not get a process of its own here.
+    '--disable-site-isolation-trials',
+    // Keeps Chromium's own services, such as autofill, from contacting their servers.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    '--disable-gpu',
+    '--disable-quic',
+  ],
 };
