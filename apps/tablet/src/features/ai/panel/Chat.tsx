@@ -12,7 +12,7 @@ import { ModelButton } from '../providers/ModelButton';
 import { PROVIDER_NAMES } from '../providers/provider-facts';
 import { updatePreferences } from '../providers/provider-store';
 import { IncludeFileToggle } from './IncludeFileToggle';
-import { ModelPopover } from './ModelPopover';
+import { ModelListOverlay } from './ModelListOverlay';
 import { PromptBox } from './PromptBox';
 import { Transcript } from './Transcript';
 
@@ -44,7 +44,7 @@ export function Chat({ projectId, activePath, providers, provider }: ChatProps):
           onRetry={reachable ? retryTurn : undefined}
         />
         {listing === provider && (
-          <ModelPopover provider={listing} onClose={() => setListing(null)} />
+          <ModelListOverlay provider={listing} onClose={() => setListing(null)} />
         )}
       </View>
       {!!error && <Notice strip tone="error" message={describeError(error)} />}

@@ -5,13 +5,13 @@ import { useBackButton } from '../../../hooks';
 import { radius, size, space, themedStyles } from '../../../theme';
 import { ModelChooser } from '../providers/ModelChooser';
 
-interface ModelPopoverProps {
+interface ModelListOverlayProps {
   provider: CloudProviderId;
   onClose(): void;
 }
 
 /** The model list, floating over the replies just above the composer. */
-export function ModelPopover({ provider, onClose }: ModelPopoverProps): ReactNode {
+export function ModelListOverlay({ provider, onClose }: ModelListOverlayProps): ReactNode {
   const styles = useStyles();
   useBackButton(true, onClose);
   return (
