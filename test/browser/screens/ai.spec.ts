@@ -16,7 +16,7 @@ test('AI setup and the AI pane', async ({
 }) => {
   await openPythonProject({ aiAddresses: ai.server.addresses });
   await editor.open(LONG_FILE_NAME);
-  await editor.command('AI');
+  await editor.menu('AI');
   await checkScreen('AI without a key', ai.button('Open Settings'));
 
   await ai.button('Open Settings').tap();

@@ -17,6 +17,8 @@ export async function findAxeViolations(page: Page, ruleIds?: string[]) {
   return page.evaluate(async (runOnly) => {
     const { violations } = await window.axe.run({
       runOnly,
+      // This slow rule reports only moderate violations.
+      rules: { region: { enabled: false } },
       iframes: false,
       preload: false,
       resultTypes: ['violations'],

@@ -13,7 +13,7 @@ test('Deploy', async ({ app, page, editor, deploy, github, checkScreen }) => {
   github.repos.create('tide-tables-for-every-harbour-on-the-north-coast');
   await app.launch({ projects: { [PYTHON_PROJECT_NAME]: files }, github: github.settings });
   await app.openProject(PYTHON_PROJECT_NAME);
-  await editor.command('Push');
+  await editor.menu('Push');
   await checkScreen('deploy without an account', app.button('Connect'));
 
   github.oauth.isWaiting = true;
@@ -37,7 +37,7 @@ test('Deploy', async ({ app, page, editor, deploy, github, checkScreen }) => {
   await app.button('Back').tap();
   await editor.open(LONG_FILE_NAME);
   await editor.setText('LIMIT = 30\n');
-  await editor.command('Push');
+  await editor.menu('Push');
   await checkScreen('deploy behind the remote', app.button('Get changes'));
   await app.button('Get changes').tap();
   await checkScreen('conflict', app.dialog('Changed on both sides'));

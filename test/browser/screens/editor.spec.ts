@@ -2,13 +2,12 @@ import { PreviewDriver } from '../preview/preview-driver';
 import { test } from './fixtures';
 import { LONG_FILE_NAME, WEB_PROJECT } from './sample-projects';
 
-test('an empty project', async ({ app, checkScreen }) => {
-  await app.launch({ projects: { sketches: {} } });
-  await app.openProject('sketches');
-  await checkScreen('empty project', app.button('Create main.py'));
-});
-
-test('the Editor and its menus', async ({ app, editor, openPythonProject, checkScreen }) => {
+test('the Editor, its menus and its panes', async ({
+  app,
+  editor,
+  openPythonProject,
+  checkScreen,
+}) => {
   await openPythonProject();
   await checkScreen('no open file', editor.row('main.py'));
 
@@ -23,7 +22,7 @@ test('the Editor and its menus', async ({ app, editor, openPythonProject, checkS
   await checkScreen('command palette', app.dialog('Commands'));
   await editor.choose('Cancel');
 
-  await editor.command('Keyboard shortcuts');
+  await editor.menu('Keyboard shortcuts');
   await checkScreen('keyboard shortcuts', app.dialog('Keyboard shortcuts'));
   await editor.choose('Done');
 
@@ -32,15 +31,12 @@ test('the Editor and its menus', async ({ app, editor, openPythonProject, checkS
 
   await editor.tool('Show files').tap();
   await checkScreen('file drawer', editor.tree);
-});
 
-test('Problems and Search', async ({ app, page, editor, openPythonProject, checkScreen }) => {
-  await openPythonProject();
   await editor.open('main.py');
   await app.button('1 problem').tap();
   await checkScreen('problems', app.button(/^Fix/));
 
-  await editor.command('Search project');
+  await editor.menu('Search project');
   await checkScreen('empty search', app.button('Close Search'));
 
   await page.getByRole('checkbox', { name: 'Replace' }).tap();
@@ -72,6 +68,6 @@ test('Preview', async ({ app, editor, checkScreen, allowConsoleErrors }) => {
   await app.launch({ projects: { tides: WEB_PROJECT } });
   await app.openProject('tides');
   await editor.open('index.html');
-  await editor.command('Preview');
+  await editor.tool('Preview').tap();
   await checkScreen('preview', preview.console.getByText(/drawChart/));
 });

@@ -26,7 +26,13 @@ test('the file viewers', async ({ app, page, editor, openPythonProject, checkScr
   await checkScreen('encoding chooser', app.button('Western (Windows-1252)'));
 });
 
-test('File history', async ({ app, page, editor, openPythonProject, checkScreen }) => {
+test('File history, Move and Recently deleted', async ({
+  app,
+  page,
+  editor,
+  openPythonProject,
+  checkScreen,
+}) => {
   await openPythonProject();
   await editor.open(LONG_FILE_NAME);
   await editor.menu('File history');
@@ -38,19 +44,16 @@ test('File history', async ({ app, page, editor, openPythonProject, checkScreen 
   await checkScreen('file history', app.button(/Before/));
   await app.button(/Before/).tap();
   await checkScreen('file version', page.getByRole('group', { name: 'Changes' }));
-});
+  await app.button('Restore').tap();
 
-test('moving and deleting a file', async ({ app, editor, openPythonProject, checkScreen }) => {
-  await openPythonProject();
-  await editor.open(LONG_FILE_NAME);
-  await editor.command('Rename, move or share file');
+  await editor.menu('Rename, move or share file');
   await checkScreen('file menu', app.button('Duplicate'));
 
   await editor.choose('Move');
   await checkScreen('move', app.button('Move here'));
   await editor.choose('Cancel');
 
-  await editor.command('Rename, move or share file');
+  await editor.menu('Rename, move or share file');
   await editor.choose('Delete');
   await app
     .dialog(/^Delete/)

@@ -17,6 +17,11 @@ test('a fresh install', async ({ app, page, checkScreen }) => {
 
   await app.tab('Jobs').tap();
   await checkScreen('no jobs', page.getByText('No runs yet'));
+
+  await app.tab('Projects').tap();
+  await app.createProject('sketches');
+  await app.openProject('sketches');
+  await checkScreen('empty project', app.button('Create main.py'));
 });
 
 test('Projects and the Paywall', async ({ app, checkScreen }) => {
@@ -39,9 +44,9 @@ test('Projects and the Paywall', async ({ app, checkScreen }) => {
   await checkScreen('import report', app.dialog('1 item was left out'));
 });
 
-test('Library', async ({ app, page, checkScreen }) => {
+test('Library and Settings', async ({ app, page, checkScreen }) => {
   const searchField = page.getByRole('textbox', { name: 'Search the Library' });
-  await app.launch();
+  await app.launch({ scripts: {} });
   await app.tab('Library').tap();
   await checkScreen('library topics', page.getByRole('navigation', { name: 'Topics' }));
 
@@ -53,10 +58,7 @@ test('Library', async ({ app, page, checkScreen }) => {
 
   await app.button('Lists, Python language').tap();
   await checkScreen('library article', page.getByRole('article', { name: 'Lists' }));
-});
 
-test('Settings', async ({ app, page, checkScreen }) => {
-  await app.launch({ scripts: {} });
   await app.tab('Settings').tap();
   await checkScreen('settings', page.getByRole('heading', { name: 'Settings' }));
 
