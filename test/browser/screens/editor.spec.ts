@@ -4,6 +4,7 @@ import { LONG_FILE_NAME, WEB_PROJECT } from './sample-projects';
 
 test('the Editor, its menus and its panes', async ({
   app,
+  page,
   editor,
   openPythonProject,
   checkScreen,
