@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
+import { describeSeriousViolations } from '../accessibility';
 
 declare global {
   interface Window {
@@ -14,8 +15,8 @@ declare global {
 export async function findAxeViolations(page: Page, ruleIds?: string[]) {
   const isInjected = await page.evaluate(() => 'axe' in window);
   if (!isInjected) await page.evaluate(axe.source);
-  return page.evaluate(async (runOnly) => {
-    const { violations } = await window.axe.run({
+  const violations = await page.evaluate(async (runOnly) => {
+    const results = await window.axe.run({
       runOnly,
       // This slow rule reports only moderate violations.
       rules: { region: { enabled: false } },
@@ -23,10 +24,7 @@ export async function findAxeViolations(page: Page, ruleIds?: string[]) {
       preload: false,
       resultTypes: ['violations'],
     });
-    return violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) =>
-        nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
-      );
+    return results.violations;
   }, ruleIds);
+  return describeSeriousViolations(violations);
 }

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useWindowLayout } from '../../hooks';
-import { radius, space } from '../../theme';
+import { radius, space, themedStyles } from '../../theme';
 import { Button } from '../Button';
 import { Row } from '../Row';
 import { showSheet } from './overlay-store';
@@ -33,6 +33,7 @@ interface MenuItemsProps<Item> {
 }
 
 function MenuItems<Item extends MenuItem>({ items, onSelect }: MenuItemsProps<Item>): ReactNode {
+  const styles = useStyles();
   const { wide, fontScale } = useWindowLayout();
   const hasTwoColumns = wide && fontScale <= 1 && items.length > MAX_SINGLE_COLUMN_ITEMS;
   const middleIndex = Math.ceil(items.length / 2);
@@ -40,7 +41,10 @@ function MenuItems<Item extends MenuItem>({ items, onSelect }: MenuItemsProps<It
   return (
     <View style={styles.columns}>
       {columns.map((columnItems, columnIndex) => (
-        <View key={columnIndex} style={styles.column}>
+        <View
+          key={columnIndex}
+          style={[styles.column, columnIndex < columns.length - 1 && styles.divided]}
+        >
           {columnItems.map((item, index) => (
             <Row
               key={index}
@@ -80,8 +84,9 @@ export function showMenu<Item extends MenuItem>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   columns: { flexDirection: 'row', marginHorizontal: -space.md },
   column: { flex: 1 },
+  divided: { borderRightWidth: 1, borderRightColor: colors.divider },
   item: { paddingHorizontal: space.md, borderRadius: radius.control },
-});
+}));

@@ -20,6 +20,7 @@ const TIMER_TICK_MS = 200;
 
 /** Points, at a font scale of 1. It is fixed, so that a growing duration does not move Stop. */
 const MIN_STATUS_WIDTH = 88;
+const MIN_STATUS_WIDTH_WITH_EXIT_CODE = 120;
 
 /** Milliseconds in which the second half of a double tap on Re-run lands on the new job's button. */
 const RERUN_SETTLE_MS = 400;
@@ -53,13 +54,14 @@ interface JobControlsProps {
 export function JobControls({ job, onShowJob }: JobControlsProps): ReactNode {
   const styles = useStyles();
   const { barFontScale } = useWindowLayout();
+  const minStatusWidth = job.exitCode ? MIN_STATUS_WIDTH_WITH_EXIT_CODE : MIN_STATUS_WIDTH;
   const activity = useActivity(job.id);
   const inLine = job.status === 'queued' && !activity;
   const canStop = job.status === 'running' || (job.status === 'queued' && !inLine);
   return (
     <Bar style={styles.bar}>
       <View style={styles.row}>
-        <View style={[styles.status, { flexBasis: MIN_STATUS_WIDTH * barFontScale }]}>
+        <View style={[styles.status, { flexBasis: minStatusWidth * barFontScale }]}>
           <StatusChip
             status={job.status}
             accessible

@@ -7,7 +7,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import Pilcrow from 'lucide-react-native/icons/pilcrow';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View, type TextInputKeyPressEvent } from 'react-native';
-import { IconButton, Text, TextField, textVariants } from '../../../components';
+import { Bar, IconButton, Text, TextField, textVariants } from '../../../components';
 import { useKeyboardHeight, useWindowLayout } from '../../../hooks';
 import { size, space, themedStyles } from '../../../theme';
 import { KeyRow, symbolKeys, type RowKey } from '../../editor';
@@ -56,7 +56,7 @@ export function StatementField({ session, projectId, children }: StatementFieldP
   // The debugger needs the room, so there the keys come out only once the field is used.
   const [showsKeys, setShowsKeys] = useState(session.isPrompt);
   const [contentHeight, setContentHeight] = useState(0);
-  const { height, fontScale } = useWindowLayout();
+  const { height, barFontScale } = useWindowLayout();
   const availableHeight = height - useKeyboardHeight() - SURROUNDING_HEIGHT;
   const { jobId, frame, phase, revision, completions } = session;
   const accepting = takesStatements(session);
@@ -109,7 +109,7 @@ export function StatementField({ session, projectId, children }: StatementFieldP
         <Completions names={names} onChoose={(name) => edit(withCompletion(draft, name))} />
       )}
       {children}
-      <View style={styles.row}>
+      <Bar style={styles.row}>
         <Text variant="mono" tone="accent" aria-hidden style={styles.sign}>
           {'>>>'}
         </Text>
@@ -124,7 +124,7 @@ export function StatementField({ session, projectId, children }: StatementFieldP
             value={draft.text}
             selection={placesCursor ? { start: draft.start, end: draft.end } : undefined}
             style={{
-              height: getFieldHeight(draft.text, contentHeight, availableHeight, fontScale),
+              height: getFieldHeight(draft.text, contentHeight, availableHeight, barFontScale),
             }}
             onContentSizeChange={({ nativeEvent }) =>
               setContentHeight(nativeEvent.contentSize.height)
@@ -146,7 +146,7 @@ export function StatementField({ session, projectId, children }: StatementFieldP
             onPress={submit}
           />
         )}
-      </View>
+      </Bar>
       {showsKeys && <KeyRow keys={keys} />}
     </View>
   );
