@@ -22,7 +22,7 @@ export function Header({ title, subtitle, onBack, children }: HeaderProps): Reac
   return (
     <Bar style={styles.header}>
       {onBack && <IconButton label="Back" icon={ChevronLeft} iconSize={22} onPress={onBack} />}
-      <View style={[styles.words, !onBack && styles.leftInset, !children && styles.rightInset]}>
+      <View style={[styles.titles, !onBack && styles.leftInset, !children && styles.rightInset]}>
         <Text
           role="heading"
           variant="heading"
@@ -60,7 +60,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderBottomColor: colors.divider,
     backgroundColor: colors.card,
   },
-  words: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  titles: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   leftInset: { paddingLeft: space.md },
   rightInset: { paddingRight: space.md },
   title: { flexShrink: 1 },

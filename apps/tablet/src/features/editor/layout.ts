@@ -20,26 +20,26 @@ export function paneWidthWithin(room: number, wanted: EditorPane['width']): numb
   return Math.round(Math.max(MIN_COLUMN_WIDTH, Math.min(width, room - MIN_COLUMN_WIDTH)));
 }
 
-/** The toolbar's own buttons and the least of the title, with and without its optional buttons. */
-const TOOLBAR_FIXED = { roomy: 400, tight: 260 };
-const TOOLBAR_ROOMY_FROM = 600;
-const FULL_TOOLS_FROM = 1000;
+/** The width of the toolbar's own buttons plus the title's minimum, with and without the optional buttons. */
+const TOOLBAR_FIXED_WIDTH = { wide: 400, narrow: 260 };
+const WIDE_TOOLBAR_MIN_WIDTH = 600;
+const FULL_SIZE_TOOLS_MIN_WIDTH = 1000;
 
 /** A typical compact tool button, at the standard text size. */
 const TOOL_WIDTH = 84;
 
-interface ToolbarRoom {
+interface ToolbarLayout {
   /** Whether the optional buttons show. */
-  roomy: boolean;
+  isWide: boolean;
   /** Whether a tool's remaining count goes below its name. */
   compact: boolean;
   /** At least 1, so that Run or Preview is always in the toolbar. */
   toolCount: number;
 }
 
-export function toolbarRoom(width: number, fontScale: number): ToolbarRoom {
-  const roomy = width >= TOOLBAR_ROOMY_FROM;
-  const free = width - TOOLBAR_FIXED[roomy ? 'roomy' : 'tight'];
-  const toolCount = Math.max(1, Math.floor(free / (TOOL_WIDTH * fontScale)));
-  return { roomy, compact: width < FULL_TOOLS_FROM * fontScale, toolCount };
+export function getToolbarLayout(width: number, fontScale: number): ToolbarLayout {
+  const isWide = width >= WIDE_TOOLBAR_MIN_WIDTH;
+  const availableWidth = width - TOOLBAR_FIXED_WIDTH[isWide ? 'wide' : 'narrow'];
+  const toolCount = Math.max(1, Math.floor(availableWidth / (TOOL_WIDTH * fontScale)));
+  return { isWide, compact: width < FULL_SIZE_TOOLS_MIN_WIDTH * fontScale, toolCount };
 }

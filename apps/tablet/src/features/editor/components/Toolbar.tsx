@@ -16,7 +16,7 @@ import { saveNow } from '../commands/workspace-commands';
 import { positionOf, usePositions } from '../documents/positions';
 import { selectActiveTab, showsCode, useTabs } from '../documents/tabs-store';
 import type { EditorCommand, EditorContext } from '../editor-tool';
-import { toolbarRoom } from '../layout';
+import { getToolbarLayout } from '../layout';
 import { showSearch } from '../search/show-search';
 import { showActionsFor } from '../tree/tree-actions';
 import { ToolButton } from './ToolButton';
@@ -65,7 +65,7 @@ export function Toolbar({ context, commands, treeShown, onToggleTree }: ToolbarP
   const styles = useStyles();
   const project = useProject(context.projectId);
   const { width, barFontScale } = useWindowLayout();
-  const { roomy, compact, toolCount } = toolbarRoom(width, barFontScale);
+  const { isWide, compact, toolCount } = getToolbarLayout(width, barFontScale);
   const tools = commands.filter(({ placement }) => placement === 'toolbar');
   const shownTools =
     tools.length <= toolCount
@@ -88,9 +88,9 @@ export function Toolbar({ context, commands, treeShown, onToggleTree }: ToolbarP
       <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
         {project?.name}
       </Text>
-      {roomy && <CursorPosition />}
+      {isWide && <CursorPosition />}
       <SaveButton />
-      {roomy && (
+      {isWide && (
         <>
           <IconButton
             label="New file or folder"
