@@ -3,7 +3,7 @@ import { EditorDriver } from '../editor/editor-driver';
 import { test as base, expect } from '../fixtures';
 import type { LaunchOptions } from '../harness/options';
 import { findAxeViolations } from './axe-violations';
-import { findLayoutFaults } from './layout-faults';
+import { findLayoutViolations } from './layout-violations';
 import { PYTHON_PROJECT, PYTHON_PROJECT_NAME } from './sample-projects';
 
 async function toggleColorScheme(page: Page) {
@@ -40,7 +40,7 @@ export const test = base.extend<Fixtures>({
     use((name, content) =>
       base.step(name, async () => {
         await expect(content).toBeVisible();
-        await expect.poll(() => page.evaluate(findLayoutFaults)).toEqual([]);
+        await expect.poll(() => page.evaluate(findLayoutViolations)).toEqual([]);
         expect(await findAxeViolations(page)).toEqual([]);
         await toggleColorScheme(page);
         expect(await findAxeViolations(page, ['color-contrast'])).toEqual([]);

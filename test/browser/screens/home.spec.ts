@@ -24,7 +24,7 @@ test('a fresh install', async ({ app, page, checkScreen }) => {
   await checkScreen('empty project', app.button('Create main.py'));
 });
 
-test('Projects and the Paywall', async ({ app, checkScreen }) => {
+test('the project list', async ({ app, checkScreen }) => {
   const projects = { [PYTHON_PROJECT_NAME]: PYTHON_PROJECT, tides: WEB_PROJECT };
   await app.launch({ projects, used: { codingSessions: 3, jobs: 2 } });
   await checkScreen('projects', app.button('tides'));
@@ -33,20 +33,24 @@ test('Projects and the Paywall', async ({ app, checkScreen }) => {
   await checkScreen('project menu', app.button('Export'));
   await choose(app, 'Delete');
   await checkScreen('delete confirmation', app.dialog(/^Delete/));
-  await choose(app, 'Cancel');
+});
 
+test('the Paywall', async ({ app, checkScreen }) => {
+  await app.launch({ projects: { tides: WEB_PROJECT }, used: { codingSessions: 3, jobs: 2 } });
   await app.button('tides').tap();
   await checkScreen('paywall', app.dialog('Unlock Coilpad'));
-  await choose(app, 'Cancel');
+});
 
+test('the import report', async ({ app, checkScreen }) => {
+  await app.launch();
   const zip = zipOf({ 'main.py': '', 'logs/sunrise 06:30.txt': '' });
   await startImport(app, 'Zip file', fileNamed('coursework.zip', zip));
   await checkScreen('import report', app.dialog('1 item was left out'));
 });
 
-test('Library and Settings', async ({ app, page, checkScreen }) => {
+test('the Library', async ({ app, page, checkScreen }) => {
   const searchField = page.getByRole('textbox', { name: 'Search the Library' });
-  await app.launch({ scripts: {} });
+  await app.launch();
   await app.tab('Library').tap();
   await checkScreen('library topics', page.getByRole('navigation', { name: 'Topics' }));
 
@@ -58,7 +62,10 @@ test('Library and Settings', async ({ app, page, checkScreen }) => {
 
   await app.button('Lists, Python language').tap();
   await checkScreen('library article', page.getByRole('article', { name: 'Lists' }));
+});
 
+test('Settings', async ({ app, page, checkScreen }) => {
+  await app.launch({ scripts: {} });
   await app.tab('Settings').tap();
   await checkScreen('settings', page.getByRole('heading', { name: 'Settings' }));
 

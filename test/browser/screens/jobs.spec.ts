@@ -45,41 +45,41 @@ test('the Run sheet, the job pane and Jobs', async ({
   await checkScreen('job detail', app.button('Back'));
 });
 
-test('a turtle picture and the prompt', async ({ app, editor, openPythonProject, checkScreen }) => {
-  const { jobs, picture, field } = driveWorkbench(app);
-  await openPythonProject({ scripts: { 'main.py': TURTLE_JOB, '': PROMPT_JOB } });
+test('a turtle picture', async ({ app, editor, openPythonProject, checkScreen }) => {
+  const { jobs, picture } = driveWorkbench(app);
+  await openPythonProject({ scripts: { 'main.py': TURTLE_JOB } });
   await jobs.run('main.py');
   await checkScreen('turtle', picture);
 
   await app.button('Enlarge picture').tap();
   await checkScreen('enlarged turtle', app.dialog('Turtle picture'));
-  await editor.choose('Done');
-
-  await editor.menu('Python prompt');
-  await checkScreen('prompt', field);
 });
 
-test('test results, packages and the debugger', async ({
-  app,
-  page,
-  editor,
-  openPythonProject,
-  checkScreen,
-}) => {
-  const workbench = driveWorkbench(app);
-  await openPythonProject({ scripts: { '': TESTS_JOB, 'main.py': PAUSED_JOB } });
-  await editor.menu('Run tests');
-  await checkScreen('test results', workbench.panel('Test results'));
+test('the prompt', async ({ app, editor, openPythonProject, checkScreen }) => {
+  await openPythonProject({ scripts: { '': PROMPT_JOB } });
+  await editor.menu('Python prompt');
+  await checkScreen('prompt', driveWorkbench(app).field);
+});
 
+test('test results', async ({ app, editor, openPythonProject, checkScreen }) => {
+  await openPythonProject({ scripts: { '': TESTS_JOB } });
+  await editor.menu('Run tests');
+  await checkScreen('test results', driveWorkbench(app).panel('Test results'));
+});
+
+test('packages', async ({ app, page, editor, openPythonProject, checkScreen }) => {
+  await openPythonProject();
   await editor.menu('Packages');
   await checkScreen('no packages', page.getByText('No packages in this project'));
 
   const fields = ['Summary: Converts between units of temperature', 'Requires-Dist: decimals>=2'];
   const wheel = makeWheel('meteorological_unit_conversions', { 'units.py': '' }, { fields });
-  await workbench.addWheel('units.whl', wheel);
+  await driveWorkbench(app).addWheel('units.whl', wheel);
   await checkScreen('packages', app.button(/^Remove/));
-  await editor.choose('Done');
+});
 
+test('the debugger', async ({ app, editor, openPythonProject, checkScreen }) => {
+  await openPythonProject({ scripts: { 'main.py': PAUSED_JOB } });
   await editor.open('main.py');
   await editor.menu('Debug');
   await checkScreen('debugger', app.button('Step over'));

@@ -2,7 +2,7 @@
  * Lists unlabelled controls, controls under 44 points, and content past the window's sides.
  * It runs in the page through `page.evaluate`, so it can use nothing from this module's scope.
  */
-export function findLayoutFaults(): string[] {
+export function findLayoutViolations(): string[] {
   const MIN_TARGET_SIZE = 44;
   const CONTROL_ROLES = ['button', 'link', 'tab', 'checkbox', 'radio', 'switch', 'slider'];
 
@@ -27,7 +27,7 @@ export function findLayoutFaults(): string[] {
     return overflowX === 'auto' || textOverflow === 'ellipsis' || isOverflowHandled(parentElement);
   }
 
-  const faults: string[] = [];
+  const violations: string[] = [];
   for (const element of document.querySelectorAll('#root *')) {
     const isVisible = element.checkVisibility({ visibilityProperty: true, opacityProperty: true });
     if (!isVisible || element.closest('[inert], [aria-hidden=true]')) continue;
@@ -35,15 +35,15 @@ export function findLayoutFaults(): string[] {
 
     const { left, right, width, height } = element.getBoundingClientRect();
     if (isControl(element) && Math.round(Math.min(width, height)) < MIN_TARGET_SIZE) {
-      faults.push(`${describeElement(element)} is ${width} × ${height}`);
+      violations.push(`${describeElement(element)} is ${width} × ${height}`);
     }
     if (isControl(element) && !element.ariaLabel && !element.textContent) {
-      faults.push(`${element.outerHTML.slice(0, 120)} has no label`);
+      violations.push(`${element.outerHTML.slice(0, 120)} has no label`);
     }
     const isOutside = Math.round(left) < 0 || Math.round(right) > window.innerWidth;
     if (isOutside && !isOverflowHandled(element)) {
-      faults.push(`${describeElement(element)} spans x = ${left} to ${right}`);
+      violations.push(`${describeElement(element)} spans x = ${left} to ${right}`);
     }
   }
-  return faults;
+  return violations;
 }
