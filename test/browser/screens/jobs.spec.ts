@@ -45,7 +45,7 @@ test('the Run sheet, the job pane and Jobs', async ({
   await checkScreen('job detail', app.button('Back'));
 });
 
-test('a turtle picture', async ({ app, editor, openPythonProject, checkScreen }) => {
+test('a turtle picture', async ({ app, openPythonProject, checkScreen }) => {
   const { jobs, picture } = driveWorkbench(app);
   await openPythonProject({ scripts: { 'main.py': TURTLE_JOB } });
   await jobs.run('main.py');
