@@ -5,6 +5,7 @@ export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
 export { ChoiceChips } from './ChoiceChips';
 export { ControlRow } from './ControlRow';
+export { DOUBLE_TAP_MS } from './double-tap';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';

@@ -3,7 +3,7 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { join } from 'shlex';
-import { Bar, Button, Text } from '../../../components';
+import { Bar, Button, DOUBLE_TAP_MS, Text } from '../../../components';
 import { useNow, useWindowLayout } from '../../../hooks';
 import { space, themedStyles } from '../../../theme';
 import { CountedButton } from '../../unlock';
@@ -22,11 +22,9 @@ const TIMER_TICK_MS = 200;
 const MIN_STATUS_WIDTH = 88;
 const MIN_STATUS_WIDTH_WITH_EXIT_CODE = 120;
 
-/** Milliseconds in which the second half of a double tap on Re-run lands on the new job's button. */
-const RERUN_SETTLE_MS = 400;
-
+/** The second tap of a double tap on Re-run is received by the new job's button. */
 function wasJustRerun(job: Job): boolean {
-  return job.rerunOf !== null && Math.abs(Date.now() - job.createdAt) < RERUN_SETTLE_MS;
+  return job.rerunOf !== null && Math.abs(Date.now() - job.createdAt) < DOUBLE_TAP_MS;
 }
 
 function Duration({ job }: { job: Job }): ReactNode {
