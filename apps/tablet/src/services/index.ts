@@ -13,5 +13,6 @@ export { queryClient } from './query-client';
 export { defineRecords, unreadableRecords } from './records';
 export { createSerialQueue } from './serial-queue';
 export { createSignal } from './signal';
+export { sliceText } from './slice-text';
 export { createThrottle, type Throttle } from './throttle';
 export { countOf, formatAgo, formatSize } from './wording';

@@ -5,6 +5,7 @@ import python from 'highlight.js/lib/languages/python';
 import xml from 'highlight.js/lib/languages/xml';
 // lowlight 3 has no core entry point, so Metro would bundle all of its grammars.
 import { lowlight } from 'lowlight/lib/core.js';
+import { sliceText } from '../../services';
 import type { SyntaxRole } from '../../theme';
 
 for (const [name, grammar] of Object.entries({ css, javascript, json, python, xml })) {
@@ -53,7 +54,7 @@ function collectSpans(node: SyntaxNode, parentRole: SyntaxRole | null): CodeSpan
 
 function truncateLine(line: string): string {
   if (line.length <= MAX_LINE_CHARACTERS) return line;
-  return `${line.slice(0, MAX_LINE_CHARACTERS).replace(/[\ud800-\udbff]$/, '')}…`;
+  return `${sliceText(line, 0, MAX_LINE_CHARACTERS)}…`;
 }
 
 /** Splits `code` into coloured spans for display, truncating lines at `MAX_LINE_CHARACTERS`. */

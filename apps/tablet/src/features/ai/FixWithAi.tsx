@@ -7,7 +7,7 @@ import { type Job, type JobPartProps, openJobFile, readTraceback } from '../jobs
 import { openProject } from '../projects';
 import { PANE_ID } from './ai-tool';
 import { loadDraft, setDraft } from './conversation/drafts';
-import { withFixRequest } from './conversation/rules';
+import { appendFixRequest } from './conversation/rules';
 import { updatePreferences } from './providers/provider-store';
 
 /** Opens the failing file and fills in the prompt. Sending it is left to the user. */
@@ -21,7 +21,7 @@ async function prepareFix(job: Job): Promise<void> {
   if (!opened) return;
 
   const evidence = traceback?.text ?? `Exit code ${job.exitCode ?? 'unknown'}, with no traceback.`;
-  setDraft(job.projectId, withFixRequest(await loadDraft(job.projectId), evidence));
+  setDraft(job.projectId, appendFixRequest(await loadDraft(job.projectId), evidence));
   showPane(PANE_ID);
   if (hasFile) await updatePreferences({ includeFile: true });
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildHistory, PROMPT_LIMIT_CHARACTERS, withFixRequest, withoutRetried } from './rules';
+import { buildHistory, PROMPT_LIMIT_CHARACTERS, appendFixRequest, withoutRetried } from './rules';
 
 const createTurn = (prompt, reply, status = 'complete') => ({ prompt, reply, status });
 const listPrompts = (list) => list.map((item) => item.prompt);
@@ -45,11 +45,11 @@ it('fits any traceback in the prompt once, with both its ends and what was typed
   const property = fc.property(fc.nat(3000), fc.nat(6000), (typedLength, middleLength) => {
     const typed = 'q'.repeat(typedLength);
     const traceback = `Traceback\n${'🙂'.repeat(middleLength)}\nValueError: no`;
-    const prompt = withFixRequest(typed, traceback);
+    const prompt = appendFixRequest(typed, traceback);
     expect(prompt.length).toBeLessThanOrEqual(PROMPT_LIMIT_CHARACTERS);
     expect(prompt.startsWith(typed) && prompt.isWellFormed()).toBe(true);
     expect(prompt).toMatch(/Traceback\n[^]*ValueError: no$/);
-    expect(withFixRequest(prompt, traceback)).toBe(prompt);
+    expect(appendFixRequest(prompt, traceback)).toBe(prompt);
   });
   fc.assert(property, { seed: 7 });
 });

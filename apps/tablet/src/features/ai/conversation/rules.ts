@@ -1,4 +1,5 @@
 import type { AiExchange, AiProviderId } from '@coilpad/contracts';
+import { sliceText } from '../../../services';
 import type { Failure } from '../failure-wording';
 import type { ReplyBlock } from './reply-blocks';
 
@@ -44,19 +45,19 @@ export function withoutRetried(turns: Turn[], prompt: string): Turn[] {
   return last?.prompt === prompt && last.status !== 'complete' ? turns.slice(0, -1) : turns;
 }
 
-/** However long the draft is, this much of a traceback is added: the exception and its frame. */
-const LEAST_EVIDENCE_CHARACTERS = 500;
+/** The traceback length that is added even to a full draft: enough for the exception and its frame. */
+const MIN_TRACEBACK_CHARACTERS = 500;
 
-/** Adds a request for a fix below what the user has typed. A long traceback loses its middle. */
-export function withFixRequest(draft: string, evidence: string): string {
-  const whole = evidence.trim();
-  if (draft.includes(whole.slice(-LEAST_EVIDENCE_CHARACTERS / 2))) return draft;
+/** Appends a fix request to `draft`. A `traceback` over the prompt limit is truncated in the middle. */
+export function appendFixRequest(draft: string, traceback: string): string {
+  const trimmedTraceback = traceback.trim();
+  if (draft.includes(trimmedTraceback.slice(-MIN_TRACEBACK_CHARACTERS / 2))) return draft;
 
-  const typed = draft.trim() && `${draft.trimEnd()}\n\n`;
-  const lead = `${typed}My script failed. Explain why, and fix it.\n\n`;
-  const room = Math.max(PROMPT_LIMIT_CHARACTERS - lead.length, LEAST_EVIDENCE_CHARACTERS);
-  if (whole.length <= room) return lead + whole;
+  const draftParagraph = draft.trim() && `${draft.trimEnd()}\n\n`;
+  const prefix = `${draftParagraph}My script failed. Explain why, and fix it.\n\n`;
+  const maxLength = Math.max(PROMPT_LIMIT_CHARACTERS - prefix.length, MIN_TRACEBACK_CHARACTERS);
+  if (trimmedTraceback.length <= maxLength) return prefix + trimmedTraceback;
 
-  const start = `${whole.slice(0, Math.floor(room / 3)).replace(/[\ud800-\udbff]$/, '')}\n…\n`;
-  return lead + start + whole.slice(start.length - room).replace(/^[\udc00-\udfff]/, '');
+  const head = `${sliceText(trimmedTraceback, 0, Math.floor(maxLength / 3))}\n…\n`;
+  return prefix + head + sliceText(trimmedTraceback, head.length - maxLength);
 }
