@@ -68,3 +68,19 @@ test('a damaged record is named, and its project keeps its files', async ({ app,
   await expect(app.button('Recovered project')).toContainText('1 file');
   expect(await app.readFile('Recovered project', 'a.txt')).toBe('kept');
 });
+
+test('an empty name field keeps a key typed immediately after focus', async ({ app, page }) => {
+  const nameField = page.getByRole('textbox', { name: 'Name' });
+  await page.clock.install();
+  await app.launch();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await app.button('New').tap();
+  await expect(nameField).toBeFocused();
+
+  await page.keyboard.type('n');
+  // Runs any timer that the focus scheduled, such as the one for `selectTextOnFocus`.
+  await page.clock.runFor(100);
+  await page.keyboard.type('ew');
+
+  expect(await nameField.inputValue()).toBe('new');
+});

@@ -75,7 +75,7 @@ function NameForm({
         value={text}
         error={error}
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={initialValue !== ''}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
