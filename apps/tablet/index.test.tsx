@@ -1,6 +1,6 @@
 import { native } from '../../test/fakes/native-modules';
 
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import { Appearance, AppRegistry, Keyboard, TextInput } from 'react-native';
 
@@ -51,7 +51,8 @@ function findStringsOutsideText(nodes = [screen.toJSON()].flat()) {
 }
 
 beforeAll(() => {
-  jest.useFakeTimers({ advanceTimers: true });
+  // Only `findBy` queries advance these timers, so none fires outside `act`.
+  jest.useFakeTimers();
   removeApisMissingInHermes();
   require('./index');
 });
@@ -118,10 +119,13 @@ test('labels a project card with the prop that its native button reads', async (
   expect(screen.getByLabelText('labelled')).toHaveProp('accessibilityLabel', 'labelled');
 });
 
-test('calls focus() on a name field, which is what selects its text on iOS', async () => {
+test('calls focus() on a name field with an initial value, which selects it on iOS', async () => {
+  const { askName } = require('./src/components');
   const focus = jest.mocked(TextInput.prototype.focus).mockClear();
-  await createProject('focused');
+  const options = { title: 'Rename', confirmLabel: 'Rename', validate: () => null };
+  act(() => void askName({ ...options, initialValue: 'main.py' }));
   expect(focus).toHaveBeenCalledTimes(1);
+  await pressButton('Cancel');
 });
 
 test('dismisses the keyboard when a pane is hidden', async () => {
